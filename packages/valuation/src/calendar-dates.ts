@@ -1,0 +1,61 @@
+// A calendar date is a `YYYY-MM-DD` string. It never passes through a local time zone.
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+export const MONTH_ABBREVIATIONS = [
+  'Jan',
+  'Feb',
+  'Mar',
+  'Apr',
+  'May',
+  'Jun',
+  'Jul',
+  'Aug',
+  'Sep',
+  'Oct',
+  'Nov',
+  'Dec',
+] as const;
+
+export function toUtcCalendarDate(instant: Date): string {
+  return instant.toISOString().slice(0, 10);
+}
+
+/** The date that the device's clock shows at `instant`. */
+export function toLocalCalendarDate(instant: Date): string {
+  return toUtcCalendarDate(
+    new Date(Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate())),
+  );
+}
+
+/** Local noon, so that no daylight saving change moves it to another day. */
+export function toLocalDate(calendarDate: string): Date {
+  const utcDate = new Date(calendarDate);
+  return new Date(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate(), 12);
+}
+
+export function addDays(calendarDate: string, dayCount: number): string {
+  return toUtcCalendarDate(new Date(Date.parse(calendarDate) + dayCount * MILLISECONDS_PER_DAY));
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+}
+
+/** "Nov 19" */
+export function formatMonthAndDay(calendarDate: string): string {
+  const utcDate = new Date(calendarDate);
+  return `${MONTH_ABBREVIATIONS[utcDate.getUTCMonth()]} ${utcDate.getUTCDate()}`;
+}
+
+/** "Nov 19, 2022" */
+export function formatDate(calendarDate: string): string {
+  return `${formatMonthAndDay(calendarDate)}, ${calendarDate.slice(0, 4)}`;
+}
+
+/** Omits the year only for the past half year, where it cannot be misread. */
+export function formatRecentDate(calendarDate: string, today: string): string {
+  const isRecent = countDaysBetween(calendarDate, today) <= 183;
+  return isRecent ? formatMonthAndDay(calendarDate) : formatDate(calendarDate);
+}
