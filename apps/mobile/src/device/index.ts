@@ -1,0 +1,11 @@
+export type * from './date-picker';
+export type * from './device';
+export * from './DeviceProvider';
+export type * from './document-picker';
+export type * from './file-system';
+export type * from './image-picker';
+export type * from './image-view';
+export type * from './membership-service';
+export type * from './secure-storage';
+export type * from './share-sheet';
+export type * from './view-capture';
