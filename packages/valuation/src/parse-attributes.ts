@@ -30,7 +30,7 @@ const CATEGORY_PATTERNS: readonly (readonly [Category, RegExp])[] = [
   ],
   [
     'apparel',
-    /\b(apparel|cloth(es|ing)|(outer|street|knit)wear|ready to wear|jackets?|coats?|blazers?|(sweat)?shirts?|tees?|tops?|hoodies?|sweaters?|pullovers?|dress(es)?|skirts?|jeans|pants|trousers|shorts|suits?)\b/,
+    /\b(apparel|cloth(es|ing)|(outer|street|knit)wear|ready to wear|jackets?|coats?|blazers?|(sweat)?shirts?|tees?|tops?|hoodies?|sweaters?|pullovers?|dress(es)?|skirts?|jeans|pants|trousers|shorts|(jump|swim|track)?suits?|vests?|cardigans?|blouses?|leggings|swim(wear)?|one pieces?|matching sets?)\b/,
   ],
   [
     'accessory',
