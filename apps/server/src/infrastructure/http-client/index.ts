@@ -1,0 +1,3 @@
+export * from './address-policy';
+export * from './http-client';
+export * from './http-client-error';

@@ -1,0 +1,2 @@
+export * from './worker-pools';
+export * from './worker-task';
