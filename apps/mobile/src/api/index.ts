@@ -1,0 +1,3 @@
+export * from './api-error';
+export type * from './api-types';
+export * from './error-messages';

@@ -1,0 +1,116 @@
+import type { QueryClient } from '@tanstack/query-core';
+import type { SyncPage, User } from '@worthrobe/contract';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from '../../api/api-types';
+import type { Device } from '../../device/device';
+import { selectIsOnline, type ConnectivityStore } from '../../state/connectivity-store';
+import type { SessionStore } from '../../state/session-store';
+import type { Databases } from '../key-value-storage';
+import type { PhotoFileSystem } from '../outbox/photo-uploader';
+import { ACCOUNT_VIEW_KEY, SOURCES_KEY } from '../query-keys';
+import { startAccountEngine, type AccountEngine } from './account-engine';
+import { createSyncScheduler, type SyncScheduler } from './sync-scheduler';
+import { createThumbnailPrefetcher } from './thumbnail-prefetcher';
+
+const SELECTED_CLOSET_KEY = 'selected-closet';
+
+export type SyncDevice = Pick<
+  Device,
+  'secureStorage' | 'imageCache' | 'crashReporter' | 'generateUuid' | 'getTimeZone'
+> & { fileSystem: PhotoFileSystem };
+
+export interface AccountDependencies {
+  client: ApiClient;
+  databases: Databases;
+  device: SyncDevice;
+  queryClient: QueryClient;
+  sessionStore: SessionStore;
+  connectivityStore: ConnectivityStore;
+}
+
+/** Everything that exists only while one account is signed in. */
+export interface Account {
+  engine: AccountEngine;
+  scheduler: SyncScheduler;
+  selectionStore: StoreApi<{ closetId: string | null }>;
+  selectCloset: (closetId: string) => void;
+  close(): Promise<void>;
+}
+
+export async function openAccount(user: User, dependencies: AccountDependencies): Promise<Account> {
+  const { client, databases, device, queryClient, sessionStore, connectivityStore } = dependencies;
+  const reportError = (error: unknown): void => device.crashReporter.reportError(error);
+  let isOpen = true;
+  let reportedTimeZone: string | null = null;
+
+  function invalidateSources(page: SyncPage): void {
+    const pieceIds = new Set<unknown>(page.pieces.map((piece) => piece.id));
+    void queryClient.invalidateQueries({
+      queryKey: SOURCES_KEY,
+      predicate: ({ queryKey }) => pieceIds.has(queryKey[1]),
+    });
+  }
+
+  /** Once per time zone and launch, so that two phones in different zones do not keep alternating. */
+  function reportTimeZone(): void {
+    const timeZone = device.getTimeZone();
+    if (timeZone === reportedTimeZone) return;
+    reportedTimeZone = timeZone;
+    if (timeZone === engine.getView().user.timeZone) return;
+    client.call('updateCurrentUser', { body: { timeZone } }).catch(() => {
+      // The next launch reports it again; until then snapshots use the previous zone.
+    });
+  }
+
+  async function prefetchThumbnail(photoKey: string): Promise<boolean> {
+    const accessToken = sessionStore.getState().session?.tokens.accessToken ?? '';
+    const params = { photoKey, variant: 'thumbnail' } as const;
+    return device.imageCache.prefetchImage(
+      client.buildFileSource('getPhoto', { params }, accessToken),
+    );
+  }
+
+  const engine = await startAccountEngine({
+    user,
+    client,
+    databases,
+    fileSystem: device.fileSystem,
+    generateUuid: () => device.generateUuid(),
+    onViewChange: (view) => queryClient.setQueryData(ACCOUNT_VIEW_KEY, view),
+    onPageStored: invalidateSources,
+    onChangeQueued: () => void scheduler.syncNow(),
+  });
+  const thumbnailPrefetcher = createThumbnailPrefetcher({
+    getView: () => engine.getView(),
+    prefetchThumbnail,
+    canPrefetch: () => isOpen && selectIsOnline(connectivityStore.getState()),
+  });
+  const scheduler = createSyncScheduler({
+    engine,
+    connectivityStore,
+    reportError,
+    onSynced() {
+      if (!isOpen) return;
+      reportTimeZone();
+      thumbnailPrefetcher.run().catch(reportError);
+    },
+  });
+
+  const selectedClosetId = await databases.cache.getItem(SELECTED_CLOSET_KEY);
+  const selectionStore = createStore(() => ({ closetId: selectedClosetId }));
+
+  return {
+    engine,
+    scheduler,
+    selectionStore,
+    selectCloset(closetId) {
+      selectionStore.setState({ closetId });
+      databases.cache.setMany({ [SELECTED_CLOSET_KEY]: closetId }).catch(reportError);
+    },
+    async close() {
+      isOpen = false;
+      scheduler.pausePolling();
+      await engine.stop();
+    },
+  };
+}
