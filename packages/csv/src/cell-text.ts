@@ -1,3 +1,4 @@
+export const TOTAL_LABEL_PATTERN = /^((sub|grand )?totals?|sum)( (paid|spent|cost|value))?:?$/i;
 const PLACEHOLDER_PATTERN = /^(-+|–|—|\?+|n\/?a|#n\/a|none|null|unknown|tbd)$/i;
 const FORMULA_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
 /** A spreadsheet drops leading zeros, rounds long numbers and reads "12E3" as an exponent. */
@@ -5,8 +6,8 @@ const ALTERED_NUMBER_PATTERN = /^(0\d+|\d{12,}|\d+e\d+)$/i;
 
 function needsEscaping(text: string): boolean {
   const bareText = text.replace(/^'+/, '');
-  return [FORMULA_PATTERN, ALTERED_NUMBER_PATTERN, PLACEHOLDER_PATTERN].some((pattern) =>
-    pattern.test(bareText),
+  return [FORMULA_PATTERN, ALTERED_NUMBER_PATTERN, PLACEHOLDER_PATTERN, TOTAL_LABEL_PATTERN].some(
+    (pattern) => pattern.test(bareText),
   );
 }
 

@@ -1,10 +1,10 @@
 import { LIMITS } from '@worthrobe/contract';
+import { TOTAL_LABEL_PATTERN } from './cell-text';
 import { CsvFileError } from './file-error';
 import { isKnownHeader, listFieldHeaders } from './import-fields';
 import { parseRows, type CsvRow, type YieldControl } from './row-parsing';
 import { countKnownHeaders, findHeaderRowIndex, normalizeHeader } from './table-layout';
 
-const TOTAL_ROW_PATTERN = /^((sub|grand )?totals?|sum)( (paid|spent|cost|value))?:?$/i;
 const MIN_NAME_COLUMN_FILL_RATIO = 0.7;
 const NAME_HEADERS = new Set([...listFieldHeaders('name'), ...listFieldHeaders('model')]);
 
@@ -26,7 +26,7 @@ function isHeaderRow(cells: readonly string[]): boolean {
 }
 
 function isTotalRow({ cells }: CsvRow): boolean {
-  return TOTAL_ROW_PATTERN.test(cells.find((cell) => cell !== '') ?? '');
+  return TOTAL_LABEL_PATTERN.test(cells.find((cell) => cell !== '') ?? '');
 }
 
 function countColumns(rows: readonly CsvRow[]): number {

@@ -40,7 +40,7 @@ export async function parseRows(fileText: string, yieldControl: YieldControl): P
   if (fileText.length > LIMITS.maxImportSizeBytes) throw new CsvFileError('too_large');
   if (UNDECODABLE_PATTERN.test(fileText)) throw new CsvFileError('undecodable');
 
-  const text = fileText.replace(/\r\n?/g, '\n');
+  const text = fileText.replace(/\r\n?/g, '\n').replace(/\u00a0/g, ' ');
   const rows: CsvRow[] = [];
   let parsedRowCount = 0;
 

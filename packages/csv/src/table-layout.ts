@@ -16,8 +16,9 @@ export function normalizeHeader(header: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
+/** A divider such as "-----" counts as empty. */
 export function isEmptyRow(cells: readonly string[]): boolean {
-  return cells.every((cell) => cell.trim() === '');
+  return cells.every((cell) => /^[\s\-=_*`]*$/.test(cell));
 }
 
 export function countKnownHeaders(
