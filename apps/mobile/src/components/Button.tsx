@@ -1,0 +1,106 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  CONTROL_HEIGHT,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+  useBreakpoints,
+  useTheme,
+  type ColorName,
+} from '../theme';
+import { Icon, type IconComponent } from './Icon';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANT_COLORS = {
+  primary: { text: 'onAccent', background: 'accent', border: 'accent' },
+  secondary: { text: 'text', background: 'surfaceVariant', border: 'surfaceVariant' },
+  outline: { text: 'text', background: 'surface', border: 'border' },
+  danger: { text: 'danger', background: 'dangerSoft', border: 'dangerBorder' },
+  plain: { text: 'accentText', background: 'transparent', border: 'transparent' },
+} satisfies Record<string, Record<string, ColorName>>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANT_COLORS;
+  size?: 'regular' | 'small';
+  icon?: IconComponent;
+  isLoading?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isLoading = false,
+  disabled = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { text, background, border } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        styles[size],
+        { backgroundColor: colors[background], borderColor: colors[border] },
+        style,
+      ]}
+    >
+      {isLoading ? <ActivityIndicator size="small" color={colors[text]} /> : null}
+      {icon && !isLoading ? (
+        <Icon icon={icon} size={size === 'small' ? 16 : 18} color={text} />
+      ) : null}
+      <Text
+        variant={size === 'small' ? 'footnoteStrong' : 'button'}
+        color={text}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Buttons of equal width, stacked when the text is large. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  const { isLargeText } = useBreakpoints();
+  if (isLargeText) return <Stack gap="sm">{children}</Stack>;
+  return (
+    <Row gap="md" align="stretch">
+      {Children.map(children, (child) => (child ? <Stack fill>{child}</Stack> : null))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+  },
+  regular: {
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  small: { paddingHorizontal: SPACING.lg, borderRadius: MIN_TOUCH_SIZE / 2 },
+  label: { flexShrink: 1 },
+});

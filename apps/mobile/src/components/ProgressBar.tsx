@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles, RADII } from '../theme';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  progress: number;
+  /** The name that screen readers announce. */
+  label: string;
+}
+
+export function ProgressBar({ progress, label }: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceVariant,
+  },
+  fill: { height: '100%', borderRadius: RADII.pill, backgroundColor: colors.accent },
+}));

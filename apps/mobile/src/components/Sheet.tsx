@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII, SPACING } from '../theme';
+import { Text } from './Text';
+import type { SheetController } from './use-sheet';
+
+interface SheetProps {
+  sheet: SheetController;
+  title: string;
+  children?: ReactNode;
+  footer?: ReactNode;
+}
+
+export function Sheet({ sheet, title, children, footer }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  // On iOS, onModalHide fires while the modal is still presented; onDismiss exists only there.
+  const dismissalProps =
+    Platform.OS === 'ios'
+      ? { onDismiss: sheet.handleDismissed }
+      : { onModalHide: sheet.handleDismissed };
+
+  return (
+    <Modal
+      isVisible={sheet.isOpen}
+      onBackButtonPress={sheet.close}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={MOTION_DURATION_MS}
+      animationOutTiming={MOTION_DURATION_MS}
+      backdropOpacity={0.6}
+      backdropTransitionInTiming={MOTION_DURATION_MS}
+      backdropTransitionOutTiming={MOTION_DURATION_MS}
+      customBackdrop={
+        <Pressable role="button" aria-label="Close" onPress={sheet.close} style={styles.backdrop} />
+      }
+      statusBarTranslucent
+      style={styles.modal}
+      {...dismissalProps}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          onAccessibilityEscape={sheet.close}
+          style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}
+        >
+          <View style={styles.handle} />
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.border,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.lg },
+}));
