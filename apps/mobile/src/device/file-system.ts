@@ -18,6 +18,6 @@ export interface FileSystem {
   readBytes(uri: string): Promise<Uint8Array>;
   /** Writes UTF-8 text to the cache directory and returns its URI, for sharing. */
   writeTemporaryFile(fileName: string, text: string): Promise<string>;
-  /** Downloads to the cache directory. `uri` holds the response body, whatever the status. */
+  /** Downloads to the cache directory. `uri` is valid only when `statusCode` is 200. */
   downloadTemporaryFile(download: FileDownload): Promise<{ statusCode: number; uri: string }>;
 }

@@ -1,10 +1,9 @@
 import type { ImageStyle, StyleProp } from 'react-native';
 
+/** The cache key is `uri` alone, so an image stays cached when its `headers` change. */
 export interface ImageViewSource {
   uri: string;
   headers?: Record<string, string>;
-  /** Keeps an image cached while its `headers` change. */
-  cacheKey?: string;
 }
 
 /** The image covers its frame. Without `accessibilityLabel` it is decorative. */

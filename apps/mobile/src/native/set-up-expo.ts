@@ -1,0 +1,2 @@
+import './expo-environment';
+import 'expo';
