@@ -1,0 +1,3 @@
+import type { FakeHandlers } from '../fake-handlers';
+
+export const evidenceHandlers: FakeHandlers = {};
