@@ -1,0 +1,31 @@
+import { createTransport } from 'nodemailer';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+/** Below the app's 10 s timeout, so that the user sees the failure. */
+const SMTP_TIMEOUT_MS = 8000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport(
+    {
+      url: smtpUrl,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    { from },
+  );
+  return {
+    async sendMail(mail) {
+      await transport.sendMail(mail);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../http/server-module';
+
+export const evidenceModule: ServerModule = {};

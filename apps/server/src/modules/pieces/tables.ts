@@ -1,0 +1,95 @@
+import type {
+  Category,
+  Condition,
+  Estimate,
+  PieceList,
+  PieceStatus,
+  Sale,
+  UsdValue,
+} from '@worthrobe/contract';
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  date,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import { bigintColumn, timestampColumn } from '../../infrastructure/columns';
+import { closets } from '../closets/tables';
+import { users } from '../users/tables';
+
+export const pieces = pgTable(
+  'pieces',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    closetId: uuid()
+      .notNull()
+      .references(() => closets.id, { onDelete: 'cascade' }),
+    list: text().$type<PieceList>().notNull(),
+    status: text().$type<PieceStatus>().notNull(),
+    name: text().notNull(),
+    brand: text(),
+    model: text(),
+    colorway: text(),
+    styleCode: text(),
+    barcode: text(),
+    serialNumber: text(),
+    category: text().$type<Category>().notNull(),
+    size: text(),
+    condition: text().$type<Condition>().notNull(),
+    purchasePriceCents: bigintColumn(),
+    currency: text().notNull(),
+    purchaseDate: date(),
+    paidUsd: jsonb().$type<UsdValue>(),
+    notes: text().notNull(),
+    photoKeys: uuid().array().notNull(),
+    sourceUrl: text(),
+    estimate: jsonb().$type<Estimate>(),
+    sale: jsonb().$type<Sale>(),
+    savedFromPieceId: uuid().references((): AnyPgColumn => pieces.id, { onDelete: 'set null' }),
+    /** The key in `photoKeys` that belongs to the original of a saved copy. */
+    savedPhotoKey: uuid(),
+    /** The normalized words of the public identity fields, for Discover's search. */
+    searchWords: text().array().notNull(),
+    /** The owner's change counter at the last write to the piece, its sources or its estimate. */
+    changeCounter: bigintColumn().notNull(),
+    createdAt: timestampColumn().notNull(),
+    updatedAt: timestampColumn().notNull(),
+  },
+  (table) => [
+    index().on(table.ownerId, table.changeCounter, table.id),
+    index().on(table.closetId, table.createdAt, table.id),
+    index().on(table.createdAt, table.id),
+    index().using('gin', table.photoKeys),
+    index('pieces_search_words_index').using('gin', sql`array_to_tsvector(${table.searchWords})`),
+    uniqueIndex()
+      .on(table.savedFromPieceId, table.ownerId)
+      .where(sql`${table.savedFromPieceId} is not null`),
+    check('pieces_sold_has_sale', sql`(${table.list} = 'sold') = (${table.sale} is not null)`),
+  ],
+);
+export type PieceRow = typeof pieces.$inferSelect;
+
+export const pieceTombstones = pgTable(
+  'piece_tombstones',
+  {
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    pieceId: uuid().notNull(),
+    changeCounter: bigintColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.pieceId] }),
+    index().on(table.ownerId, table.changeCounter, table.pieceId),
+  ],
+);

@@ -1,0 +1,5 @@
+import type { AuthorizationCases } from './authorization-case';
+
+export const accountDeletionCases: AuthorizationCases = {
+  deleteAccount: { kind: 'caller-only' },
+};

@@ -1,0 +1,3 @@
+import type { AuthorizationCases } from './authorization-case';
+
+export const discoverCases: AuthorizationCases = {};

@@ -1,0 +1,5 @@
+import type { AuthorizationCases } from './authorization-case';
+
+export const syncCases: AuthorizationCases = {
+  pullChanges: { kind: 'caller-only' },
+};
