@@ -1,0 +1,119 @@
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "closets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"visibility" text DEFAULT 'private' NOT NULL,
+	"show_pnl_public" boolean DEFAULT false NOT NULL,
+	"hidden_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "exchange_rates" (
+	"currency" text NOT NULL,
+	"rate_date" date NOT NULL,
+	"usd_per_unit" numeric NOT NULL,
+	CONSTRAINT "exchange_rates_currency_rate_date_pk" PRIMARY KEY("currency","rate_date")
+);
+--> statement-breakpoint
+CREATE TABLE "piece_tombstones" (
+	"owner_id" uuid NOT NULL,
+	"piece_id" uuid NOT NULL,
+	"change_counter" bigint NOT NULL,
+	CONSTRAINT "piece_tombstones_owner_id_piece_id_pk" PRIMARY KEY("owner_id","piece_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pieces" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"closet_id" uuid NOT NULL,
+	"list" text NOT NULL,
+	"status" text NOT NULL,
+	"name" text NOT NULL,
+	"brand" text,
+	"model" text,
+	"colorway" text,
+	"style_code" text,
+	"barcode" text,
+	"serial_number" text,
+	"category" text NOT NULL,
+	"size" text,
+	"condition" text NOT NULL,
+	"purchase_price_cents" bigint,
+	"currency" text NOT NULL,
+	"purchase_date" date,
+	"paid_usd" jsonb,
+	"notes" text NOT NULL,
+	"photo_keys" uuid[] NOT NULL,
+	"source_url" text,
+	"estimate" jsonb,
+	"sale" jsonb,
+	"saved_from_piece_id" uuid,
+	"saved_photo_key" uuid,
+	"search_words" text[] NOT NULL,
+	"change_counter" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pieces_sold_has_sale" CHECK (("pieces"."list" = 'sold') = ("pieces"."sale" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"response" json NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"role" text DEFAULT 'collector' NOT NULL,
+	"membership" text NOT NULL,
+	"appearance" text DEFAULT 'system' NOT NULL,
+	"time_zone" text NOT NULL,
+	"change_counter" bigint DEFAULT 1 NOT NULL,
+	"last_active_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closets" ADD CONSTRAINT "closets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "piece_tombstones" ADD CONSTRAINT "piece_tombstones_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pieces" ADD CONSTRAINT "pieces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pieces" ADD CONSTRAINT "pieces_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pieces" ADD CONSTRAINT "pieces_saved_from_piece_id_pieces_id_fk" FOREIGN KEY ("saved_from_piece_id") REFERENCES "public"."pieces"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "closets_owner_id_index" ON "closets" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "piece_tombstones_owner_id_change_counter_piece_id_index" ON "piece_tombstones" USING btree ("owner_id","change_counter","piece_id");--> statement-breakpoint
+CREATE INDEX "pieces_owner_id_change_counter_id_index" ON "pieces" USING btree ("owner_id","change_counter","id");--> statement-breakpoint
+CREATE INDEX "pieces_closet_id_created_at_id_index" ON "pieces" USING btree ("closet_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "pieces_created_at_id_index" ON "pieces" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "pieces_photo_keys_index" ON "pieces" USING gin ("photo_keys");--> statement-breakpoint
+CREATE INDEX "pieces_search_words_index" ON "pieces" USING gin (array_to_tsvector("search_words"));--> statement-breakpoint
+CREATE UNIQUE INDEX "pieces_saved_from_piece_id_owner_id_index" ON "pieces" USING btree ("saved_from_piece_id","owner_id") WHERE "pieces"."saved_from_piece_id" is not null;--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");
