@@ -28,11 +28,69 @@ CREATE TABLE "closets" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "research_states" (
+	"piece_id" uuid PRIMARY KEY NOT NULL,
+	"product_keys" text[] DEFAULT '{}' NOT NULL,
+	"similar_listing_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"link_url_hash" text,
+	"link_fetched_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sources" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"piece_id" uuid NOT NULL,
+	"origin" text NOT NULL,
+	"status" text NOT NULL,
+	"url" text NOT NULL,
+	"url_hash" text NOT NULL,
+	"observed_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_piece_link" boolean NOT NULL,
+	"listing_id" uuid,
+	"submitted" jsonb NOT NULL,
+	"extracted" jsonb,
+	"extraction_error_code" text,
+	"approval" jsonb,
+	"rejection_reason" text,
+	"revision" integer NOT NULL,
+	"title" text NOT NULL,
+	"price_cents" bigint,
+	"currency" text NOT NULL,
+	"price_usd_cents" bigint,
+	"exchange_rate" jsonb,
+	"price_type" text NOT NULL,
+	"price_confirmed" boolean NOT NULL,
+	"price_date" date,
+	"match" text NOT NULL,
+	"match_reason" text,
+	"size" text,
+	"is_other_size" boolean NOT NULL,
+	"condition" text
+);
+--> statement-breakpoint
 CREATE TABLE "exchange_rates" (
 	"currency" text NOT NULL,
 	"rate_date" date NOT NULL,
 	"usd_per_unit" numeric NOT NULL,
 	CONSTRAINT "exchange_rates_currency_rate_date_pk" PRIMARY KEY("currency","rate_date")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigserial NOT NULL,
+	"action" text NOT NULL,
+	"moderator_id" uuid,
+	"target_user_id" uuid,
+	"source_id" uuid,
+	"source_revision" integer,
+	"summary" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "audit_entries_sequenceNumber_unique" UNIQUE("sequence_number")
+);
+--> statement-breakpoint
+CREATE TABLE "queue_reminders" (
+	"moderator_id" uuid PRIMARY KEY NOT NULL,
+	"sent_date" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "piece_tombstones" (
@@ -102,6 +160,12 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closets" ADD CONSTRAINT "closets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "research_states" ADD CONSTRAINT "research_states_piece_id_pieces_id_fk" FOREIGN KEY ("piece_id") REFERENCES "public"."pieces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_piece_id_pieces_id_fk" FOREIGN KEY ("piece_id") REFERENCES "public"."pieces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queue_reminders" ADD CONSTRAINT "queue_reminders_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "piece_tombstones" ADD CONSTRAINT "piece_tombstones_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pieces" ADD CONSTRAINT "pieces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pieces" ADD CONSTRAINT "pieces_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -109,6 +173,14 @@ ALTER TABLE "pieces" ADD CONSTRAINT "pieces_saved_from_piece_id_pieces_id_fk" FO
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "closets_owner_id_index" ON "closets" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "research_states_product_keys_index" ON "research_states" USING gin ("product_keys");--> statement-breakpoint
+CREATE INDEX "sources_piece_id_index" ON "sources" USING btree ("piece_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sources_piece_id_url_hash_index" ON "sources" USING btree ("piece_id","url_hash") WHERE "sources"."origin" = 'user';--> statement-breakpoint
+CREATE INDEX "sources_listing_id_index" ON "sources" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "sources_created_at_index" ON "sources" USING btree ("created_at") WHERE "sources"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "audit_entries_source_id_index" ON "audit_entries" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_moderator_id_index" ON "audit_entries" USING btree ("moderator_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_target_user_id_index" ON "audit_entries" USING btree ("target_user_id");--> statement-breakpoint
 CREATE INDEX "piece_tombstones_owner_id_change_counter_piece_id_index" ON "piece_tombstones" USING btree ("owner_id","change_counter","piece_id");--> statement-breakpoint
 CREATE INDEX "pieces_owner_id_change_counter_id_index" ON "pieces" USING btree ("owner_id","change_counter","id");--> statement-breakpoint
 CREATE INDEX "pieces_closet_id_created_at_id_index" ON "pieces" USING btree ("closet_id","created_at","id");--> statement-breakpoint
