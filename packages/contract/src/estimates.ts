@@ -29,6 +29,8 @@ export const estimateSchema = z.object({
   exactCount: z.int(),
   similarCount: z.int(),
   basis: estimateBasisSchema.nullable(),
+  /** What the owner can add when the piece's details are too vague for an exact match. */
+  identityHint: z.string().optional(),
   computedAt: timestampSchema,
 });
 export type Estimate = z.infer<typeof estimateSchema>;

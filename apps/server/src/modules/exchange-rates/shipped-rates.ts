@@ -1,0 +1,37 @@
+import { convertToUsdRates, type DatedRate } from './usd-rates';
+
+/** Euro foreign exchange reference rates of 6 February 2026. Source: European Central Bank. */
+export const SHIPPED_RATES: readonly DatedRate[] = convertToUsdRates({
+  rateDate: '2026-02-06',
+  unitsPerEuro: {
+    USD: '1.1794',
+    JPY: '185.27',
+    CZK: '24.240',
+    DKK: '7.4672',
+    GBP: '0.86790',
+    HUF: '377.95',
+    PLN: '4.2185',
+    RON: '5.0920',
+    SEK: '10.6735',
+    CHF: '0.9175',
+    ISK: '145.20',
+    NOK: '11.4695',
+    TRY: '51.4394',
+    AUD: '1.6880',
+    BRL: '6.1767',
+    CAD: '1.6118',
+    CNY: '8.1838',
+    HKD: '9.2152',
+    IDR: '19900.00',
+    ILS: '3.6916',
+    INR: '106.9265',
+    KRW: '1730.68',
+    MXN: '20.4787',
+    MYR: '4.6557',
+    NZD: '1.9673',
+    PHP: '69.047',
+    SGD: '1.5016',
+    THB: '37.269',
+    ZAR: '19.0170',
+  },
+});
