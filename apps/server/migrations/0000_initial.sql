@@ -28,6 +28,16 @@ CREATE TABLE "closets" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "closet_refreshes" (
+	"closet_id" uuid PRIMARY KEY NOT NULL,
+	"run_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"status" text NOT NULL,
+	"completed_count" integer NOT NULL,
+	"total_count" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "research_states" (
 	"piece_id" uuid PRIMARY KEY NOT NULL,
 	"product_keys" text[] DEFAULT '{}' NOT NULL,
@@ -73,6 +83,33 @@ CREATE TABLE "exchange_rates" (
 	"rate_date" date NOT NULL,
 	"usd_per_unit" numeric NOT NULL,
 	CONSTRAINT "exchange_rates_currency_rate_date_pk" PRIMARY KEY("currency","rate_date")
+);
+--> statement-breakpoint
+CREATE TABLE "piece_value_periods" (
+	"closet_id" uuid NOT NULL,
+	"piece_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"estimate_cents" bigint NOT NULL,
+	"paid_cents" bigint,
+	"is_paid_approximate" boolean NOT NULL,
+	"confidence" text NOT NULL,
+	"has_unconfirmed_price" boolean NOT NULL,
+	CONSTRAINT "piece_value_periods_piece_id_closet_id_start_date_pk" PRIMARY KEY("piece_id","closet_id","start_date")
+);
+--> statement-breakpoint
+CREATE TABLE "value_snapshots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"closet_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"total_estimate_cents" bigint,
+	"total_paid_cents" bigint,
+	"is_paid_approximate" boolean NOT NULL,
+	"piece_count" integer NOT NULL,
+	"valued_count" integer NOT NULL,
+	"limited_count" integer NOT NULL,
+	"unconfirmed_count" integer NOT NULL,
+	CONSTRAINT "value_snapshots_closetId_date_unique" UNIQUE("closet_id","date")
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -160,8 +197,11 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closets" ADD CONSTRAINT "closets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closet_refreshes" ADD CONSTRAINT "closet_refreshes_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "research_states" ADD CONSTRAINT "research_states_piece_id_pieces_id_fk" FOREIGN KEY ("piece_id") REFERENCES "public"."pieces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_piece_id_pieces_id_fk" FOREIGN KEY ("piece_id") REFERENCES "public"."pieces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "piece_value_periods" ADD CONSTRAINT "piece_value_periods_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "value_snapshots" ADD CONSTRAINT "value_snapshots_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -178,6 +218,7 @@ CREATE INDEX "sources_piece_id_index" ON "sources" USING btree ("piece_id");--> 
 CREATE UNIQUE INDEX "sources_piece_id_url_hash_index" ON "sources" USING btree ("piece_id","url_hash") WHERE "sources"."origin" = 'user';--> statement-breakpoint
 CREATE INDEX "sources_listing_id_index" ON "sources" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "sources_created_at_index" ON "sources" USING btree ("created_at") WHERE "sources"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "piece_value_periods_closet_id_end_date_index" ON "piece_value_periods" USING btree ("closet_id","end_date");--> statement-breakpoint
 CREATE INDEX "audit_entries_source_id_index" ON "audit_entries" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_moderator_id_index" ON "audit_entries" USING btree ("moderator_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_user_id_index" ON "audit_entries" USING btree ("target_user_id");--> statement-breakpoint
