@@ -28,7 +28,7 @@ export default defineConfig(
   },
   {
     files: ['**/*.{js,cjs,mjs}'],
-    languageOptions: { globals: globals.node },
+    languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

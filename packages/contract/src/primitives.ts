@@ -3,9 +3,11 @@ import { LIMITS } from './limits';
 
 // Validation messages in this package appear beside form fields, so they are in the user's words.
 
-export const idSchema = z.uuid();
+export const idSchema = z.uuid().toLowerCase();
 export const timestampSchema = z.iso.datetime();
-export const calendarDateSchema = z.iso.date('Enter a valid date.');
+export const calendarDateSchema = z.iso
+  .date('Enter a valid date.')
+  .refine((date) => date >= '1800-01-01', 'Enter a date after 1800.');
 export const emptyResponseSchema = z.object({});
 
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'Use a 3-letter currency code.');
