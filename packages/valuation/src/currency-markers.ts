@@ -1,7 +1,7 @@
 import { SELECTABLE_CURRENCIES } from './currencies';
 
 const OTHER_CURRENCY_CODES =
-  'ARS BDT BGN BHD CLP COP EGP JOD KES KWD KZT LKR MAD NGN OMR PEN PKR QAR RSD RUB TND UAH VND';
+  'ARS BDT BGN BHD BYN CLP COP EGP HRK JOD KES KWD KZT LKR MAD NGN OMR PEN PKR QAR RSD RUB TND UAH VND';
 
 const CURRENCY_CODES = [...SELECTABLE_CURRENCIES, ...OTHER_CURRENCY_CODES.split(' ')];
 
@@ -41,6 +41,8 @@ const CURRENCIES_BY_SYMBOL: Record<string, string> = {
   руб: 'RUB',
   '₴': 'UAH',
   грн: 'UAH',
+  '₸': 'KZT',
+  тг: 'KZT',
   '₺': 'TRY',
   tl: 'TRY',
   '₪': 'ILS',
@@ -55,6 +57,7 @@ const CURRENCIES_BY_SYMBOL: Record<string, string> = {
   kč: 'CZK',
   ft: 'HUF',
   lei: 'RON',
+  kn: 'HRK',
   лв: 'BGN',
   rm: 'MYR',
   rp: 'IDR',

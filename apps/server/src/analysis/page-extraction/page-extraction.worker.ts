@@ -1,0 +1,3 @@
+import { extractListing } from './extract-listing';
+
+export default extractListing;

@@ -1,0 +1,122 @@
+import { Parser } from 'htmlparser2';
+import { BLOCK_BREAK, INLINE_BREAK, normalizeWhitespace } from './page';
+import type { Page, PageElement } from './page';
+
+const INLINE_TAGS = new Set(
+  'a abbr b bdi big data del em font i ins mark s small span strike strong sub sup time u'.split(
+    ' ',
+  ),
+);
+const NON_TEXT_TAGS = new Set(
+  'script style title svg template noscript textarea iframe'.split(' '),
+);
+
+const HIDDEN_STYLE_PATTERN = /display\s*:\s*none|visibility\s*:\s*hidden/i;
+const HIDDEN_CLASS_PATTERN = /(?:^|\s)(?:(?:is-|u-|a-|aok-)?hidden|hide|d-none|ng-hide)(?:\s|$)/;
+/** Utility classes such as `hidden md:block` hide an element at some widths only. */
+const RESPONSIVE_CLASS_PATTERN = /\w:(?:block|flex|inline|grid)|d-\w\w-(?:block|flex|inline)/;
+
+function isHiddenByMarkup(tag: string, attributes: PageElement['attributes']): boolean {
+  // Pages hide the whole document until their scripts have run.
+  if (tag === 'html' || tag === 'body') return false;
+  const { hidden, style, class: className, id } = attributes;
+  // React streams content into `<div hidden id="S:1">` and then reveals it.
+  if (hidden !== undefined) return !id?.startsWith('S:');
+  if (style !== undefined && HIDDEN_STYLE_PATTERN.test(style)) return true;
+  if (className === undefined) return false;
+  return HIDDEN_CLASS_PATTERN.test(className) && !RESPONSIVE_CLASS_PATTERN.test(className);
+}
+
+function collectMetadata(page: Page, { tag, attributes }: PageElement): void {
+  if (tag === 'meta' && attributes.content) {
+    const key = (attributes.property ?? attributes.name)?.toLowerCase();
+    if (key && !page.meta.has(key)) page.meta.set(key, normalizeWhitespace(attributes.content));
+  } else if (tag === 'link' && attributes.rel === 'canonical') {
+    page.canonicalUrl ??= attributes.href ?? null;
+  } else if (tag === 'html') {
+    page.language ||= attributes.lang ?? '';
+  }
+}
+
+/** One streaming pass that builds no DOM tree, which is what keeps extraction fast. */
+export function parsePage(html: string, url: URL): Page {
+  const page: Page = {
+    url,
+    language: '',
+    documentTitle: '',
+    canonicalUrl: null,
+    meta: new Map(),
+    scripts: [],
+    text: '',
+    elements: [],
+    textNodes: [],
+  };
+  let current: PageElement | null = null;
+  let nonTextDepth = 0;
+  let visibleLength = 0;
+  let pendingText = '';
+  let lastCharacter = BLOCK_BREAK;
+
+  function appendText(text: string): void {
+    page.text += text;
+    lastCharacter = text.slice(-1);
+  }
+
+  function flushText(): void {
+    if (pendingText === '') return;
+    if (current && nonTextDepth === 0) {
+      if (pendingText.trim() !== '') {
+        const text = pendingText.replace(/\s+/g, ' ');
+        if (lastCharacter !== BLOCK_BREAK) appendText(INLINE_BREAK);
+        page.textNodes.push({
+          start: page.text.length,
+          visibleStart: visibleLength,
+          element: current,
+        });
+        appendText(text);
+        if (!current.isHidden) visibleLength += text.length;
+      } else if (lastCharacter !== BLOCK_BREAK && lastCharacter !== ' ') {
+        appendText(' ');
+      }
+    }
+    pendingText = '';
+  }
+
+  function breakBlock(tag: string): void {
+    const isBlock = nonTextDepth === 0 && !INLINE_TAGS.has(tag) && tag !== 'meta';
+    if (isBlock && lastCharacter !== BLOCK_BREAK) appendText(BLOCK_BREAK);
+  }
+
+  const parser = new Parser({
+    onopentag(tag, attributes) {
+      flushText();
+      if (NON_TEXT_TAGS.has(tag)) nonTextDepth++;
+      breakBlock(tag);
+      const start = page.text.length;
+      const isHidden = (current?.isHidden ?? false) || isHiddenByMarkup(tag, attributes);
+      current = { tag, attributes, parent: current, start, end: start, isHidden };
+      page.elements.push(current);
+      collectMetadata(page, current);
+    },
+    ontext(text) {
+      pendingText += text;
+    },
+    onclosetag() {
+      if (!current) return;
+      const { tag, attributes } = current;
+      if (tag === 'script') {
+        const { type = '', id = '' } = attributes;
+        page.scripts.push({ type: type.toLowerCase(), id, source: pendingText });
+      } else if (tag === 'title' && nonTextDepth === 1) {
+        page.documentTitle ||= normalizeWhitespace(pendingText);
+      }
+      flushText();
+      current.end = page.text.length;
+      breakBlock(tag);
+      if (NON_TEXT_TAGS.has(tag)) nonTextDepth--;
+      current = current.parent;
+    },
+  });
+  parser.end(html);
+  return page;
+}
