@@ -30,6 +30,7 @@ export function createNativeDevice(
     DatePicker: NativeDatePicker,
     ImageView: NativeImageView,
     generateUuid: () => uuid.v4(),
+    // eslint-disable-next-line no-restricted-globals -- Hermes implements this call on both platforms
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
   };

@@ -1,0 +1,16 @@
+/// <reference types="vite/types/importMeta.d.ts" />
+
+const fontUrlsByPath = import.meta.glob<string>('../../assets/fonts/*.ttf', {
+  eager: true,
+  query: '?url',
+  import: 'default',
+});
+
+/** Registers each font under its file name, as iOS and Android do. */
+export async function loadFonts(): Promise<void> {
+  const fontFaces = Object.entries(fontUrlsByPath).map(
+    ([path, url]) => new FontFace(path.replace(/^.*\/|\.ttf$/g, ''), `url(${url})`),
+  );
+  fontFaces.forEach((fontFace) => document.fonts.add(fontFace));
+  await Promise.all(fontFaces.map((fontFace) => fontFace.load()));
+}

@@ -1,0 +1,6 @@
+export * from './actions';
+export * from './fake-native/phone-state';
+export * from './real-server';
+export * from './render-app';
+export * from './server-account';
+export * from './test-device';

@@ -1,0 +1,65 @@
+import { mkdir, readdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { chromium } from '@playwright/test';
+import { z } from 'zod';
+import { getLaunchOptions } from '../apps/mobile/test/preview/chromium';
+import { startServerProcess } from '../apps/mobile/test/support/server-process';
+import { writeContactSheets } from './screenshots/contact-sheet';
+import { startPreviewServer } from './screenshots/preview-server';
+import { runScene, type SceneOptions } from './screenshots/run-scene';
+import type { Scene } from './screenshots/scene';
+
+const SCENE_DIRECTORY = join(import.meta.dirname, 'screenshots/scenes');
+
+interface SceneGroup {
+  groupName: string;
+  scenes: Scene[];
+}
+
+/** A filter is a scene file's name, optionally followed by `/` and part of a scene's name. */
+async function loadSceneGroup(filter: string): Promise<SceneGroup> {
+  const [groupName = '', sceneFilter = ''] = filter.split('/');
+  const { scenes } = (await import(join(SCENE_DIRECTORY, `${groupName}.ts`))) as SceneGroup;
+  return { groupName, scenes: scenes.filter(({ name }) => name.includes(sceneFilter)) };
+}
+
+async function captureGroup(
+  { groupName, scenes }: SceneGroup,
+  options: SceneOptions,
+): Promise<void> {
+  const outputDirectory = join(options.outputDirectory, groupName);
+  await mkdir(outputDirectory, { recursive: true });
+  const screenshots = [];
+  for (const scene of scenes) {
+    screenshots.push(...(await runScene(scene, { ...options, outputDirectory })));
+  }
+  for (const path of await writeContactSheets(options.browser, screenshots, outputDirectory)) {
+    console.log(path);
+  }
+}
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    widths: { type: 'string', default: '390' },
+    themes: { type: 'string', default: 'dark,light' },
+    output: { type: 'string', default: 'screenshots' },
+  },
+});
+const widths = z.array(z.int().min(240)).parse(values.widths.split(',').map(Number));
+const themes = z.array(z.enum(['dark', 'light'])).parse(values.themes.split(','));
+const allGroupNames = (await readdir(SCENE_DIRECTORY)).map((name) => basename(name, '.ts'));
+const filters = positionals.length > 0 ? positionals : allGroupNames;
+const groups = await Promise.all(filters.map(loadSceneGroup));
+const usesSeedAccount = groups.some(({ scenes }) => scenes.some(({ account }) => account?.email));
+
+// Each child process also ends when this one does, after an error.
+const server = await startServerProcess(usesSeedAccount ? ['--seed'] : []);
+const preview = await startPreviewServer(server.urls.serverUrl);
+const browser = await chromium.launch(getLaunchOptions());
+const options = { browser, urls: server.urls, previewUrl: preview.url, themes, widths };
+for (const group of groups) {
+  await captureGroup(group, { ...options, outputDirectory: values.output });
+}
+await Promise.all([browser.close(), preview.stop(), server.stop()]);
