@@ -1,1 +1,7 @@
-export const identificationScreens = {};
+import { AddFromPhotoScreen } from '../../screens/AddFromPhotoScreen';
+import { CatalogSearchScreen } from '../../screens/CatalogSearchScreen';
+
+export const identificationScreens = {
+  AddFromPhoto: AddFromPhotoScreen,
+  CatalogSearch: CatalogSearchScreen,
+};

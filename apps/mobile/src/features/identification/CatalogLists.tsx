@@ -1,0 +1,145 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { CatalogProduct, Category } from '@worthrobe/contract';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { describeError, isConnectionError } from '../../api';
+import {
+  Divider,
+  EmptyState,
+  ErrorState,
+  LIST_CONTENT_STYLE,
+  ListRow,
+  SkeletonRows,
+} from '../../components';
+import { useApiQuery } from '../../sync';
+import { PieceImage } from '../pieces/PieceImage';
+
+export type CatalogFilter = {
+  category?: Category;
+  brand?: string;
+  model?: string;
+};
+
+interface CatalogListProps<Item> {
+  query: UseQueryResult;
+  items: readonly Item[] | undefined;
+  renderRow: (item: Item) => ReactElement;
+}
+
+function CatalogListPlaceholder({ query }: { query: UseQueryResult }): ReactElement {
+  if (query.isPending) return <SkeletonRows rowCount={6} />;
+  if (query.isError) {
+    return (
+      <ErrorState
+        message={describeError(query.error)}
+        isOffline={isConnectionError(query.error)}
+        onRetry={() => void query.refetch()}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="Not in the catalog"
+      message="Try fewer words, or enter the details by hand. Your photos are kept."
+    />
+  );
+}
+
+function CatalogList<Item>({ query, items = [], renderRow }: CatalogListProps<Item>): ReactElement {
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'on-drag',
+    contentContainerStyle: LIST_CONTENT_STYLE,
+  } as const;
+  return items.length === 0 ? (
+    <ScrollView {...scrollProps}>
+      <CatalogListPlaceholder query={query} />
+    </ScrollView>
+  ) : (
+    <FlashList
+      {...scrollProps}
+      data={items}
+      renderItem={({ item }) => renderRow(item)}
+      ItemSeparatorComponent={Divider}
+    />
+  );
+}
+
+interface BrandListProps {
+  category: Category;
+  /** The brand read in the photos, which is listed first. */
+  recognizedBrand?: string | null;
+  onSelect: (brand: string) => void;
+}
+
+export function BrandList({ category, recognizedBrand, onSelect }: BrandListProps): ReactElement {
+  const query = useApiQuery('listBrands', { query: { category } });
+  const brands = query.data?.brands ?? [];
+  return (
+    <CatalogList
+      query={query}
+      items={[
+        ...brands.filter((brand) => brand === recognizedBrand),
+        ...brands.filter((brand) => brand !== recognizedBrand),
+      ]}
+      renderRow={(brand) => (
+        <ListRow
+          isFlush
+          title={brand}
+          value={brand === recognizedBrand ? 'In your photo' : undefined}
+          onPress={() => onSelect(brand)}
+        />
+      )}
+    />
+  );
+}
+
+interface ModelListProps {
+  category: Category;
+  brand: string;
+  onSelect: (model: string) => void;
+}
+
+export function ModelList({ category, brand, onSelect }: ModelListProps): ReactElement {
+  const query = useApiQuery('listModels', { query: { category, brand } });
+  return (
+    <CatalogList
+      query={query}
+      items={query.data?.models}
+      renderRow={(model) => <ListRow isFlush title={model} onPress={() => onSelect(model)} />}
+    />
+  );
+}
+
+interface ProductListProps {
+  filter: CatalogFilter & { search?: string };
+  /** The colors in the photos. Products in these colors are listed first. */
+  colors?: string[];
+  onSelect: (product: CatalogProduct) => void;
+}
+
+export function ProductList({ filter, colors, onSelect }: ProductListProps): ReactElement {
+  const query = useApiQuery(
+    'searchProducts',
+    { query: { ...filter, colors: colors?.join() } },
+    { placeholderData: (previousData) => previousData },
+  );
+  return (
+    <CatalogList
+      query={query}
+      items={query.data?.products}
+      renderRow={(product) => (
+        <ListRow
+          isFlush
+          leading={<PieceImage piece={product} size={52} />}
+          title={product.name}
+          subtitle={[product.brand, product.styleCode].filter(Boolean).join(' · ')}
+          onPress={() => onSelect(product)}
+        />
+      )}
+    />
+  );
+}
