@@ -28,6 +28,22 @@ CREATE TABLE "closets" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"closet_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "closet_refreshes" (
 	"closet_id" uuid PRIMARY KEY NOT NULL,
 	"run_id" uuid NOT NULL,
@@ -110,6 +126,91 @@ CREATE TABLE "value_snapshots" (
 	"limited_count" integer NOT NULL,
 	"unconfirmed_count" integer NOT NULL,
 	CONSTRAINT "value_snapshots_closetId_date_unique" UNIQUE("closet_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "import_batches" (
+	"owner_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"batch_index" integer NOT NULL,
+	"file_name" text NOT NULL,
+	"content_hash" text NOT NULL,
+	"piece_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "import_batches_owner_id_import_id_batch_index_pk" PRIMARY KEY("owner_id","import_id","batch_index")
+);
+--> statement-breakpoint
+CREATE TABLE "catalog_versions" (
+	"content_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"product_id" uuid NOT NULL,
+	"origin" text NOT NULL,
+	"identity_hash" text NOT NULL,
+	"site_id" uuid,
+	"url" text NOT NULL,
+	"url_hash" text,
+	"title" text NOT NULL,
+	"image_url" text,
+	"price_cents" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"price_type" text NOT NULL,
+	"is_sale" boolean NOT NULL,
+	"price_confirmed" boolean NOT NULL,
+	"price_date" date,
+	"sort_date" date NOT NULL,
+	"size" text,
+	"fit_size" text,
+	"condition" text,
+	"wear" text NOT NULL,
+	"observed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "listings_identityHash_unique" UNIQUE("identity_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"identity_hash" text NOT NULL,
+	"name" text NOT NULL,
+	"brand" text,
+	"brand_key" text,
+	"model" text,
+	"colorway" text,
+	"style_code" text,
+	"category" text NOT NULL,
+	"colors" text[] NOT NULL,
+	"features" jsonb NOT NULL,
+	"search_keys" text[] NOT NULL,
+	"catalog_text" text,
+	"is_seeded" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "products_identityHash_unique" UNIQUE("identity_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "site_pages" (
+	"url_hash" text PRIMARY KEY NOT NULL,
+	"site_id" uuid NOT NULL,
+	"url" text NOT NULL,
+	"title" text NOT NULL,
+	"search_keys" text[] NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"fetched_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"origin" text NOT NULL,
+	"sitemap_url" text,
+	"robots_text" text NOT NULL,
+	"robots_fetched_at" timestamp (3) with time zone NOT NULL,
+	"next_fetch_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sites_origin_unique" UNIQUE("origin")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -197,11 +298,20 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closets" ADD CONSTRAINT "closets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closet_refreshes" ADD CONSTRAINT "closet_refreshes_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "research_states" ADD CONSTRAINT "research_states_piece_id_pieces_id_fk" FOREIGN KEY ("piece_id") REFERENCES "public"."pieces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_piece_id_pieces_id_fk" FOREIGN KEY ("piece_id") REFERENCES "public"."pieces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "piece_value_periods" ADD CONSTRAINT "piece_value_periods_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "value_snapshots" ADD CONSTRAINT "value_snapshots_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_pages" ADD CONSTRAINT "site_pages_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -213,12 +323,26 @@ ALTER TABLE "pieces" ADD CONSTRAINT "pieces_saved_from_piece_id_pieces_id_fk" FO
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "closets_owner_id_index" ON "closets" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "blocks_blocker_id_blocked_id_index" ON "blocks" USING btree ("blocker_id","blocked_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_closet_id_reporter_id_index" ON "reports" USING btree ("closet_id","reporter_id") WHERE "reports"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_closet_id_index" ON "reports" USING btree ("closet_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "research_states_product_keys_index" ON "research_states" USING gin ("product_keys");--> statement-breakpoint
 CREATE INDEX "sources_piece_id_index" ON "sources" USING btree ("piece_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sources_piece_id_url_hash_index" ON "sources" USING btree ("piece_id","url_hash") WHERE "sources"."origin" = 'user';--> statement-breakpoint
 CREATE INDEX "sources_listing_id_index" ON "sources" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "sources_created_at_index" ON "sources" USING btree ("created_at") WHERE "sources"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "piece_value_periods_closet_id_end_date_index" ON "piece_value_periods" USING btree ("closet_id","end_date");--> statement-breakpoint
+CREATE INDEX "import_batches_owner_id_content_hash_index" ON "import_batches" USING btree ("owner_id","content_hash");--> statement-breakpoint
+CREATE INDEX "listings_newest_index" ON "listings" USING btree ("product_id","is_sale","wear","sort_date","identity_hash");--> statement-breakpoint
+CREATE INDEX "listings_newest_of_size_index" ON "listings" USING btree ("product_id","fit_size","wear","sort_date","identity_hash") WHERE "listings"."is_sale";--> statement-breakpoint
+CREATE INDEX "listings_site_id_index" ON "listings" USING btree ("site_id") WHERE "listings"."site_id" is not null;--> statement-breakpoint
+CREATE INDEX "products_search_keys_index" ON "products" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "products_catalog_index" ON "products" USING btree ("brand_key") WHERE "products"."catalog_text" is not null;--> statement-breakpoint
+CREATE INDEX "site_pages_search_keys_index" ON "site_pages" USING gin ("search_keys");--> statement-breakpoint
+CREATE INDEX "site_pages_site_id_index" ON "site_pages" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_source_id_index" ON "audit_entries" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_moderator_id_index" ON "audit_entries" USING btree ("moderator_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_user_id_index" ON "audit_entries" USING btree ("target_user_id");--> statement-breakpoint
