@@ -1,1 +1,3 @@
-export const historyTabs = {};
+import { HistoryScreen } from '../../screens/HistoryScreen';
+
+export const historyTabs = { History: HistoryScreen };

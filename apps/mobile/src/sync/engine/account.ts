@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/query-core';
 import type { SyncPage, User } from '@worthrobe/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { hasErrorCode } from '../../api/api-error';
 import type { ApiClient } from '../../api/api-types';
 import type { Device } from '../../device/device';
 import { selectIsOnline, type ConnectivityStore } from '../../state/connectivity-store';
@@ -51,15 +52,20 @@ export async function openAccount(user: User, dependencies: AccountDependencies)
     });
   }
 
-  /** Once per time zone and launch, so that two phones in different zones do not keep alternating. */
-  function reportTimeZone(): void {
+  /**
+   * Precedes the outbox, because the server checks dates against the owner's day. Each zone is
+   * reported once per launch, so that two phones in different zones do not keep alternating.
+   */
+  async function reportTimeZone(): Promise<void> {
     const timeZone = device.getTimeZone();
     if (timeZone === reportedTimeZone) return;
+    if (timeZone !== engine.getView().user.timeZone) {
+      await client.call('updateCurrentUser', { body: { timeZone } }).catch((error: unknown) => {
+        // A zone that the server does not know must not stop the sync.
+        if (!hasErrorCode(error, 'invalid_request')) throw error;
+      });
+    }
     reportedTimeZone = timeZone;
-    if (timeZone === engine.getView().user.timeZone) return;
-    client.call('updateCurrentUser', { body: { timeZone } }).catch(() => {
-      // The next launch reports it again; until then snapshots use the previous zone.
-    });
   }
 
   async function prefetchThumbnail(photoKey: string): Promise<boolean> {
@@ -89,11 +95,8 @@ export async function openAccount(user: User, dependencies: AccountDependencies)
     engine,
     connectivityStore,
     reportError,
-    onSynced() {
-      if (!isOpen) return;
-      reportTimeZone();
-      thumbnailPrefetcher.run().catch(reportError);
-    },
+    prepareSync: reportTimeZone,
+    onSynced: () => void thumbnailPrefetcher.run().catch(reportError),
   });
 
   const selectedClosetId = await databases.cache.getItem(SELECTED_CLOSET_KEY);

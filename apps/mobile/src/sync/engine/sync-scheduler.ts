@@ -26,6 +26,7 @@ export interface SyncScheduler {
 interface SyncSchedulerOptions {
   engine: AccountEngine;
   connectivityStore: ConnectivityStore;
+  prepareSync: () => Promise<void>;
   onSynced: () => void;
   reportError: (error: unknown) => void;
 }
@@ -42,7 +43,7 @@ export function computePollDelayMs(pollCount: number, view: Pick<AccountView, 'p
 }
 
 export function createSyncScheduler(options: SyncSchedulerOptions): SyncScheduler {
-  const { engine, connectivityStore, onSynced, reportError } = options;
+  const { engine, connectivityStore, prepareSync, onSynced, reportError } = options;
   const activityStore = createStore<SyncActivity>(() => ({ isSyncing: false, error: null }));
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let pollCount = 0;
@@ -66,6 +67,7 @@ export function createSyncScheduler(options: SyncSchedulerOptions): SyncSchedule
   async function runSync(): Promise<void> {
     engine.uploadPhotos().catch(reportUnexpectedError);
     try {
+      await prepareSync();
       await engine.syncChanges();
       activityStore.setState({ error: null });
       onSynced();

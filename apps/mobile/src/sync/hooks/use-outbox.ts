@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { SyncActivity } from '../engine/sync-scheduler';
 import type { OutboxEntry } from '../outbox/outbox-entry';
@@ -45,9 +44,4 @@ export function usePendingChangeCount(): number {
 
 export function useOutboxEntries(): readonly OutboxEntry[] {
   return useAccountView((view) => view.outboxEntries) ?? NO_ENTRIES;
-}
-
-export function useRejectedEntries(): OutboxEntry[] {
-  const entries = useOutboxEntries();
-  return useMemo(() => entries.filter((entry) => entry.status === 'rejected'), [entries]);
 }

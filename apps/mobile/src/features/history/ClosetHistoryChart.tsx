@@ -1,0 +1,78 @@
+import { historyRangeSchema, type ClosetHistory, type HistoryRange } from '@worthrobe/contract';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { InlineAlert, SegmentedControl, Stack, Text } from '../../components';
+import { useSelectedDay } from './chart/use-selected-day';
+import { ValueChart } from './chart/ValueChart';
+import { EvidenceCounts } from './EvidenceCounts';
+import { MovementBreakdown } from './MovementBreakdown';
+import { SnapshotReadout } from './SnapshotReadout';
+import { selectRangeSnapshots, toChartPoint } from './use-closet-history';
+
+export const CLOSET_CHART_HEIGHT = 200;
+
+const RANGE_NAMES: Record<HistoryRange, string> = {
+  '1M': '1M, one month',
+  '6M': '6M, six months',
+  '1Y': '1Y, one year',
+  All: 'All time',
+};
+const RANGE_OPTIONS = historyRangeSchema.options.map((range) => ({
+  value: range,
+  label: range,
+  accessibilityLabel: RANGE_NAMES[range],
+}));
+
+interface ClosetHistoryChartProps {
+  closetName: string;
+  /** Has at least one snapshot. */
+  history: ClosetHistory;
+}
+
+export function ClosetHistoryChart({ closetName, history }: ClosetHistoryChartProps): ReactElement {
+  const [range, setRange] = useState<HistoryRange>('6M');
+  const snapshots = useMemo(() => selectRangeSnapshots(history, range), [history, range]);
+  const points = useMemo(() => snapshots.map(toChartPoint), [snapshots]);
+  const selection = useSelectedDay(points);
+  const snapshot = snapshots[selection.selectedIndex] ?? history.snapshots.at(-1);
+  const { movement } = history.ranges[range];
+
+  function changeRange(nextRange: HistoryRange): void {
+    selection.onSelect(null);
+    setRange(nextRange);
+  }
+
+  return (
+    <>
+      {snapshot ? <SnapshotReadout closetName={closetName} snapshot={snapshot} /> : null}
+      {points.some((point) => point.estimateCents !== null) ? (
+        <ValueChart points={points} height={CLOSET_CHART_HEIGHT} {...selection} />
+      ) : (
+        <Stack align="center" justify="center" style={styles.emptyRange}>
+          <Text color="textSecondary" align="center">
+            Nothing was valued in this period.
+          </Text>
+        </Stack>
+      )}
+      <Stack gap="sm">
+        <SegmentedControl
+          label="Period"
+          options={RANGE_OPTIONS}
+          value={range}
+          onChange={changeRange}
+        />
+        {snapshot ? <EvidenceCounts counts={snapshot} /> : null}
+      </Stack>
+      {movement ? <MovementBreakdown movement={movement} /> : null}
+      <InlineAlert
+        message={
+          history.snapshots.length === 1
+            ? 'This is your first snapshot. One is added each day, so the line starts tomorrow.'
+            : 'The dashed line is what you paid. A snapshot is taken once a day, so changes since then appear in the next one.'
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ emptyRange: { minHeight: CLOSET_CHART_HEIGHT } });

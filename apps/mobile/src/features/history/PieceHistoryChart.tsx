@@ -1,0 +1,93 @@
+import type { Piece, PieceValue } from '@worthrobe/contract';
+import { formatDate, formatMoney, MISSING_VALUE } from '@worthrobe/valuation';
+import type { ReactElement } from 'react';
+import { describeError, hasErrorCode, isConnectionError } from '../../api';
+import { Button, Row, Section, Skeleton, Stack, Text } from '../../components';
+import { useApiQuery } from '../../sync';
+import { ConfidenceBadge, UnconfirmedBadge } from '../estimates/EvidenceBadges';
+import { useSelectedDay } from './chart/use-selected-day';
+import { ValueChart } from './chart/ValueChart';
+import { describePaid } from './describe-paid';
+import { HISTORY_QUERY_OPTIONS } from './use-closet-history';
+
+const CHART_HEIGHT = 130;
+
+function PieceValueChart({ values }: { values: PieceValue[] }): ReactElement | null {
+  const selection = useSelectedDay(values);
+  const value = values[selection.selectedIndex];
+  if (value === undefined) return null;
+
+  const { date, estimateCents, paidCents, isPaidApproximate } = value;
+  return (
+    <Stack gap="sm">
+      <Row gap="sm" wrap>
+        <Text variant="subheading">
+          {estimateCents === null ? MISSING_VALUE : formatMoney(estimateCents)}
+        </Text>
+        <Text variant="footnote" color="textSecondary">
+          {formatDate(date)}
+          {paidCents === null ? '' : ` · ${describePaid(paidCents, isPaidApproximate)}`}
+        </Text>
+      </Row>
+      <ValueChart points={values} height={CHART_HEIGHT} {...selection} />
+      {estimateCents === null ? null : (
+        <Row gap="xs" wrap>
+          <ConfidenceBadge confidence={value.confidence} />
+          {value.hasUnconfirmedPrice ? <UnconfirmedBadge /> : null}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+export function PieceHistoryChart({
+  piece,
+}: {
+  piece: Pick<Piece, 'id' | 'list'>;
+}): ReactElement | null {
+  const { data, error, refetch } = useApiQuery(
+    'getPieceHistory',
+    { params: { pieceId: piece.id } },
+    HISTORY_QUERY_OPTIONS,
+  );
+  // A piece that was just added is not on the server yet, and has no history either way.
+  const values = hasErrorCode(error, 'not_found') ? [] : data?.values;
+  if (values?.length === 0 && piece.list === 'sold') return null;
+
+  function renderContent(): ReactElement {
+    if (values !== undefined && values.length > 0) return <PieceValueChart values={values} />;
+    if (values !== undefined) {
+      return (
+        <Text variant="footnote" color="textSecondary">
+          No history yet. Once this piece has an estimate, its value is recorded once a day.
+        </Text>
+      );
+    }
+    if (error === null) return <Skeleton height={CHART_HEIGHT} />;
+    return (
+      <Row gap="sm">
+        <Stack fill>
+          <Text variant="footnote" color="textSecondary">
+            {isConnectionError(error)
+              ? 'This history loads when you reconnect.'
+              : describeError(error)}
+          </Text>
+        </Stack>
+        {isConnectionError(error) ? null : (
+          <Button label="Try again" variant="outline" size="small" onPress={() => void refetch()} />
+        )}
+      </Row>
+    );
+  }
+
+  const legend = values?.some((value) => value.paidCents !== null) ? (
+    <Text variant="footnote" color="textSecondary">
+      Dashed: paid
+    </Text>
+  ) : null;
+  return (
+    <Section title="Value history" variant="caption" trailing={legend}>
+      {renderContent()}
+    </Section>
+  );
+}
