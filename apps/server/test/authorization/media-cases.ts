@@ -1,3 +1,5 @@
 import type { AuthorizationCases } from './authorization-case';
 
-export const mediaCases: AuthorizationCases = {};
+export const mediaCases: AuthorizationCases = {
+  uploadPhotos: { kind: 'caller-only' },
+};

@@ -1,0 +1,75 @@
+import { LIMITS } from '@worthrobe/contract';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { ApiError } from '../../http/api-error';
+import {
+  resolveWorkerUrl,
+  type WorkerPools,
+  type WorkerTask,
+} from '../../infrastructure/worker-pool';
+import type encodeHeicVariants from './heic-encoding.worker';
+import { detectImageFormat, type ImageFormat } from './image-format';
+import { encodeVariants, type EncodingResult, type PhotoVariants } from './variant-encoding';
+
+const MAX_CONCURRENT_IMAGE_COUNT = 2;
+const MAX_WAITING_IMAGE_COUNT = 200;
+
+export const CAMERA_FORMATS: readonly ImageFormat[] = ['jpeg', 'heic', 'png', 'webp'];
+export const WEB_FORMATS: readonly ImageFormat[] = [...CAMERA_FORMATS, 'avif', 'gif'];
+
+const heicEncodingTask: WorkerTask<typeof encodeHeicVariants> = {
+  workerUrl: resolveWorkerUrl('heic-encoding', import.meta.url),
+  timeoutMs: 30_000,
+  maxThreadCount: 1,
+  maxQueueLength: MAX_CONCURRENT_IMAGE_COUNT,
+};
+
+const limitConcurrency = pLimit(MAX_CONCURRENT_IMAGE_COUNT);
+
+async function encodeWithSharp(bytes: Uint8Array): Promise<EncodingResult> {
+  // Some cameras write JPEGs that cause harmless warnings, so only errors and truncation fail.
+  const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
+  return encodeVariants(await image.metadata(), () => image.autoOrient());
+}
+
+function assertSizeWithinLimit(fileSizeBytes: number): void {
+  if (fileSizeBytes <= LIMITS.maxPhotoSizeBytes) return;
+  throw new ApiError(
+    'photo_too_large',
+    `fileSizeBytes ${fileSizeBytes} exceeds maxPhotoSizeBytes ${LIMITS.maxPhotoSizeBytes}`,
+  );
+}
+
+/**
+ * Re-encodes an image as upright JPEG variants with no metadata. `readBytes` is called only when
+ * the image's turn comes, so that waiting uploads hold no memory.
+ */
+export async function normalizeImage(
+  workerPools: WorkerPools,
+  readBytes: () => Uint8Array | Promise<Uint8Array>,
+  formats: readonly ImageFormat[],
+): Promise<PhotoVariants> {
+  if (limitConcurrency.pendingCount >= MAX_WAITING_IMAGE_COUNT) {
+    throw new ApiError('service_unavailable', `${MAX_WAITING_IMAGE_COUNT} images are waiting`);
+  }
+  const result = await limitConcurrency(async () => {
+    const bytes = await readBytes();
+    assertSizeWithinLimit(bytes.byteLength);
+    const format = detectImageFormat(bytes);
+    if (format === null || !formats.includes(format)) {
+      throw new ApiError('unsupported_image', `The content is none of ${formats.join(', ')}`);
+    }
+    const encoding =
+      format === 'heic' ? workerPools.run(heicEncodingTask, bytes) : encodeWithSharp(bytes);
+    return encoding.catch((): EncodingResult => ({ status: 'corrupt' }));
+  });
+
+  if (result.status === 'encoded') return result.variants;
+  if (result.status === 'corrupt') {
+    throw new ApiError('corrupt_image', 'The image is truncated or cannot be decoded');
+  }
+  throw new ApiError(
+    'photo_resolution_too_high',
+    `pixelCount ${result.pixelCount} exceeds maxPhotoPixelCount ${LIMITS.maxPhotoPixelCount}`,
+  );
+}

@@ -1,0 +1,73 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import sharp, { type OverlayOptions } from 'sharp';
+import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
+
+const FONT_PATH = fileURLToPath(
+  new URL('../../../mobile/assets/fonts/Geist-SemiBold.ttf', import.meta.url),
+);
+const LABEL_WIDTH = 900;
+const MARGIN = 50;
+const LINE_PITCH = 70;
+const BARCODE_HEIGHT = 200;
+
+export interface LabelPhoto {
+  lines: string[];
+  /** 13 digits with a valid check digit. */
+  barcode?: string;
+  rotationDegrees?: number;
+}
+
+/** Black text on a transparent background, in a bundled font so that every machine draws the same. */
+export function drawText(text: string, fontSize: number): Promise<Buffer> {
+  const font = `Geist SemiBold ${fontSize}`;
+  return sharp({
+    text: { text: text.replaceAll('&', '&amp;'), font, fontfile: FONT_PATH, rgba: true },
+  })
+    .png()
+    .toBuffer();
+}
+
+async function drawBarcode(barcode: string): Promise<Buffer> {
+  const wasmPath = createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm');
+  prepareZXingModule({
+    overrides: { wasmBinary: new Uint8Array(await readFile(wasmPath)).buffer },
+  });
+  const { svg } = await writeBarcode(barcode, { format: 'EAN13', scale: 4 });
+  return sharp(Buffer.from(svg))
+    .resize({ width: 452, height: BARCODE_HEIGHT, fit: 'fill' })
+    .toBuffer();
+}
+
+/** A JPEG of a white label on a cardboard box. */
+export async function drawLabelPhoto({
+  lines,
+  barcode,
+  rotationDegrees = 0,
+}: LabelPhoto): Promise<Buffer> {
+  const overlays: OverlayOptions[] = await Promise.all(
+    lines.map(async (line, index) => ({
+      input: await drawText(line, 44),
+      left: MARGIN,
+      top: MARGIN + index * LINE_PITCH,
+    })),
+  );
+  const textBottom = MARGIN + lines.length * LINE_PITCH;
+  if (barcode !== undefined)
+    overlays.push({ input: await drawBarcode(barcode), left: MARGIN, top: textBottom });
+
+  const height = textBottom + MARGIN + (barcode === undefined ? 0 : BARCODE_HEIGHT);
+  const label = await sharp({
+    create: { width: LABEL_WIDTH, height, channels: 3, background: 'white' },
+  })
+    .composite(overlays)
+    .png()
+    .toBuffer();
+  const background = '#b08a5a';
+  return sharp(label)
+    .rotate(rotationDegrees, { background })
+    .extend({ top: 120, bottom: 120, left: 120, right: 120, background })
+    .jpeg({ quality: 85 })
+    .toBuffer();
+}
