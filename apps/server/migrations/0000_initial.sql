@@ -201,7 +201,6 @@ CREATE TABLE "sites" (
 	"origin" text NOT NULL,
 	"sitemap_url" text,
 	"robots_text" text NOT NULL,
-	"robots_fetched_at" timestamp (3) with time zone NOT NULL,
 	"next_fetch_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sites_origin_unique" UNIQUE("origin")
 );
