@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { dirname } from 'node:path';
 import { createInterface } from 'node:readline';
 
 export interface ServerUrls {
@@ -16,7 +16,7 @@ export interface ServerProcess {
   stop(): Promise<void>;
 }
 
-const SERVER_DIRECTORY = join(__dirname, '../../../server');
+const SERVER_DIRECTORY = dirname(require.resolve('@worthrobe/server/package.json'));
 
 /** Starts the real server and its jobs on a free port, with a temporary database. */
 export async function startServerProcess(args: string[] = []): Promise<ServerProcess> {
