@@ -35,4 +35,5 @@ export * from './ToastHost';
 export * from './Touchable';
 export * from './UnderlinedTabs';
 export * from './use-announcement';
+export * from './use-debounced-value';
 export * from './use-sheet';

@@ -1,10 +1,65 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { PieceList } from '@worthrobe/contract';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { Screen, SkeletonRows } from '../components';
+import { describeError, isConnectionError } from '../api';
+import { ErrorState, IconButton, Screen, Skeleton, SkeletonRows } from '../components';
+import { ClosetList } from '../features/closet/ClosetList';
+import { RefreshAllButton } from '../features/history/RefreshAllButton';
+import { useSelectedCloset, useSyncNow, useSyncStatus } from '../sync';
+import { RADII } from '../theme';
 
-export function ClosetScreen(): ReactElement {
+type ClosetScreenProps = StaticScreenProps<{ list?: PieceList } | undefined>;
+
+export function ClosetScreen({ route }: ClosetScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const closet = useSelectedCloset();
+  const { hasSynced, isSyncing, error } = useSyncStatus();
+  const syncNow = useSyncNow();
+
+  // Totals over a partly loaded closet would be wrong.
+  if (closet === null || !hasSynced) {
+    return (
+      <Screen title="Closet" isTab>
+        {error && !isSyncing ? (
+          <ErrorState
+            isOffline={isConnectionError(error)}
+            message={
+              isConnectionError(error)
+                ? 'Connect once to load your closet. After that it works offline.'
+                : describeError(error)
+            }
+            onRetry={syncNow}
+          />
+        ) : (
+          <>
+            <Skeleton height={200} radius={RADII.card} />
+            <SkeletonRows />
+          </>
+        )}
+      </Screen>
+    );
+  }
+
+  const actions = (
+    <>
+      <RefreshAllButton closetId={closet.id} />
+      <IconButton
+        icon={Share}
+        label="Share this closet"
+        onPress={() => navigation.navigate('ShareCard', {})}
+      />
+    </>
+  );
+
   return (
-    <Screen title="Closet" isTab>
-      <SkeletonRows />
+    <Screen title={closet.name} actions={actions} isTab isScrollable={false}>
+      <ClosetList
+        key={closet.id}
+        closetId={closet.id}
+        list={route.params?.list ?? 'owned'}
+        onListChange={(list) => navigation.navigate('Tabs', { screen: 'Closet', params: { list } })}
+      />
     </Screen>
   );
 }

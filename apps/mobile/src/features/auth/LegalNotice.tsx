@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Row, Stack, Text, Touchable } from '../../components';
 import { useApiQuery } from '../../sync';
+import { useOpenLink } from '../evidence/use-open-link';
 
 /** Links to the terms and the privacy policy that the server's operator has set. */
 export function LegalNotice(): ReactElement {
+  const openLink = useOpenLink();
   const { data: serverInfo } = useApiQuery('getServerInfo', {});
   const links = [
     { label: 'Terms', url: serverInfo?.termsUrl },
@@ -20,7 +22,7 @@ export function LegalNotice(): ReactElement {
       </Text>
       <Row gap="lg" justify="center" wrap>
         {links.map(({ label, url }) => (
-          <Touchable key={label} role="link" onPress={() => void Linking.openURL(url)}>
+          <Touchable key={label} role="link" onPress={() => openLink(url)}>
             <Text variant="footnote" color="textSecondary" align="center" style={styles.link}>
               {label}
             </Text>

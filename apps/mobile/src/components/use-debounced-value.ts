@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react';
+
+const TYPING_PAUSE_MS = 250;
+
+export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_PAUSE_MS): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PieceList } from '@worthrobe/contract';
+import Camera from 'lucide-react-native/icons/camera';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, ButtonRow, EmptyState, Row } from '../../components';
+import { PieceImage } from '../pieces/PieceImage';
+
+function IllustrationFan(): ReactElement {
+  return (
+    <Row>
+      <PieceImage piece={{ category: 'watch', name: 'green gold' }} size={68} style={styles.left} />
+      <PieceImage piece={{ category: 'sneakers', name: 'red' }} size={84} style={styles.middle} />
+      <PieceImage piece={{ category: 'bag', name: 'brown' }} size={68} style={styles.right} />
+    </Row>
+  );
+}
+
+export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
+  const navigation = useNavigation();
+  const enterByHand = (formList: 'owned' | 'wishlist'): ReactElement => (
+    <Button
+      label="Enter by hand"
+      variant="plain"
+      onPress={() => navigation.navigate('PieceForm', { prefill: { list: formList } })}
+    />
+  );
+
+  if (list === 'sold') {
+    return (
+      <EmptyState
+        illustration={<PieceImage piece={{ category: 'other', name: 'brown' }} size={84} />}
+        title="Nothing sold yet"
+        message="Open an owned piece and tap Mark sold to see what you really made."
+      >
+        <Button
+          label="See owned pieces"
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Closet', params: { list: 'owned' } })
+          }
+        />
+      </EmptyState>
+    );
+  }
+
+  if (list === 'wishlist') {
+    return (
+      <EmptyState
+        illustration={<PieceImage piece={{ category: 'jewelry', name: 'teal' }} size={84} />}
+        title="Your wishlist is empty"
+        message="Follow the price of a piece before you buy it."
+      >
+        <Button
+          label="Browse public closets"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Discover' })}
+        />
+        {enterByHand('wishlist')}
+      </EmptyState>
+    );
+  }
+
+  return (
+    <EmptyState
+      illustration={<IllustrationFan />}
+      title="Add your first piece"
+      message="Start from a photo of its label, or from a link to a product page."
+    >
+      <ButtonRow>
+        <Button label="Photo" icon={Camera} onPress={() => navigation.navigate('AddFromPhoto')} />
+        <Button
+          label="Link"
+          icon={Link}
+          variant="secondary"
+          onPress={() => navigation.navigate('AddFromLink')}
+        />
+      </ButtonRow>
+      {enterByHand('owned')}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  left: { marginRight: -10, transform: [{ rotate: '-10deg' }] },
+  middle: { zIndex: 1 },
+  right: { marginLeft: -10, transform: [{ rotate: '10deg' }] },
+});

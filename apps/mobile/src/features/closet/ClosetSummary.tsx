@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Piece, PieceList } from '@worthrobe/contract';
+import {
+  computeClosetTotals,
+  computeEstimateTotals,
+  computeSoldTotals,
+  describeValuedCount,
+  formatCount,
+  formatMoney,
+  formatPercent,
+  formatSignedMoney,
+  MISSING_VALUE,
+} from '@worthrobe/valuation';
+import { memo, type ReactElement } from 'react';
+import type { Statistic } from '../../components';
+import { getProfitColor } from '../estimates/ProfitText';
+import { ClosetSparkline } from '../history/ClosetSparkline';
+import { APPROXIMATE_LABEL } from '../pieces/piece-text';
+import { SummaryCard } from './SummaryCard';
+
+interface SummaryProps {
+  closetId: string;
+  /** Every piece of the closet. */
+  pieces: readonly Piece[];
+}
+
+/** With no piece counted, a zero would read as a real total. */
+function hideValuesUnless(hasValues: boolean, statistics: Statistic[]): Statistic[] {
+  if (hasValues) return statistics;
+  return statistics.map(({ label }) => ({ label, value: MISSING_VALUE, color: 'textSecondary' }));
+}
+
+function OwnedSummary({ closetId, pieces }: SummaryProps): ReactElement {
+  const navigation = useNavigation();
+  const totals = computeClosetTotals(pieces);
+  const hasValues = totals.valuedCount > 0;
+  const color = getProfitColor(totals.differenceCents);
+  return (
+    <SummaryCard
+      caption="Total estimate"
+      figure={hasValues ? formatMoney(totals.totalEstimateCents) : null}
+      coverage={describeValuedCount(totals)}
+      onPress={totals.pieceCount > 0 ? () => navigation.navigate('NeedsAttention') : undefined}
+      chart={<ClosetSparkline closetId={closetId} />}
+      statistics={hideValuesUnless(hasValues, [
+        {
+          label: 'Paid',
+          value: formatMoney(totals.totalPaidCents),
+          detail: totals.isPaidApproximate ? APPROXIMATE_LABEL : undefined,
+        },
+        { label: 'Difference', value: formatSignedMoney(totals.differenceCents), color },
+        { label: 'Change', value: formatPercent(totals.percent), color },
+      ])}
+      evidence={totals}
+      note="These are estimates, not realized profit."
+    />
+  );
+}
+
+function SoldSummary({ pieces }: SummaryProps): ReactElement {
+  const totals = computeSoldTotals(pieces);
+  const hasValues = totals.countedCount > 0;
+  const color = getProfitColor(totals.differenceCents);
+  const result = totals.differenceCents < 0 ? 'Realized loss' : 'Realized profit';
+  return (
+    <SummaryCard
+      caption={totals.isApproximate ? `${result}, ${APPROXIMATE_LABEL}` : result}
+      figure={hasValues ? formatSignedMoney(totals.differenceCents) : null}
+      figureColor={color}
+      coverage={`${totals.countedCount} of ${formatCount(totals.pieceCount, 'sale')} counted`}
+      statistics={hideValuesUnless(hasValues, [
+        { label: 'Paid', value: formatMoney(totals.totalPaidCents) },
+        { label: 'After fees', value: formatMoney(totals.totalNetCents) },
+        { label: 'Change', value: formatPercent(totals.percent), color },
+      ])}
+      note={
+        totals.countedCount < totals.pieceCount
+          ? 'A sale counts once its price and what you paid are both known in USD.'
+          : 'Sold pieces are not part of your estimate.'
+      }
+    />
+  );
+}
+
+function WishlistSummary({ pieces }: SummaryProps): ReactElement {
+  const totals = computeEstimateTotals(pieces.filter((piece) => piece.list === 'wishlist'));
+  return (
+    <SummaryCard
+      caption="Wishlist estimate"
+      figure={totals.valuedCount > 0 ? formatMoney(totals.totalEstimateCents) : null}
+      coverage={describeValuedCount(totals)}
+      evidence={totals}
+      note="Wishlist pieces are not part of your totals."
+    />
+  );
+}
+
+const SUMMARIES = { owned: OwnedSummary, sold: SoldSummary, wishlist: WishlistSummary };
+
+export const ClosetSummary = memo(function ClosetSummary({
+  list,
+  ...summaryProps
+}: SummaryProps & { list: PieceList }): ReactElement {
+  const Summary = SUMMARIES[list];
+  return <Summary {...summaryProps} />;
+});

@@ -1,0 +1,172 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { Piece, SaleInput, UsdValue } from '@worthrobe/contract';
+import {
+  computeProfit,
+  isApproximate,
+  MISSING_VALUE,
+  toLocalCalendarDate,
+} from '@worthrobe/valuation';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import {
+  Button,
+  FieldRow,
+  FormDateField,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useDiscardGuard,
+} from '../../components';
+import { useWrites } from '../../sync';
+import { ProfitText } from '../estimates/ProfitText';
+import { parseAmount } from '../money/amount-input';
+import { FormUsdValueField } from '../money/FormUsdValueField';
+import { FormCurrencyField, FormMoneyField } from '../money/MoneyFields';
+import { useUsdConversion } from '../money/use-usd-conversion';
+import { APPROXIMATE_LABEL, describePaid } from '../pieces/piece-text';
+import { PieceImage } from '../pieces/PieceImage';
+import { useSaveChange } from '../pieces/use-save-change';
+import {
+  createSaleFormSchema,
+  createSaleFormValues,
+  type SaleFormValues,
+} from './sale-form-schema';
+
+/** Null while the price is blank or either amount is invalid. */
+function parseNetCents({ price, fees, currency }: SaleFormValues): number | null {
+  const priceCents = parseAmount(price, currency).cents;
+  const feesResult = parseAmount(fees, currency);
+  return priceCents === null || feesResult.error ? null : priceCents - (feesResult.cents ?? 0);
+}
+
+function RealizedResult({
+  paidUsd,
+  netUsd,
+}: Record<'paidUsd' | 'netUsd', UsdValue | null>): ReactElement {
+  const profit = paidUsd && netUsd ? computeProfit(paidUsd.cents, netUsd.cents) : null;
+  const isEstimated = isApproximate(paidUsd) || isApproximate(netUsd);
+  return (
+    <Row gap="md" justify="space-between" wrap accessible>
+      <Stack>
+        <Text variant="caption">{isEstimated ? `Realized, ${APPROXIMATE_LABEL}` : 'Realized'}</Text>
+        <Text variant="footnote" color="textSecondary">
+          {paidUsd ? 'Sale price − fees − paid' : 'Needs the price paid'}
+        </Text>
+      </Stack>
+      {profit ? (
+        <Row gap="sm" align="baseline">
+          <ProfitText profit={profit} unit="usd" variant="heading" />
+          <ProfitText profit={profit} unit="percent" />
+        </Row>
+      ) : (
+        <Text variant="heading" color="textSecondary">
+          {MISSING_VALUE}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function SaleEditor({ piece }: { piece: Piece }): ReactElement {
+  const navigation = useNavigation();
+  const writes = useWrites();
+  const saveChange = useSaveChange();
+  const today = toLocalCalendarDate(new Date());
+  const [sale] = useState(piece.sale);
+  const form = useForm({
+    resolver: zodResolver(createSaleFormSchema(today, piece.purchaseDate)),
+    defaultValues: createSaleFormValues(sale, today),
+  });
+  const { control } = form;
+  const guard = useDiscardGuard(form.formState.isDirty);
+
+  const values = useWatch({ control, compute: (formValues: SaleFormValues) => formValues });
+  const { currency } = values;
+  const payment = { cents: parseNetCents(values), currency, date: values.saleDate };
+  const conversion = useUsdConversion(
+    payment,
+    sale && {
+      cents: sale.salePriceCents - sale.feesCents,
+      currency: sale.currency,
+      date: sale.saleDate,
+      usdValue: sale.netUsd,
+    },
+  );
+  const correctionCents = parseAmount(values.usdValue ?? '', 'USD').cents;
+  const netUsd: UsdValue | null =
+    correctionCents === null
+      ? conversion.usdValue
+      : { cents: correctionCents, basis: 'owner', rateDate: null };
+
+  async function saveSale(saleInput: SaleInput): Promise<void> {
+    const message = sale ? 'Sale updated.' : 'Moved to Sold.';
+    if (!(await saveChange(writes.saveSale(piece.id, saleInput), { message }))) return;
+    guard.allowLeaving();
+    navigation.goBack();
+  }
+
+  const footer = (
+    <Stack gap="md">
+      <RealizedResult paidUsd={piece.paidUsd} netUsd={netUsd} />
+      <Button
+        label="Save sale"
+        disabled={form.formState.isSubmitting}
+        onPress={form.handleSubmit(saveSale)}
+      />
+    </Stack>
+  );
+
+  return (
+    <Screen title={sale ? 'Edit sale' : 'Mark sold'} footer={footer}>
+      <Row gap="md">
+        <PieceImage piece={piece} size={56} />
+        <Stack fill>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {piece.name}
+          </Text>
+          <Text variant="footnote" color="textSecondary">
+            {describePaid(piece)}
+          </Text>
+        </Stack>
+      </Row>
+      <FieldRow>
+        <FormMoneyField
+          control={control}
+          name="price"
+          label="Sale price"
+          currency={currency}
+          autoFocus={sale === null}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('fees')}
+        />
+        <FormCurrencyField control={control} name="currency" />
+      </FieldRow>
+      <FormMoneyField
+        control={control}
+        name="fees"
+        label="Fees"
+        currency={currency}
+        placeholder="0"
+        hint="Marketplace, payment and shipping costs."
+      />
+      <FormDateField
+        control={control}
+        name="saleDate"
+        label="Sale date"
+        minimumDate={piece.purchaseDate ?? undefined}
+        maximumDate={today}
+      />
+      <FormUsdValueField
+        control={control}
+        name="usdValue"
+        label="After fees, in USD"
+        payment={payment}
+        conversion={conversion}
+      />
+      {guard.element}
+    </Screen>
+  );
+}
