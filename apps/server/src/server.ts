@@ -15,9 +15,13 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+export async function initializeModules(dependencies: Dependencies): Promise<void> {
+  for (const serverModule of serverModules) await serverModule.initialize?.(dependencies);
+}
+
 export async function prepareDatabase(dependencies: Dependencies): Promise<void> {
   await migrateDatabase(dependencies.database, dependencies.logger);
-  for (const serverModule of serverModules) await serverModule.initialize?.(dependencies);
+  await initializeModules(dependencies);
 }
 
 async function startHttpServer(dependencies: Dependencies): Promise<ServerType> {

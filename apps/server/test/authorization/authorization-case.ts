@@ -10,13 +10,17 @@ export interface AuthorizationFixture {
   piece: Piece;
 }
 
+type RequestBuilder = (fixture: AuthorizationFixture) => RawRequest | Promise<RawRequest>;
+
 export type AuthorizationCase =
   /** Needs no token. */
   | { kind: 'public' }
   /** The request names no resource of another user, so it has no non-owner. */
   | { kind: 'caller-only' }
   /** Any other user gets 404 for the request, which succeeds for the owner. */
-  | { kind: 'owner'; buildRequest(fixture: AuthorizationFixture): RawRequest | Promise<RawRequest> }
+  | { kind: 'owner'; buildRequest: RequestBuilder }
+  /** Another user gets 404 for the request until the owner makes the closet public. */
+  | { kind: 'public-closet'; buildRequest: RequestBuilder }
   /** A collector gets 403. */
   | { kind: 'moderator' };
 

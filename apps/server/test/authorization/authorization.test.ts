@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { endpoints, type Endpoint, type EndpointName } from '@worthrobe/contract';
 import { describe, expect, it } from 'vitest';
 import { routes } from '../../src/module-registry';
+import { changeCloset } from '../support/public-closet';
 import type { TestAccount } from '../support/test-account';
 import type { RawRequest } from '../support/test-client';
 import { startTestServer } from '../support/test-server';
@@ -13,6 +14,7 @@ const ACCESS_BY_KIND = {
   public: 'public',
   'caller-only': 'user',
   owner: 'user',
+  'public-closet': 'user',
   moderator: 'moderator',
 };
 
@@ -35,7 +37,9 @@ async function buildOwnerRequest(
   name: EndpointName,
 ): Promise<{ owner: TestAccount; request: RawRequest }> {
   const authorizationCase = authorizationCases[name];
-  if (authorizationCase?.kind !== 'owner') throw new Error(`${name} has no owner case`);
+  if (!authorizationCase || !('buildRequest' in authorizationCase)) {
+    throw new Error(`The case of ${name} builds no request`);
+  }
   const owner = await server.createAccount({ membership: 'member' });
   const piece = await owner.createPiece();
   return { owner, request: await authorizationCase.buildRequest({ server, owner, piece }) };
@@ -75,6 +79,26 @@ describe("a request for another user's resource", () => {
     const { owner, request } = await buildOwnerRequest(name);
 
     expect((await owner.send(name, request)).status).toBe(200);
+  });
+});
+
+describe('a request for a public view', () => {
+  it.each(listNamesOfKind('public-closet'))(
+    'gets 404 from %s for a private closet',
+    async (name) => {
+      const { request } = await buildOwnerRequest(name);
+      const viewer = await server.createAccount({ role: 'moderator' });
+
+      expect((await viewer.send(name, request)).status).toBe(404);
+    },
+  );
+
+  it.each(listNamesOfKind('public-closet'))('succeeds in %s for a public closet', async (name) => {
+    const { owner, request } = await buildOwnerRequest(name);
+    await changeCloset(owner, { visibility: 'public' });
+    const viewer = await server.createAccount();
+
+    expect((await viewer.send(name, request)).status).toBe(200);
   });
 });
 

@@ -15,7 +15,7 @@ import { createLogger } from '../../src/infrastructure/logger';
 import type { Mail } from '../../src/infrastructure/mailer';
 import { jobHandlers } from '../../src/module-registry';
 import type { NewAccount } from '../../src/modules/auth/accounts';
-import { prepareDatabase } from '../../src/server';
+import { initializeModules } from '../../src/server';
 import { createTemporaryEnvironment } from './temporary-environment';
 import { createTestAccount, type TestAccount } from './test-account';
 import { createTestClient, type TestClient } from './test-client';
@@ -92,7 +92,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     await closeDependencies(dependencies);
     await environment.remove();
   });
-  await prepareDatabase(dependencies);
+  await initializeModules(dependencies);
 
   const app = createApp(dependencies);
   async function fetchPath(path: string, init?: RequestInit): Promise<Response> {

@@ -1,5 +1,5 @@
 import { endpoints } from '@worthrobe/contract';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { defineRoute } from '../../http/route';
 import type { ServerModule } from '../../http/server-module';
 import { handleJob, scheduleJob } from '../../infrastructure/job-queue';
@@ -10,7 +10,7 @@ import { deleteAbandonedPhotos } from './abandoned-photos';
 import { createPiece } from './creation';
 import { deletePieces, detachSavedCopies } from './deletion';
 import { detachSavedCopiesJob } from './jobs';
-import { isAfterCursor, NEWEST_FIRST, toPage } from './pagination';
+import { listPiecePage } from './pagination';
 import { getOwnedPiece, getWritablePiece, toPiece } from './queries';
 import { deleteSale, saveSale } from './sales';
 import { pieces } from './tables';
@@ -22,14 +22,8 @@ export const piecesModule: ServerModule = {
   routes: [
     defineRoute(endpoints.listPieces, async ({ dependencies, user, params, query }) => {
       const closet = await getOwnedCloset(dependencies.database, user.id, params.closetId);
-      const rows = await dependencies.database
-        .select()
-        .from(pieces)
-        .where(and(eq(pieces.closetId, closet.id), isAfterCursor(query.cursor)))
-        .orderBy(...NEWEST_FIRST)
-        .limit(PAGE_SIZE + 1);
-      const page = toPage(rows, PAGE_SIZE);
-      return { pieces: page.rows.map(toPiece), nextCursor: page.nextCursor };
+      const page = { cursor: query.cursor, pageSize: PAGE_SIZE };
+      return listPiecePage(dependencies.database, eq(pieces.closetId, closet.id), page);
     }),
     defineRoute(endpoints.getPiece, async ({ dependencies, user, params }) =>
       toPiece(await getOwnedPiece(dependencies.database, user.id, params.pieceId)),

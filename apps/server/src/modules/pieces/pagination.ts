@@ -1,7 +1,9 @@
-import { idSchema, timestampSchema } from '@worthrobe/contract';
-import { desc, sql, type SQL } from 'drizzle-orm';
+import { idSchema, timestampSchema, type Piece } from '@worthrobe/contract';
+import { and, desc, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { parseRequestPart } from '../../http/request-parsing';
+import type { Executor } from '../../infrastructure/database';
+import { toPiece } from './queries';
 import { pieces, type PieceRow } from './tables';
 
 type Position = Pick<PieceRow, 'createdAt' | 'id'>;
@@ -29,4 +31,19 @@ export function toPage<Row extends Position>(
     rows: rows.slice(0, pageSize),
     nextCursor: lastRow ? `${lastRow.createdAt.toISOString()}_${lastRow.id}` : null,
   };
+}
+
+export async function listPiecePage(
+  executor: Executor,
+  filter: SQL | undefined,
+  { cursor, pageSize }: { cursor: string | undefined; pageSize: number },
+): Promise<{ pieces: Piece[]; nextCursor: string | null }> {
+  const rows = await executor
+    .select()
+    .from(pieces)
+    .where(and(filter, isAfterCursor(cursor)))
+    .orderBy(...NEWEST_FIRST)
+    .limit(pageSize + 1);
+  const page = toPage(rows, pageSize);
+  return { pieces: page.rows.map(toPiece), nextCursor: page.nextCursor };
 }

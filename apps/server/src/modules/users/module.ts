@@ -1,14 +1,12 @@
-import { endpoints, roleSchema, type Role } from '@worthrobe/contract';
-import { Argument } from 'commander';
+import { endpoints } from '@worthrobe/contract';
 import { lt, sql } from 'drizzle-orm';
 import { createFieldError } from '../../http/api-error';
 import { defineRoute } from '../../http/route';
 import type { ServerModule } from '../../http/server-module';
 import { scheduleJob } from '../../infrastructure/job-queue';
-import { getUserByEmail } from './queries';
 import { idempotencyKeys } from './tables';
 import { isKnownTimeZone } from './time-zones';
-import { runUserWrite, updateUser } from './user-write';
+import { updateUser } from './user-write';
 import { defineWriteRoute } from './write-route';
 
 export const usersModule: ServerModule = {
@@ -32,18 +30,4 @@ export const usersModule: ServerModule = {
       await database.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, cutoff));
     }),
   ],
-  registerCommands(program, runCommand) {
-    program
-      .command('set-role')
-      .description('Grant or revoke the moderator role')
-      .argument('<email>', 'the address of an account that has signed in')
-      .addArgument(new Argument('<role>').choices(roleSchema.options))
-      .action((email: string, role: Role) =>
-        runCommand(async (dependencies) => {
-          const user = await getUserByEmail(dependencies.database, email);
-          await runUserWrite(dependencies, user.id, (write) => updateUser(write, { role }));
-          return `${user.email} is now a ${role}.`;
-        }),
-      );
-  },
 };
