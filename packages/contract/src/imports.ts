@@ -5,7 +5,8 @@ import { pieceFieldsSchema, saleInputSchema } from './pieces';
 import { createTextSchema, idSchema, timestampSchema } from './primitives';
 
 export const IMPORT_BATCH_SIZE = 200;
-export const MAX_IMPORT_FILE_NAME_LENGTH = 120;
+/** The longest name that the phones' file systems allow. */
+const MAX_FILE_NAME_LENGTH = 255;
 
 export const importedPieceSchema = pieceFieldsSchema
   .omit({ closetId: true, status: true, photoKeys: true, list: true })
@@ -42,7 +43,7 @@ export const importEndpoints = {
     body: z.strictObject({
       batchIndex: z.int().min(0).max(MAX_BATCH_INDEX),
       closetId: idSchema,
-      fileName: createTextSchema(MAX_IMPORT_FILE_NAME_LENGTH),
+      fileName: createTextSchema(MAX_FILE_NAME_LENGTH),
       onDuplicate: duplicatePolicySchema.default('reject'),
       pieces: z.array(importedPieceSchema).min(1).max(IMPORT_BATCH_SIZE),
     }),

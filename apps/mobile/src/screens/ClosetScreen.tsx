@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { describeError, isConnectionError } from '../api';
 import { ErrorState, IconButton, Screen, Skeleton, SkeletonRows } from '../components';
 import { ClosetList } from '../features/closet/ClosetList';
+import { ClosetSwitcher } from '../features/closet-switcher/ClosetSwitcher';
 import { RefreshAllButton } from '../features/history/RefreshAllButton';
 import { useSelectedCloset, useSyncNow, useSyncStatus } from '../sync';
 import { RADII } from '../theme';
@@ -53,7 +54,7 @@ export function ClosetScreen({ route }: ClosetScreenProps): ReactElement {
   );
 
   return (
-    <Screen title={closet.name} actions={actions} isTab isScrollable={false}>
+    <Screen title={<ClosetSwitcher />} actions={actions} isTab isScrollable={false}>
       <ClosetList
         key={closet.id}
         closetId={closet.id}

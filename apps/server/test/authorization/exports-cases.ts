@@ -1,3 +1,11 @@
-import type { AuthorizationCases } from './authorization-case';
+import type { AuthorizationCase, AuthorizationCases } from './authorization-case';
 
-export const exportsCases: AuthorizationCases = {};
+const closetExportCase: AuthorizationCase = {
+  kind: 'owner',
+  buildRequest: ({ owner }) => ({ query: { closetId: owner.closetId } }),
+};
+
+export const exportsCases: AuthorizationCases = {
+  exportPieces: closetExportCase,
+  exportInsuranceReport: closetExportCase,
+};

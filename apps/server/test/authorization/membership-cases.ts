@@ -1,3 +1,3 @@
 import type { AuthorizationCases } from './authorization-case';
 
-export const membershipCases: AuthorizationCases = {};
+export const membershipCases: AuthorizationCases = { redeemReceipt: { kind: 'caller-only' } };

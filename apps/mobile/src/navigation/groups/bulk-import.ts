@@ -1,1 +1,3 @@
-export const bulkImportScreens = {};
+import { BulkImportScreen } from '../../screens/BulkImportScreen';
+
+export const bulkImportScreens = { BulkImport: BulkImportScreen };

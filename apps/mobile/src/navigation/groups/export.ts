@@ -1,1 +1,3 @@
-export const exportScreens = {};
+import { ExportScreen } from '../../screens/ExportScreen';
+
+export const exportScreens = { Export: ExportScreen };

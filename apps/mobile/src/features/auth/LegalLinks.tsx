@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import { Row, Text, Touchable } from '../../components';
+import { useApiQuery } from '../../sync';
+
+/** The terms and the privacy policy, as far as the server's operator has set them. */
+export function useLegalLinks(): { label: string; url: string }[] {
+  const { data: serverInfo } = useApiQuery('getServerInfo', {});
+  return [
+    { label: 'Terms', url: serverInfo?.termsUrl },
+    { label: 'Privacy policy', url: serverInfo?.privacyUrl },
+  ].flatMap(({ label, url }) => (url ? [{ label, url }] : []));
+}
+
+export function LegalLinks(): ReactElement {
+  return (
+    <Row gap="lg" justify="center" wrap>
+      {useLegalLinks().map(({ label, url }) => (
+        <Touchable key={label} role="link" onPress={() => void Linking.openURL(url)}>
+          <Text variant="footnote" color="textSecondary" align="center" style={styles.link}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

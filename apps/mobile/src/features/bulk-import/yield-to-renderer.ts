@@ -1,0 +1,4 @@
+/** Lets the JavaScript thread render and handle touches between chunks of work. */
+export function yieldToRenderer(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { InlineAlert, Screen, Text } from '../../components';
+import { useDevice } from '../../device';
+import { LegalLinks } from '../auth/LegalLinks';
+import { MembershipBenefits } from './MembershipBenefits';
+import { MembershipHero } from './MembershipHero';
+import { PAYWALL_TEXT, type PaywallIntent } from './paywall-text';
+import { PurchasePanel } from './PurchasePanel';
+
+interface PaywallProps {
+  intent?: PaywallIntent;
+  onMembershipStarted?: () => void;
+}
+
+/** A members' screen renders this in its own place, so a purchase continues the task. */
+export function Paywall({ intent, onMembershipStarted }: PaywallProps): ReactElement {
+  const { membershipService } = useDevice();
+  const footer = membershipService ? (
+    <PurchasePanel service={membershipService} onMembershipStarted={onMembershipStarted} />
+  ) : (
+    <InlineAlert
+      title="Purchases are not available"
+      message="This version of the app can't sell memberships. Help lists who to ask for one."
+    />
+  );
+
+  return (
+    <Screen title="Membership" footer={footer}>
+      <MembershipHero {...PAYWALL_TEXT[intent ?? 'general']} />
+      <MembershipBenefits />
+      {membershipService ? (
+        <Text variant="footnote" color="textSecondary" align="center">
+          Renews until you cancel it in the store. If it ends, nothing is deleted.
+        </Text>
+      ) : null}
+      <LegalLinks />
+    </Screen>
+  );
+}

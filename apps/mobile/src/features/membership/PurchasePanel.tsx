@@ -1,0 +1,79 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { NEEDS_CONNECTION_MESSAGE } from '../../api';
+import { Button, ButtonRow, InlineAlert, Row, Skeleton, Stack } from '../../components';
+import type { MembershipService } from '../../device';
+import { useIsOnline } from '../../sync';
+import { RADII } from '../../theme';
+import { PlanOption } from './PlanOption';
+import { describePurchaseError, usePurchase } from './use-purchase';
+
+interface PurchasePanelProps {
+  service: MembershipService;
+  onMembershipStarted?: () => void;
+}
+
+export function PurchasePanel({ service, onMembershipStarted }: PurchasePanelProps): ReactElement {
+  const isOnline = useIsOnline();
+  const plans = useQuery({
+    queryKey: ['store', 'plans'],
+    queryFn: () => service.getPlans(),
+    retry: false,
+  });
+  const storeStatus = useQuery({ queryKey: ['store', 'status'], queryFn: () => service.status() });
+  const purchase = usePurchase(service, onMembershipStarted);
+  const [chosenPlanId, setChosenPlanId] = useState<string>();
+  const planId = chosenPlanId ?? plans.data?.[0]?.id;
+  const pendingAction = purchase.isPending ? purchase.variables.action : null;
+  const isDisabled = !isOnline || purchase.isPending;
+
+  return (
+    <Stack gap="sm">
+      {isOnline ? null : <InlineAlert message={NEEDS_CONNECTION_MESSAGE} />}
+      {storeStatus.data === 'member' ? (
+        <InlineAlert message="The store shows an earlier purchase. Tap Restore to use it." />
+      ) : null}
+      {purchase.error ? (
+        <InlineAlert tone="danger" message={describePurchaseError(purchase.error)} />
+      ) : null}
+      {plans.isPending ? <Skeleton height={66} radius={RADII.card} /> : null}
+      {plans.isError ? (
+        <InlineAlert tone="danger" message="The plans couldn't be loaded.">
+          <Button
+            label="Try again"
+            variant="outline"
+            size="small"
+            onPress={() => void plans.refetch()}
+          />
+        </InlineAlert>
+      ) : null}
+      <Row role="radiogroup" aria-label="Plan" gap="sm" wrap>
+        {plans.data?.map((plan) => (
+          <PlanOption
+            key={plan.id}
+            plan={plan}
+            isSelected={plan.id === planId}
+            onPress={() => setChosenPlanId(plan.id)}
+          />
+        ))}
+      </Row>
+      <ButtonRow>
+        <Button
+          label="Restore"
+          variant="secondary"
+          disabled={isDisabled}
+          isLoading={pendingAction === 'restore'}
+          onPress={() => purchase.mutate({ action: 'restore' })}
+        />
+        <Button
+          label="Purchase"
+          disabled={isDisabled || planId === undefined}
+          isLoading={pendingAction === 'purchase'}
+          onPress={() => {
+            if (planId !== undefined) purchase.mutate({ action: 'purchase', planId });
+          }}
+        />
+      </ButtonRow>
+    </Stack>
+  );
+}
