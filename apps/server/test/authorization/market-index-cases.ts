@@ -1,3 +1,7 @@
 import type { AuthorizationCases } from './authorization-case';
 
-export const marketIndexCases: AuthorizationCases = {};
+export const marketIndexCases: AuthorizationCases = {
+  listBrands: { kind: 'caller-only' },
+  listModels: { kind: 'caller-only' },
+  searchProducts: { kind: 'caller-only' },
+};

@@ -2,7 +2,7 @@ import type { Category } from '@worthrobe/contract';
 import { findBrand, resolveBrand } from './brands';
 import { createVocabularyFinder, tokenizeText } from './tokens';
 
-export const findCategoryPhrases = createVocabularyFinder<Category>({
+export const CATEGORY_PHRASES: Partial<Record<Category, string>> = {
   sneakers: `sneaker, sneakers, trainer, trainers, shoe, shoes, cleats, high top, low top, schuh,
     schuhe, herrenschuhe, damenschuhe, chaussure, chaussures, baskets, scarpe, scarpa, zapatillas,
     schoenen, スニーカー`,
@@ -16,7 +16,9 @@ export const findCategoryPhrases = createVocabularyFinder<Category>({
     skirt, jeans, pants, trousers, shorts, blazer, vest, parka, puffer, jersey, blouse, knitwear`,
   accessory: `wallet, cardholder, card holder, card case, belt, scarf, sunglasses, hat, cap, beanie,
     gloves, tie, cufflinks, keychain, key ring, bag charm`,
-});
+};
+
+const findCategoryPhrases = createVocabularyFinder(CATEGORY_PHRASES);
 
 /** Words of these categories also describe parts of other products: a watch has a bracelet. */
 const PART_CATEGORIES: readonly Category[] = ['jewelry', 'accessory', 'apparel'];

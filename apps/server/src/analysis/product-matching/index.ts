@@ -11,6 +11,30 @@ export {
 } from './brands';
 export { inferCategory } from './categories';
 export { COLOR_NAMES, type ColorName, findColors } from './colors';
-export { findSize, normalizeSize } from './sizes';
+export { findSize, listNeighboringSizes, normalizeSize } from './sizes';
 export { findStyleCodes, normalizeStyleCode, type StyleCodeMatch } from './style-codes';
 export { tokenizeText } from './tokens';
+export { getMainCodeKey } from './code-comparison';
+export { EXCLUSION_REASONS } from './exclusions';
+export {
+  compareCloseness,
+  findWearConflict,
+  getFitSize,
+  getWear,
+  type ListingMatch,
+  matchListing,
+  matchProduct,
+  type ProductMatch,
+  type Wear,
+} from './listing-match';
+export { getCodeLabel, getIdentityHint, isSameProduct } from './piece-identity';
+export { compareProducts } from './product-comparison';
+export { describePiece, type PieceIdentity, type ProductDescription } from './product-description';
+export { extractFeatures, type ProductFeatures } from './product-features';
+export {
+  buildSearchQuery,
+  listIndexKeys,
+  type SearchQuery,
+  toBarcodeSearchKey,
+  toCodeSearchKey,
+} from './search-keys';

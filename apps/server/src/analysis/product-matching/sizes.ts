@@ -79,3 +79,12 @@ export function findSize(text: string, category: Category): string | null {
 export function removeSizes(text: string, category: Category): string {
   return toSizeText(text).replace(new RegExp(getSizePattern(category), 'g'), ' ');
 }
+
+/** The normalized sizes within `stepCount` half sizes of a numeric size, itself included. */
+export function listNeighboringSizes(size: string, stepCount: number): string[] {
+  const value = /\d+(?:\.5)?/.exec(size)?.[0];
+  if (value === undefined) return [size];
+  return Array.from({ length: 2 * stepCount + 1 }, (_, index) =>
+    size.replace(value, String(Number(value) + (index - stepCount) / 2)),
+  );
+}

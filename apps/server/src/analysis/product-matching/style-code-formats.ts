@@ -92,6 +92,30 @@ export const STYLE_CODE_FORMATS: readonly StyleCodeFormat[] = [
     pattern: String.raw`(T\d{3})[. ]?(\d{3})[. ]?(\d{2})[. ]?(\d{3})[. ]?(\d{2})`,
     separator: '.',
   },
+  {
+    brand: 'Vacheron Constantin',
+    pattern: String.raw`(\d{4}[A-Z\d])[-/. ]?([A-Z\d]\d\d[A-Z])[-/. ]?([A-Z\d]\d{3})`,
+    separator: '-',
+  },
+  {
+    brand: 'Zenith',
+    pattern: String.raw`(\d\d)[-. ]([A-Z\d]\d{3})[-. ](\d{3,4}(?:-\d)?)[-/. ]{1,3}(\d\d)[-. ]?([A-Z]\d{3,4})`,
+    separator: '.',
+  },
+  {
+    brand: 'Oris',
+    pattern: String.raw`(?:01[-. ]?)?(\d{3})[-. ]?(\d{4})[-. ]?(\d{4})(?:[- ]{0,3}(07)[-. ]?(\d)[-. ]?(\d\d)[-. ]?(\d\d[A-Z]{0,5}))?`,
+    prefix: '01 ',
+    separator: ' ',
+  },
+  { brand: 'A. Lange & Söhne', pattern: String.raw`(\d{3})\.(\d{3})[A-Z]{0,2}`, separator: '.' },
+  {
+    brand: 'Richard Mille',
+    pattern: String.raw`RM[- ]?0*(\d{1,3})(?:[- ](0\d))?`,
+    prefix: 'RM ',
+    paddedLength: 2,
+    separator: '-',
+  },
   { brand: 'Hamilton', pattern: String.raw`(H\d{8})` },
   { brand: 'Seiko', pattern: String.raw`(S[A-Z]{2,3}\d{2,3})(?:[JKP]\d?)?` },
   {

@@ -28,6 +28,10 @@ export function toStyleCodeText(text: string): string {
     .replace(/[‐-―−]/g, '-');
 }
 
+export function toStyleCodeKey(codeText: string): string {
+  return codeText.replace(/[^A-Z\d]/g, '');
+}
+
 function formatStyleCode(format: StyleCodeFormat, match: RegExpExecArray): string {
   const [firstPart = '', ...otherParts] = match.slice(1).filter(Boolean);
   const parts = [firstPart.padStart(format.paddedLength ?? 0, '0'), ...otherParts];
@@ -63,5 +67,5 @@ export function findStyleCodes(text: string, brandName?: string | null): StyleCo
 /** The comparison key of a style code: "PAM 1312" and "pam01312" both give "PAM01312". */
 export function normalizeStyleCode(styleCode: string, brandName?: string | null): string {
   const [match] = findStyleCodes(styleCode, brandName);
-  return (match?.styleCode ?? toStyleCodeText(styleCode)).replace(/[^A-Z\d]/g, '');
+  return toStyleCodeKey(match?.styleCode ?? toStyleCodeText(styleCode).replace(/^REF\b/, ''));
 }

@@ -5,6 +5,7 @@ export function tokenizeText(text: string): string[] {
   return (
     normalizeSearchText(text)
       .replace(/ß/g, 'ss')
+      .replace(/ł/g, 'l')
       .replace(/['’`]/g, '')
       .match(/\d+\.\d(?![\d.a-ln-z])(?:mm)?|[a-z\d]+|[^\P{L}a-z]+/gu) ?? []
   );

@@ -1,0 +1,60 @@
+import type { ProductFeatures } from './product-features';
+import { BAG_SIZE_WORDS, SIZED_BAG_WORDS, SNEAKER_MODEL_WORDS } from './vocabulary';
+
+const CUT_WORDS = ['high', 'mid', 'low'];
+const MAX_MODEL_WORD_COUNT = 2;
+
+/** Words that many unrelated models share. */
+const GENERIC_WORDS = new Set([...CUT_WORDS, ...BAG_SIZE_WORDS, 'vintage', 'limited', 'automatic']);
+
+function isSneakerModelWord(word: string): boolean {
+  return SNEAKER_MODEL_WORDS.has(word) || /^[a-z]{0,2}\d/.test(word);
+}
+
+/** The words that a listing must share to be of the same model: "jordan 1", "submariner". */
+export function listModelWords({ category, nameWords }: ProductFeatures): string[] {
+  const words = nameWords.filter((word) => !GENERIC_WORDS.has(word));
+  if (category === 'sneakers') {
+    const modelWords = words.filter(isSneakerModelWord);
+    return (modelWords.length > 0 ? modelWords : words).slice(0, MAX_MODEL_WORD_COUNT);
+  }
+  return words.slice(0, category === 'watch' || category === 'bag' ? 1 : MAX_MODEL_WORD_COUNT);
+}
+
+/** A sneaker's name states its colorway when other words follow a known model: "Dunk Low Panda". */
+function hasColorway(piece: ProductFeatures): boolean {
+  if (piece.hasColorwayField || piece.colors.length > 0) return true;
+  if (piece.category === 'jewelry') return piece.materials.length > 0;
+  const firstModelIndex = piece.nameWords.findIndex(isSneakerModelWord);
+  const nicknameWords = piece.nameWords
+    .slice(firstModelIndex)
+    .filter((word) => !isSneakerModelWord(word));
+  return piece.category === 'sneakers' && firstModelIndex >= 0 && nicknameWords.length > 0;
+}
+
+function lacksCut({ category, nameWords }: ProductFeatures): boolean {
+  const hasSeveralCuts = /\bjordan 1\b|\bdunk\b/.test(nameWords.join(' '));
+  const hasCut = nameWords.some((word) => CUT_WORDS.includes(word));
+  return category === 'sneakers' && hasSeveralCuts && !hasCut;
+}
+
+function lacksSize({ category, nameWords, size }: ProductFeatures): boolean {
+  if (category === 'watch') return size === null;
+  return (
+    category === 'bag' &&
+    nameWords.some((word) => SIZED_BAG_WORDS.has(word)) &&
+    !nameWords.some((word) => BAG_SIZE_WORDS.has(word) || /^\d\d$/.test(word))
+  );
+}
+
+/** What a name lacks to single out one product, in the user's words. */
+export function listMissingDetails(piece: ProductFeatures): string[] {
+  const details = {
+    brand: piece.brandKeys.length === 0 && !piece.nameWords.some(isSneakerModelWord),
+    model: listModelWords(piece).length === 0,
+    'height (High, Mid or Low)': lacksCut(piece),
+    size: lacksSize(piece),
+    [piece.category === 'sneakers' ? 'colorway' : 'color']: !hasColorway(piece),
+  };
+  return Object.keys(details).filter((detail) => details[detail]);
+}

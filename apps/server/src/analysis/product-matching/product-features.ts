@@ -1,0 +1,134 @@
+import type { Category } from '@worthrobe/contract';
+import { normalizeBarcode } from './barcodes';
+import { findBrand, findBrands, getBrandKey } from './brands';
+import { inferCategory } from './categories';
+import { findCodeMentions } from './code-mentions';
+import { findColors } from './colors';
+import { type ExclusionKind, findExclusion } from './exclusions';
+import { parseField, parseTitle, type Term } from './name-parsing';
+import type { ProductDescription } from './product-description';
+import { findSize, normalizeSize, removeSizes } from './sizes';
+import { findStyleCodes, normalizeStyleCode } from './style-codes';
+import { tokenizeText } from './tokens';
+import { BAG_SIZE_WORDS, VARIANT_WORDS } from './vocabulary';
+
+/** A description reduced to what decides which product it is. All text is canonical. */
+export interface ProductFeatures {
+  category: Category | null;
+  /** The stated brand first, then the others that the title names. */
+  brandKeys: string[];
+  barcode: string | null;
+  /** The code from the style code field, or else the title's first in its brand's format. */
+  styleCodeKey: string | null;
+  /** Everything that looks like a code, the product's own most likely first. */
+  codeKeys: string[];
+  candidateCodeKeys: string[];
+  /** The words of the model and the colorway name, in order. */
+  nameWords: string[];
+  /** `nameWords` and the words of the seller's description. */
+  words: string[];
+  nameColors: string[];
+  colors: string[];
+  dialColors: string[];
+  hasColorwayField: boolean;
+  materials: string[];
+  hardware: string[];
+  alterations: string[];
+  audiences: string[];
+  years: string[];
+  size: string | null;
+  exclusion: ExclusionKind | null;
+}
+
+/** Longer text is a page's boilerplate, and would only slow the patterns down. */
+const MAX_TITLE_LENGTH = 300;
+const MIN_STYLE_CODE_LENGTH = 3;
+
+/** In these categories the noun is part of the name: a Love ring is no Love bracelet. */
+const NOUN_CATEGORIES: readonly (Category | null)[] = ['jewelry', 'apparel', 'accessory'];
+
+function listValues(terms: readonly Term[], ...kinds: Term['kind'][]): string[] {
+  return [...new Set(terms.filter((term) => kinds.includes(term.kind)).map((term) => term.value))];
+}
+
+function getStatedCodeKey(styleCode: string, brand: string | null): string | null {
+  const key = normalizeStyleCode(styleCode, brand);
+  return key.length >= MIN_STYLE_CODE_LENGTH && /[1-9]/.test(key) ? key : null;
+}
+
+/** A bag's size is part of its name, as in "Speedy 30". Measurements are not. */
+function listBagSizeWords(size: string): string[] {
+  const tokens = tokenizeText(size.replace(/\s?cm\b/i, ''));
+  const [token = ''] = tokens;
+  return tokens.length === 1 && (BAG_SIZE_WORDS.has(token) || /^\d\d$/.test(token)) ? tokens : [];
+}
+
+/** `defaultCategory` applies when the description neither states nor implies one. */
+export function extractFeatures(
+  description: ProductDescription,
+  defaultCategory: Category | null = null,
+): ProductFeatures {
+  const title = description.title.slice(0, MAX_TITLE_LENGTH);
+  const brand = description.brand || (findBrand(title)?.name ?? null);
+  const statedCategory = description.category === 'other' ? null : description.category;
+  const category = statedCategory ?? inferCategory(title, brand) ?? defaultCategory;
+  const sizeCategory = category ?? 'other';
+  const hasNounInName = NOUN_CATEGORIES.includes(category);
+
+  const mentions = findCodeMentions(title, brand, category);
+  const statedCodeKey = getStatedCodeKey(description.styleCode ?? '', brand);
+  const statedCodeKeys = statedCodeKey === null ? [] : [statedCodeKey];
+  // A code field can hold a model number ("1950"); then a formatted code in the title is better.
+  const isStatedCodeFormatted = findStyleCodes(description.styleCode ?? '', brand).length > 0;
+  const preferredCodeKeys = isStatedCodeFormatted
+    ? statedCodeKeys
+    : [...mentions.formattedCodeKeys.slice(0, 1), ...statedCodeKeys];
+
+  const brandKeys = [brand ?? [], findBrands(title).map(({ name }) => name)]
+    .flat()
+    .map(getBrandKey);
+  const brandTerms = parseField(brand ?? '');
+  // An unknown brand's words are not the name; a known sub-brand such as Jordan is.
+  const unknownBrandWords = findBrand(brand ?? '') === null ? listValues(brandTerms, 'word') : [];
+  const modelText = findCodeMentions(description.model ?? '', brand, category).remainingText;
+  const terms = [
+    ...brandTerms,
+    ...parseField(modelText),
+    ...parseField(description.colorway ?? ''),
+    ...parseTitle(removeSizes(mentions.remainingText, sizeCategory), !hasNounInName),
+  ].filter((term) => !unknownBrandWords.includes(term.value));
+
+  const nameTerms = terms.filter((term) => term.isInName || VARIANT_WORDS.has(term.value));
+  const wordKinds: Term['kind'][] = hasNounInName ? ['word', 'category'] : ['word'];
+  const isCollaboration = listValues(nameTerms, 'brand').length > 1;
+  const sizeWords = category === 'bag' ? listBagSizeWords(description.size ?? '') : [];
+  const nameWords = [
+    ...listValues(nameTerms, ...wordKinds),
+    ...(isCollaboration ? listValues(nameTerms, 'brand') : []),
+    ...sizeWords,
+  ];
+
+  return {
+    category,
+    brandKeys: [...new Set(brandKeys)],
+    barcode: normalizeBarcode(description.barcode ?? ''),
+    styleCodeKey: preferredCodeKeys[0] ?? null,
+    codeKeys: [...new Set([...preferredCodeKeys, ...mentions.codeKeys])],
+    candidateCodeKeys: [...new Set([...statedCodeKeys, ...mentions.candidateKeys])],
+    nameWords: [...new Set(nameWords)],
+    words: [...new Set([...nameWords, ...listValues(terms, 'brand', ...wordKinds), ...brandKeys])],
+    nameColors: listValues(nameTerms, 'color'),
+    colors: listValues(terms, 'color'),
+    dialColors: findColors(
+      `${description.colorway ?? ''} ${/\w+(?= dial)/i.exec(title)?.[0] ?? ''}`,
+    ),
+    hasColorwayField: Boolean(description.colorway),
+    materials: listValues(terms, 'material'),
+    hardware: listValues(terms, 'hardware'),
+    alterations: listValues(terms, 'alteration'),
+    audiences: listValues(terms, 'audience'),
+    years: category === 'sneakers' ? listValues(nameTerms, 'year') : [],
+    size: normalizeSize(description.size, sizeCategory) ?? findSize(title, sizeCategory),
+    exclusion: findExclusion(title),
+  };
+}

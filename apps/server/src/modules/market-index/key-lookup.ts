@@ -1,0 +1,25 @@
+import { arrayContains, arrayOverlaps, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { SearchQuery } from '../../analysis/product-matching';
+
+// Each lookup is capped before any sort, so its cost does not grow with the table.
+const LOOKUPS = [
+  { keyType: 'identityKeys', operator: arrayOverlaps, limit: 300 },
+  { keyType: 'nameKeys', operator: arrayContains, limit: 50 },
+  { keyType: 'modelKeys', operator: arrayContains, limit: 30 },
+] as const;
+
+/** A condition for the rows that a lookup of each kind of key finds. */
+export function matchSearchKeys(
+  idColumn: PgColumn,
+  keysColumn: PgColumn,
+  searchQuery: Partial<SearchQuery>,
+): SQL {
+  const lookups = LOOKUPS.flatMap(({ keyType, operator, limit }) => {
+    const keys = searchQuery[keyType] ?? [];
+    if (keys.length === 0) return [];
+    return sql`(select ${idColumn} from ${idColumn.table} where ${operator(keysColumn, keys)} limit ${limit})`;
+  });
+  if (lookups.length === 0) return sql`false`;
+  return sql`${idColumn} = any(array(${sql.join(lookups, sql` union all `)}))`;
+}
