@@ -1,1 +1,3 @@
-export const linkImportScreens = {};
+import { AddFromLinkScreen } from '../../screens/AddFromLinkScreen';
+
+export const linkImportScreens = { AddFromLink: AddFromLinkScreen };

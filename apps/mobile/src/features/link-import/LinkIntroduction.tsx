@@ -1,0 +1,29 @@
+import Copy from 'lucide-react-native/icons/copy';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactElement } from 'react';
+import { DividedCard, ListRow, Section } from '../../components';
+
+export function LinkIntroduction(): ReactElement {
+  return (
+    <Section title="How it works" variant="caption">
+      <DividedCard>
+        <ListRow
+          icon={Copy}
+          title="Copy the product's link"
+          subtitle="From a shop, a marketplace or an auction house"
+        />
+        <ListRow
+          icon={ScanText}
+          title="We fill in the details"
+          subtitle="Name, brand, photo and style code, for you to check"
+        />
+        <ListRow
+          icon={Tag}
+          title="The page becomes a source"
+          subtitle="Its price is the first evidence of the piece's value"
+        />
+      </DividedCard>
+    </Section>
+  );
+}
