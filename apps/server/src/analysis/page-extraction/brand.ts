@@ -2,7 +2,7 @@ import { findBrand, resolveBrand } from '../product-matching';
 import { getMarkupValue } from './markup/page-markup';
 import { getElementNames, getElementText, listVisibleLines } from './page';
 import type { PageContext } from './page-context';
-import { findNamedElements } from './site-rules';
+import { findNamedElements, getSiteName } from './site-rules';
 import { toComparisonKey } from './text-similarity';
 import { isSiteName } from './title';
 
@@ -13,6 +13,7 @@ const PLACEHOLDER_PATTERN =
 const BYLINE_PATTERN =
   /^(?:visit the|besuchen? (?:sie )?den|visita lo store di|visiter la boutique|visita la tienda de|by|\p{L}+ ?:)\s*|[ -]store$/giu;
 const BRAND_NAME_PATTERN = /\b(?:brand|designer|vendor|manufacturer)\b/;
+const SCRIPT_BRAND_PATTERN = /[bB]rand(?:_?[nN]ame)?['"]\s*:\s*"([^"\\]{2,40})"/g;
 const NEARBY_LENGTH = 120;
 
 /** An element beside the heading whose class calls it the brand. */
@@ -28,6 +29,18 @@ function findNearbyBrand({ page, heading }: PageContext): string | undefined {
     .filter((element) => element.end - element.start < MAX_BRAND_LENGTH)
     .filter((element) => BRAND_NAME_PATTERN.test(getElementNames(element)))
     .map((element) => getElementText(page, element))[0];
+}
+
+/** Analytics data names the brands of other products too, so the title must contain this one. */
+function findScriptBrand({ page }: PageContext, title: string): string | undefined {
+  const titleKey = toComparisonKey(title);
+  for (const { source } of page.scripts) {
+    for (const [, brand = ''] of source.matchAll(SCRIPT_BRAND_PATTERN)) {
+      const brandKey = toComparisonKey(brand);
+      if (brandKey.length > 2 && titleKey.includes(brandKey)) return brand;
+    }
+  }
+  return undefined;
 }
 
 export function selectBrand(
@@ -47,7 +60,8 @@ export function selectBrand(
     .find((text) => text.length <= MAX_BRAND_LENGTH && !PLACEHOLDER_PATTERN.test(text));
   const titleBrand = findBrand(title)?.name;
   if (statedBrand === undefined) {
-    return titleBrand ?? resolveBrand(page.meta.get('og:site_name') ?? '')?.name ?? null;
+    const siteBrand = resolveBrand(page.meta.get('og:site_name') ?? getSiteName(page.url))?.name;
+    return titleBrand ?? siteBrand ?? findScriptBrand(context, title) ?? null;
   }
 
   const knownBrand = resolveBrand(statedBrand)?.name;

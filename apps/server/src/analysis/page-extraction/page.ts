@@ -12,6 +12,8 @@ export interface PageElement {
   end: number;
   /** Hidden by the markup of the element or of an ancestor. */
   isHidden: boolean;
+  /** The cached result of `getElementNames`. */
+  names: string | undefined;
 }
 
 export interface PageScript {
@@ -114,20 +116,14 @@ export function listAncestors(element: PageElement, maxCount = Infinity): PageEl
   return ancestors;
 }
 
-export function containsElement(outer: PageElement, inner: PageElement): boolean {
-  return listAncestors(inner).includes(outer);
-}
-
 /** The class, id and test id as lowercase words: `priceOld_x` gives "price old x". */
-export function getElementNames({ attributes }: PageElement): string {
-  const names = [
-    attributes.class,
-    attributes.id,
-    attributes['data-testid'] ?? attributes['data-test'] ?? attributes['data-qa'],
-  ];
-  return names
+export function getElementNames(element: PageElement): string {
+  const { attributes } = element;
+  const testId = attributes['data-testid'] ?? attributes['data-test'] ?? attributes['data-qa'];
+  element.names ??= [attributes.class, attributes.id, testId]
     .join(' ')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/[^a-z]+/gi, ' ')
     .toLowerCase();
+  return element.names;
 }

@@ -94,7 +94,7 @@ export function parsePage(html: string, url: URL): Page {
       breakBlock(tag);
       const start = page.text.length;
       const isHidden = (current?.isHidden ?? false) || isHiddenByMarkup(tag, attributes);
-      current = { tag, attributes, parent: current, start, end: start, isHidden };
+      current = { tag, attributes, parent: current, start, end: start, isHidden, names: undefined };
       page.elements.push(current);
       collectMetadata(page, current);
     },

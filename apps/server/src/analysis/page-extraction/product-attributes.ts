@@ -59,7 +59,12 @@ export function extractAttributes(context: PageContext, title: string): ProductA
   const barcode = [getMarkupValue(markup, 'barcode'), labeled.barcode].find(
     (text) => text !== undefined && normalizeBarcode(text) !== null,
   );
-  const statedCodes = [labeled.styleCode, getMarkupValue(markup, 'manufacturerCode')];
+  // Shops without the manufacturer's code fill that field with a number of their own.
+  const manufacturerCode = getMarkupValue(markup, 'manufacturerCode');
+  const isShopNumber = manufacturerCode === sku || /^\d{8,}$/.test(manufacturerCode ?? '');
+  const statedCodes = [labeled.styleCode, isShopNumber ? undefined : manufacturerCode];
+  const color = (getMarkupValue(markup, 'color') ?? labeled.color)?.replace(`${title} - `, '');
+  const size = acceptText(getMarkupValue(markup, 'size') ?? labeled.size, LIMITS.maxSizeLength);
 
   return {
     brand,
@@ -67,13 +72,8 @@ export function extractAttributes(context: PageContext, title: string): ProductA
     imageUrl: findImageUrl(context, title),
     styleCode: selectStyleCode(statedCodes, [title, sku], brand),
     barcode: barcode?.replace(/\D/g, '') ?? null,
-    colorway: acceptText(
-      getMarkupValue(markup, 'color') ?? labeled.color,
-      LIMITS.maxAttributeLength,
-    ),
-    size:
-      acceptText(getMarkupValue(markup, 'size') ?? labeled.size, LIMITS.maxSizeLength) ??
-      (category ? findSize(title, category) : null),
+    colorway: acceptText(color, LIMITS.maxAttributeLength),
+    size: category ? (size ?? findSize(title, category)) : null,
     condition: selectCondition([labeled.condition, getMarkupValue(markup, 'condition')]),
   };
 }

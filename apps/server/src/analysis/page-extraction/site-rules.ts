@@ -7,8 +7,6 @@ export interface SiteRule {
   listingPath: RegExp;
   /** Elements that hold the listing's price, the preferred one first. */
   priceNames?: string[];
-  /** The price is in those elements or nowhere: the rest of the page shows other offers. */
-  isPriceExclusive?: boolean;
   titleNames?: string[];
   brandNames?: string[];
   /** Each listing is one item sold through the site, so a bare "Sold" is a completed sale. */
@@ -45,7 +43,7 @@ const SITE_RULES: Record<string, SiteRule> = {
       'buyNewSection',
       'newBuyBoxPrice',
     ],
-    isPriceExclusive: true,
+
     titleNames: ['productTitle'],
     brandNames: ['bylineInfo'],
   },

@@ -12,10 +12,18 @@ function listBigrams(text: string): Set<string> {
   return new Set(Array.from({ length: key.length - 1 }, (_, index) => key.slice(index, index + 2)));
 }
 
-/** The Dice coefficient of character bigrams, from 0 to 1. It needs no word boundaries. */
-export function computeSimilarity(left: string, right: string): number {
-  const leftBigrams = listBigrams(left);
-  const rightBigrams = listBigrams(right);
-  const sharedCount = [...leftBigrams].filter((bigram) => rightBigrams.has(bigram)).length;
-  return (2 * sharedCount) / (leftBigrams.size + rightBigrams.size) || 0;
+/**
+ * Returns a function that gives a text's highest similarity to any of `references`: the Dice
+ * coefficient of character bigrams, from 0 to 1, which needs no word boundaries.
+ */
+export function createSimilarityScorer(references: string[]): (text: string) => number {
+  const referenceBigrams = references.map(listBigrams);
+  return (text) => {
+    const bigrams = [...listBigrams(text)];
+    const similarities = referenceBigrams.map((reference) => {
+      const sharedCount = bigrams.filter((bigram) => reference.has(bigram)).length;
+      return (2 * sharedCount) / (bigrams.length + reference.size) || 0;
+    });
+    return Math.max(...similarities);
+  };
 }

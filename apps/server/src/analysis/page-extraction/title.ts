@@ -1,7 +1,7 @@
 import { getMarkupValue, type PageMarkup } from './markup/page-markup';
 import { getElementText, type Page, type PageElement } from './page';
 import { findNamedElements, getSiteName, type SiteRule } from './site-rules';
-import { computeSimilarity, toComparisonKey } from './text-similarity';
+import { createSimilarityScorer, toComparisonKey } from './text-similarity';
 
 const TITLE_SEPARATOR_PATTERN = /(\s+[-–—·•»:]\s+|\s*[|｜]\s*|:\s+|\.\s+|\s+(?:at|by|on|from)\s+)/;
 const TITLE_CLASS_PATTERN = /(?:product|item|listing|pdp|lot)[-_]*(?:title|name)/i;
@@ -59,17 +59,20 @@ export function findHeading(
   const [namedHeading] = findNamedElements(page, siteRule?.titleNames);
   if (namedHeading) return namedHeading;
 
-  const titles = [getMarkupValue(markup, 'name') ?? '', ...listDeclaredTitles(page)];
+  const scoreSimilarity = createSimilarityScorer([
+    getMarkupValue(markup, 'name') ?? '',
+    ...listDeclaredTitles(page),
+  ]);
   const candidates = page.elements
     .filter(isHeadingCandidate)
     .sort((left, right) => Number(right.tag === 'h1') - Number(left.tag === 'h1'))
     .slice(0, MAX_HEADING_COUNT)
     .map((element) => {
       const text = getElementText(page, element);
-      const similarity = Math.max(...titles.map((title) => computeSimilarity(text, title)));
+
       // The length breaks ties between headings that resemble no title.
       const bonus = element.tag === 'h1' ? H1_BONUS + Math.min(text.length, 100) / 2000 : 0;
-      return { element, score: similarity + bonus };
+      return { element, score: scoreSimilarity(text) + bonus };
     })
     .filter(({ score }) => score >= MIN_HEADING_SCORE);
   return candidates.sort((left, right) => right.score - left.score)[0]?.element;
@@ -80,21 +83,23 @@ export function selectTitle(
   markup: PageMarkup,
   heading: PageElement | undefined,
 ): string {
-  const markupName = getMarkupValue(markup, 'name');
+  // Designer shops often put the brand alone in the heading or the title.
+  const brandKey = toComparisonKey(getMarkupValue(markup, 'brand') ?? '');
+  const isName = (text: string): boolean => ![brandKey, ''].includes(toComparisonKey(text));
+  const markupName = removeSiteName(page, getMarkupValue(markup, 'name') ?? '');
   const headingText = heading ? getElementText(page, heading) : '';
-  const headingKey = toComparisonKey(headingText);
   const declaredTitles = listDeclaredTitles(page);
 
   // A heading can also hold labels and buttons, which a declared title inside it leaves out.
-  const titles = [...(markupName ? [removeSiteName(page, markupName)] : []), ...declaredTitles];
-  const titleInHeading = titles.find((title) => {
-    const key = toComparisonKey(title);
-    return headingKey.includes(key) && (key.length > 0.6 * headingKey.length || key.length > 30);
-  });
-  if (titleInHeading !== undefined) return titleInHeading;
+  const headingKey = toComparisonKey(headingText);
+  const titlesInHeading = [markupName, ...declaredTitles]
+    .filter((title) => {
+      const key = toComparisonKey(title);
+      const isMostOfHeading = key.length > 0.6 * headingKey.length || key.length > 30;
+      return isMostOfHeading && headingKey.includes(key) && !/(?:…|\.\.\.)$/.test(title);
+    })
+    .sort((left, right) => toComparisonKey(left).length - toComparisonKey(right).length);
 
-  const brandKey = toComparisonKey(getMarkupValue(markup, 'brand') ?? '');
-  if (markupName && toComparisonKey(markupName) !== brandKey)
-    return removeSiteName(page, markupName);
-  return headingKey === brandKey || headingKey === '' ? (declaredTitles[0] ?? '') : headingText;
+  const titles = [...titlesInHeading, markupName, headingText, ...declaredTitles];
+  return titles.find(isName) ?? titles.find(Boolean) ?? '';
 }

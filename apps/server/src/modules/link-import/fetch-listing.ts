@@ -6,6 +6,7 @@ import { pageExtractionTask } from '../../analysis/page-extraction';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import {
   HttpClientError,
+  parseRetryAfter,
   type HttpClient,
   type HttpClientErrorCode,
   type HttpResponse,
@@ -43,13 +44,6 @@ function createFailure(
   retryAfterSeconds: number | null = null,
 ): ListingResult {
   return { status: 'failed', errorCode, retryAfterSeconds };
-}
-
-/** Retry-After holds either seconds or an HTTP date. */
-function parseRetryAfter({ headers }: HttpResponse, now: Date): number | null {
-  const value = headers.get('retry-after') ?? '';
-  const seconds = /^\d+$/.test(value) ? Number(value) : (Date.parse(value) - now.getTime()) / 1000;
-  return seconds > 0 ? Math.ceil(seconds) : null;
 }
 
 async function extractResponse(

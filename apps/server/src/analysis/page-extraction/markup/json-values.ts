@@ -5,6 +5,8 @@ import { normalizeWhitespace } from '../page';
 export type JsonObject = Record<string, unknown>;
 
 const MAX_DEPTH = 14;
+/** What a template prints for a missing value. */
+const UNFILLED_VALUE_PATTERN = /^(?:null|undefined|\$[a-z]\w+|\{\{.*)$/i;
 
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -24,7 +26,7 @@ export function toText(value: unknown): string | undefined {
   const [first] = toArray(value);
   if (isJsonObject(first)) return toText(first.name ?? first['@value']);
   if (typeof first === 'number') return String(first);
-  if (typeof first !== 'string') return undefined;
+  if (typeof first !== 'string' || UNFILLED_VALUE_PATTERN.test(first)) return undefined;
   // Templates often leave HTML entities and tags inside JSON strings.
   const text = /&#?\w+;|<\/?\w+>/.test(first) ? DomUtils.textContent(parseDocument(first)) : first;
   return normalizeWhitespace(text) || undefined;

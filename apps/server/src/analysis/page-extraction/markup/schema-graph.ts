@@ -1,5 +1,5 @@
 import type { Page } from '../page';
-import { computeSimilarity } from '../text-similarity';
+import { createSimilarityScorer } from '../text-similarity';
 import { toArray, toObjects, toText, walkObjects, type JsonObject } from './json-values';
 import type { MarkupProduct } from './markup-product';
 import { readSchemaProduct } from './schema-product';
@@ -28,11 +28,14 @@ function listTypes(node: JsonObject): string[] {
 
 function selectMainProduct(products: MarkupProduct[], page: Page): MarkupProduct | undefined {
   const names = new Set(products.map(({ name }) => name).filter(Boolean));
-  const titles = [page.documentTitle, page.meta.get('og:title') ?? ''];
+  const scoreSimilarity = createSimilarityScorer([
+    page.documentTitle,
+    page.meta.get('og:title') ?? '',
+  ]);
   const ranked = products
     .map((product) => ({
       product,
-      similarity: Math.max(...titles.map((title) => computeSimilarity(product.name ?? '', title))),
+      similarity: scoreSimilarity(product.name ?? ''),
       offerBonus: product.offers.length > 0 ? 0.3 : 0,
     }))
     .filter(({ similarity }) => names.size <= 1 || similarity >= MIN_TITLE_SIMILARITY)

@@ -11,7 +11,7 @@ const WINDOW_LENGTH = 20;
 const GAP = `[\\s${INLINE_BREAK}]`;
 const MARKER = [...CURRENCY_MARKERS]
   .sort((left, right) => right.length - left.length)
-  .map((marker) => marker.replace(/^(\w+)\$/, `$1${GAP}{0,2}$$`).replaceAll('$', '\\$'))
+  .map((marker) => marker.replace(/^(\w+)\$/, `$1[ ${INLINE_BREAK}]{0,2}$$`).replaceAll('$', '\\$'))
   .concat('￥', '＄')
   .join('|');
 /** Scripts that write spaces between words, where a marker cannot be part of a longer word. */

@@ -1,4 +1,4 @@
-import { getElementNames, getVisibleOffset, listAncestors } from '../page';
+import { getElementNames, getVisibleOffset, listAncestors, type PageElement } from '../page';
 import { isInPeripheralBlock, listOwnAncestors, type PageContext } from '../page-context';
 import { findNamedElements } from '../site-rules';
 import { findPriceRole, type PriceRole } from './price-labels';
@@ -12,30 +12,29 @@ export interface PriceCandidate extends PriceMention {
 
 /** Evidence that an amount is the product's price, on the scale of `scoreProximity` (0 to 6). */
 const WEIGHTS = {
-  siteRule: 10,
   inMarkup: 3.5,
-  saleResult: 3,
   namedPrice: 1.5,
   namedCurrent: 1,
-  bid: 1,
-  noCurrencyMarker: -2,
   aboveNeighbor: -1.5,
+  noCurrencyMarker: -2,
   inProse: -2.5,
+  variantOption: -3,
   repeatedLayout: -3,
   peripheral: -5,
-  former: -8,
-  other: -6,
 };
 const ROLE_WEIGHTS: Record<PriceRole, number> = {
+  sale_result: 3,
+  labeled: 1,
+  bid: 1,
   plain: 0,
   range: 0,
-  bid: WEIGHTS.bid,
-  sale_result: WEIGHTS.saleResult,
-  former: WEIGHTS.former,
-  other: WEIGHTS.other,
+  named_former: -1,
+  other: -6,
+  former: -8,
 };
+const SITE_RULE_SCORE = 20;
 const CURRENT_NAME_PATTERN = /\b(?:sale|special|current|final|now|new|our|actual|reduced|main)\b/;
-const MAX_CANDIDATE_COUNT = 120;
+const MAX_CANDIDATE_COUNT = 60;
 const MAX_NEIGHBOR_GAP = 40;
 const MIN_PROSE_LENGTH = 70;
 const MIN_REPEAT_COUNT = 3;
@@ -57,16 +56,19 @@ function getLayoutKey({ element }: PriceMention): string {
 }
 
 function findRepeatedLayoutKeys(mentions: PriceMention[]): Set<string> {
-  const parentsByKey = new Map<string, Set<unknown>>();
+  const amountsByKey = new Map<string, Map<unknown, number>>();
   for (const mention of mentions) {
     const key = getLayoutKey(mention);
-    parentsByKey.set(key, (parentsByKey.get(key) ?? new Set()).add(mention.element.parent));
+    const amountsByParent = amountsByKey.get(key) ?? new Map<unknown, number>();
+    amountsByKey.set(key, amountsByParent.set(mention.element.parent, mention.cents));
   }
-  const repeated = [...parentsByKey].filter(([, parents]) => parents.size >= MIN_REPEAT_COUNT);
+  const repeated = [...amountsByKey].filter(
+    ([, amounts]) => amounts.size >= MIN_REPEAT_COUNT && new Set(amounts.values()).size > 1,
+  );
   return new Set(repeated.map(([key]) => key));
 }
 
-function findSiteRuleMention(
+function findSiteRuleCandidate(
   { page, siteRule }: PageContext,
   candidates: PriceCandidate[],
 ): PriceCandidate | undefined {
@@ -81,7 +83,7 @@ function findSiteRuleMention(
 function isAboveNeighbor(candidate: PriceCandidate, candidates: PriceCandidate[]): boolean {
   return candidates.some(
     (other) =>
-      other.role === 'plain' &&
+      (other.role === 'plain' || other.role === 'labeled') &&
       other.hasCurrencyMarker &&
       other.currency === candidate.currency &&
       other.cents < candidate.cents &&
@@ -90,57 +92,88 @@ function isAboveNeighbor(candidate: PriceCandidate, candidates: PriceCandidate[]
   );
 }
 
+function isVariantOption(element: PageElement): boolean {
+  return (
+    element.tag === 'label' || /\b(?:swatch\w*|radio|checkbox)\b/.test(getElementNames(element))
+  );
+}
+
+function listWeights(
+  context: PageContext,
+  mention: PriceMention,
+  ancestors: PageElement[],
+): number[] {
+  const { element } = mention;
+  const isNamed = isNamedPrice(element, 4);
+  const isCurrent = ancestors.some((own) => CURRENT_NAME_PATTERN.test(getElementNames(own)));
+  return [
+    isNamed ? WEIGHTS.namedPrice : 0,
+    isNamed && isCurrent ? WEIGHTS.namedCurrent : 0,
+    mention.hasCurrencyMarker ? 0 : WEIGHTS.noCurrencyMarker,
+    !isNamed && element.end - element.start > MIN_PROSE_LENGTH ? WEIGHTS.inProse : 0,
+    isInPeripheralBlock(context, element) ? WEIGHTS.peripheral : 0,
+    ancestors.some(isVariantOption) ? WEIGHTS.variantOption : 0,
+  ];
+}
+
+function scoreMentions(
+  context: PageContext,
+  mentions: PriceMention[],
+  markupPrices: Money[],
+): PriceCandidate[] {
+  const repeatedLayoutKeys = findRepeatedLayoutKeys(mentions);
+  const shortlist = mentions
+    .map((mention, index) => {
+      const isInMarkup = markupPrices.some((price) => isSameMoney(price, mention));
+      const baseScore = scoreProximity(context, mention) + (isInMarkup ? WEIGHTS.inMarkup : 0);
+      return { mention, index, isInMarkup, baseScore };
+    })
+    .sort((left, right) => right.baseScore - left.baseScore)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .sort((left, right) => left.index - right.index);
+
+  return shortlist.map(({ mention, index, isInMarkup, baseScore }) => {
+    const ancestors = listOwnAncestors(context, mention.element).slice(0, 4);
+    const surroundings = {
+      ancestors,
+      isInMarkup,
+      previous: mentions[index - 1],
+      next: mentions[index + 1],
+    };
+    const role = findPriceRole(context.page, mention, surroundings);
+    const score = [
+      ROLE_WEIGHTS[role],
+      repeatedLayoutKeys.has(getLayoutKey(mention)) ? WEIGHTS.repeatedLayout : 0,
+      ...listWeights(context, mention, ancestors),
+    ].reduce((sum, weight) => sum + weight, baseScore);
+    return { ...mention, role, isInMarkup, score };
+  });
+}
+
 /** Scores each visible amount as the product's price, the best first. */
 export function rankPriceCandidates(
   context: PageContext,
   mentions: PriceMention[],
   markupPrices: Money[],
 ): PriceCandidate[] {
-  const repeatedLayoutKeys = findRepeatedLayoutKeys(mentions);
+  const candidates = scoreMentions(context, mentions, markupPrices);
+  const siteRuleCandidate = findSiteRuleCandidate(context, candidates);
 
-  const candidates = mentions
-    .map((mention, index) => {
-      const isInMarkup = markupPrices.some((price) => isSameMoney(price, mention));
-      const score = scoreProximity(context, mention) + (isInMarkup ? WEIGHTS.inMarkup : 0);
-      return { mention, index, isInMarkup, score };
-    })
-    .sort((left, right) => right.score - left.score)
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .sort((left, right) => left.index - right.index)
-    .map(({ mention, index, isInMarkup, score }): PriceCandidate => {
-      const { element } = mention;
-      const ancestors = listOwnAncestors(context, element).slice(0, 4);
-      const neighbors = { previous: mentions[index - 1], next: mentions[index + 1] };
-      const role = findPriceRole(context.page, mention, ancestors, neighbors);
-      const isNamed = isNamedPrice(element);
-      const isCurrent = ancestors.some((own) => CURRENT_NAME_PATTERN.test(getElementNames(own)));
-      const weights = [
-        ROLE_WEIGHTS[role],
-        isNamed ? WEIGHTS.namedPrice : 0,
-        isNamed && isCurrent ? WEIGHTS.namedCurrent : 0,
-        mention.hasCurrencyMarker ? 0 : WEIGHTS.noCurrencyMarker,
-        !isNamed && element.end - element.start > MIN_PROSE_LENGTH ? WEIGHTS.inProse : 0,
-        repeatedLayoutKeys.has(getLayoutKey(mention)) ? WEIGHTS.repeatedLayout : 0,
-        isInPeripheralBlock(context, element) ? WEIGHTS.peripheral : 0,
-      ];
-      return {
-        ...mention,
-        role,
-        isInMarkup,
-        score: weights.reduce((sum, weight) => sum + weight, score),
-      };
-    });
+  const aboveNeighbor = candidates.filter((candidate) => isAboveNeighbor(candidate, candidates));
+  const discounted = aboveNeighbor.filter(
+    ({ role }) => role === 'former' || role === 'named_former',
+  );
 
-  const siteRuleMention = findSiteRuleMention(context, candidates);
-  if (context.siteRule?.isPriceExclusive && !siteRuleMention) return [];
+  function getFinalScore(candidate: PriceCandidate): number {
+    if (candidate === siteRuleCandidate) return SITE_RULE_SCORE;
+    // An amount shown once as the price before a discount is that wherever else it appears.
+    const isDiscounted = discounted.some(
+      (former) => former === candidate || (former.isInMarkup && isSameMoney(former, candidate)),
+    );
+    if (isDiscounted) return candidate.score + ROLE_WEIGHTS.former;
+    return candidate.score + (aboveNeighbor.includes(candidate) ? WEIGHTS.aboveNeighbor : 0);
+  }
   return candidates
-    .map((candidate) => {
-      const neighborWeight = isAboveNeighbor(candidate, candidates) ? WEIGHTS.aboveNeighbor : 0;
-      const score =
-        candidate === siteRuleMention
-          ? Math.max(candidate.score, 2 * WEIGHTS.siteRule)
-          : candidate.score + neighborWeight;
-      return { ...candidate, score };
-    })
+    .map((candidate) => ({ ...candidate, score: getFinalScore(candidate) }))
     .sort((left, right) => right.score - left.score);
 }

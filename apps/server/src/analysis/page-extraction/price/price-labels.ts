@@ -3,7 +3,16 @@ import { BLOCK_BREAK, getElementNames, INLINE_BREAK, type Page, type PageElement
 import type { PriceMention } from './price-mentions';
 
 /** What the words and markup around an amount say that it is. */
-export type PriceRole = 'plain' | 'sale_result' | 'bid' | 'range' | 'former' | 'other';
+export type PriceRole =
+  | 'plain'
+  | 'labeled'
+  | 'sale_result'
+  | 'bid'
+  | 'range'
+  | 'former'
+  /** By class name alone, which themes also give to a price that has no discount. */
+  | 'named_former'
+  | 'other';
 
 const LABEL_LENGTH = 48;
 
@@ -45,7 +54,7 @@ const LABEL_PATTERNS: [PriceRole, RegExp][] = [
       8,
     ),
   ],
-  ['other', /(?:\+|\d ?x(?: de)?|≈|~|(?:^|[a-z] )[-−])\s?$/],
+  ['other', /(?:\+|\d ?x(?: de)?|≈|~)\s?$|[-−]$/],
   [
     'bid',
     compileLabel(`(?:current|starting|opening|high) bid, aktuelles gebot, startpreis, enchère actuelle,
@@ -54,6 +63,12 @@ const LABEL_PATTERNS: [PriceRole, RegExp][] = [
   [
     'range',
     compileLabel('from, starting at, ab, à partir de, dès, a partire da, desde, vanaf, от'),
+  ],
+  [
+    'labeled',
+    compileLabel(
+      'price, now, preis, prix, prezzo, precio, preço, cena, цена, 価格, 特價, 售價, 網路價',
+    ),
   ],
 ];
 
@@ -74,9 +89,9 @@ const FOLLOWING_PATTERNS: [PriceRole, RegExp][] = [
 const RANGE_GAP_PATTERN = /^\s*(?:[-–—~〜]|to|bis|à)\s*$/;
 const STRUCK_TAGS = new Set(['del', 's', 'strike']);
 const FORMER_NAME_PATTERN =
-  /\b(?:strike\w*|line through|crossed|slashed|(?:old|was|before|previous|original|list|retail|initial) price|price (?:old|was|before|previous|original|compare)|oldprice|compare at|rrp|msrp)\b/;
+  /\b(?:strike\w*|line through|crossed|slashed|barred|(?:old|was|before|previous|original|list|retail|initial|full) price|price ?(?:old|was|before|previous|original|compare)|oldprice|compare at|rrp|msrp)\b/;
 const OTHER_NAME_PATTERN =
-  /\b(?:shipping|delivery|sav(?:e|ings?)|install?ments?|financ\w+|klarna|affirm|afterpay|monthly|unit price|price per|approx|estimate|warranty)\b/;
+  /\b(?:shipping|delivery|sav(?:e|ings?)|install?ments?|financ\w+|klarna|affirm|afterpay|monthly|unit price|price per|approx|converted|estimate|warranty)\b/;
 
 function normalizeLabel(text: string): string {
   return normalizeSearchText(text.replaceAll(INLINE_BREAK, ' ')).replace(/ +/g, ' ');
@@ -101,34 +116,45 @@ function isStruck(element: PageElement): boolean {
   return STRUCK_TAGS.has(element.tag) || style.includes('line-through') || strikeFlag === 'true';
 }
 
-function findMarkupRole(ancestors: PageElement[], mention: PriceMention): PriceRole | undefined {
+function findMarkupRole(
+  ancestors: PageElement[],
+  mention: PriceMention,
+  isInMarkup: boolean,
+): PriceRole | undefined {
   if (ancestors.some(isStruck)) return 'former';
   // A larger wrapper holds several amounts, so its name describes none of them.
   const names = ancestors
     .filter(({ start, end }) => end - start < mention.end - mention.start + 30)
     .map(getElementNames);
-  if (names.some((name) => FORMER_NAME_PATTERN.test(name))) return 'former';
-  return names.some((name) => OTHER_NAME_PATTERN.test(name)) ? 'other' : undefined;
+  if (names.some((name) => FORMER_NAME_PATTERN.test(name))) return 'named_former';
+  return !isInMarkup && names.some((name) => OTHER_NAME_PATTERN.test(name)) ? 'other' : undefined;
 }
 
-/** `ancestors` are the mention's nearest elements; `previous` and `next` are its neighbors. */
+export interface MentionSurroundings {
+  /** The mention's nearest elements. */
+  ancestors: PageElement[];
+  previous?: PriceMention;
+  next?: PriceMention;
+  /** The page's markup gives this amount as the price. */
+  isInMarkup: boolean;
+}
+
 export function findPriceRole(
   page: Page,
   mention: PriceMention,
-  ancestors: PageElement[],
-  { previous, next }: { previous?: PriceMention; next?: PriceMention },
+  { ancestors, previous, next, isInMarkup }: MentionSurroundings,
 ): PriceRole {
   const label = getPrecedingLabel(page, mention, previous?.end ?? 0);
   const followingEnd = Math.min(next?.start ?? Infinity, mention.end + LABEL_LENGTH);
   const following = normalizeLabel(page.text.slice(mention.end, followingEnd));
 
-  const role =
-    findMarkupRole(ancestors, mention) ??
-    LABEL_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ??
-    FOLLOWING_PATTERNS.find(([, pattern]) => pattern.test(following))?.[0];
-  if (previous && RANGE_GAP_PATTERN.test(label)) return 'other';
-  if (role !== undefined) return role;
-  return next && next.cents > mention.cents && RANGE_GAP_PATTERN.test(following)
-    ? 'range'
-    : 'plain';
+  const markupRole = findMarkupRole(ancestors, mention, isInMarkup);
+  if (markupRole === 'former') return markupRole;
+  if (previous && previous.cents < mention.cents && RANGE_GAP_PATTERN.test(label)) return 'other';
+
+  const labelRole = LABEL_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
+  if (labelRole !== undefined && labelRole !== 'labeled') return labelRole;
+  if (next && next.cents > mention.cents && RANGE_GAP_PATTERN.test(following)) return 'range';
+  const followingRole = FOLLOWING_PATTERNS.find(([, pattern]) => pattern.test(following))?.[0];
+  return markupRole ?? followingRole ?? labelRole ?? 'plain';
 }

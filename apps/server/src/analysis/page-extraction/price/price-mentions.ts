@@ -36,8 +36,8 @@ export function isSameMoney(left: Money, right: Money): boolean {
   return left.cents === right.cents && left.currency === right.currency;
 }
 
-export function isNamedPrice(element: PageElement): boolean {
-  return listAncestors(element, 4).some(
+export function isNamedPrice(element: PageElement, ancestorCount: number): boolean {
+  return listAncestors(element, ancestorCount).some(
     (ancestor) =>
       ancestor.attributes.itemprop === 'price' ||
       /pri[cx]|preis|prezz|preci?o|\bcena|\bpri?js|amount|money/.test(getElementNames(ancestor)),
@@ -71,7 +71,7 @@ function readMention(
   if (!element || element.isHidden) return undefined;
   const marker = prefix ?? suffix;
   const isAlone = element.end - element.start <= end - match.index + 6;
-  if (!marker && !(isAlone && isNamedPrice(element))) return undefined;
+  if (!marker && !(isAlone && isNamedPrice(element, 2))) return undefined;
 
   // In "$45 AUD" the code narrows the symbol.
   const narrowed = prefix?.currencies.filter((currency) => suffix?.currencies.includes(currency));

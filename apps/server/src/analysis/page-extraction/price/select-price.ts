@@ -19,14 +19,13 @@ const MIN_SCORE_AGAINST_MARKUP = 5.5;
 const MIN_SCORE_TO_CONFIRM_ALONE = 5.5;
 const MIN_MARGIN_TO_CONFIRM = 1.25;
 
+const CONFIRMABLE_ROLES: readonly PriceRole[] = ['plain', 'labeled', 'sale_result'];
+
 function parseOffer({ amount, currency }: MarkupOffer, pageCurrency: string | undefined): Money[] {
   const defaultCurrency = normalizeCurrency(currency) ?? pageCurrency;
   // A serialized float, such as 19.989999999, has more decimals than any currency.
   const text = /^\d+\.\d{4,}$/.test(amount) ? Number(amount).toFixed(2) : amount;
-  const price = parsePrice(text, {
-    defaultCurrency,
-    decimalSeparator: /^\d+\.\d\d0$/.test(text) && defaultCurrency === 'USD' ? '.' : undefined,
-  });
+  const price = parsePrice(text, { defaultCurrency });
   if (price.status !== 'parsed' || price.cents === 0) return [];
   const isCurrencyKnown = defaultCurrency !== undefined || price.hasCurrencyMarker;
   return isCurrencyKnown ? [{ cents: price.cents, currency: price.currency }] : [];
@@ -36,7 +35,7 @@ function isConfirmable(best: PriceCandidate, candidates: PriceCandidate[]): bool
   const rival = candidates.find((candidate) => !isSameMoney(candidate, best));
   return (
     best.hasCurrencyMarker &&
-    (best.role === 'plain' || best.role === 'sale_result') &&
+    CONFIRMABLE_ROLES.includes(best.role) &&
     (best.isInMarkup || best.score >= MIN_SCORE_TO_CONFIRM_ALONE) &&
     best.score - (rival?.score ?? 0) >= MIN_MARGIN_TO_CONFIRM
   );
