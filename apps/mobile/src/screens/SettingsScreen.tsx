@@ -8,6 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { DividedCard, ListRow, Screen, Section } from '../components';
+import { DeleteAccountRow } from '../features/account-deletion/DeleteAccountRow';
 import { AppearanceControl } from '../features/settings/AppearanceControl';
 import { ProfileCard } from '../features/settings/ProfileCard';
 import { SignOutRow } from '../features/settings/SignOutRow';
@@ -62,6 +63,7 @@ export function SettingsScreen(): ReactElement {
       <Section title="Account" variant="caption">
         <DividedCard>
           <SignOutRow />
+          <DeleteAccountRow />
         </DividedCard>
       </Section>
     </Screen>

@@ -1,2 +1,5 @@
-export const discoverTabs = {};
-export const discoverScreens = {};
+import { DiscoverScreen } from '../../screens/DiscoverScreen';
+import { PublicClosetScreen } from '../../screens/PublicClosetScreen';
+
+export const discoverTabs = { Discover: DiscoverScreen };
+export const discoverScreens = { PublicCloset: PublicClosetScreen };

@@ -1,0 +1,110 @@
+import { formatCount } from '@worthrobe/valuation';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Compass from 'lucide-react-native/icons/compass';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Shirt from 'lucide-react-native/icons/shirt';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { describeError } from '../../api';
+import { Button, InlineAlert, ListRow, Sheet, Stack, Text, useSheet } from '../../components';
+import {
+  useApiMutation,
+  useClosets,
+  usePieces,
+  useShowToast,
+  useSignOut,
+  useUser,
+} from '../../sync';
+
+function Consequences(): ReactElement {
+  const { email, membership } = useUser();
+  const closetCount = formatCount(useClosets().length, 'closet');
+  const pieceCount = formatCount(usePieces().length, 'piece');
+  return (
+    <>
+      <Text color="textSecondary">
+        This deletes <Text>{email}</Text> and signs you out everywhere. It can't be undone.
+      </Text>
+      <Stack>
+        <ListRow
+          isFlush
+          icon={Shirt}
+          title={`${closetCount} and ${pieceCount} are deleted`}
+          subtitle="With their photos, notes, sales and history"
+        />
+        <ListRow
+          isFlush
+          icon={Compass}
+          title="You disappear from Discover"
+          subtitle="Copies that others saved lose your photos"
+        />
+        <ListRow
+          isFlush
+          icon={Bookmark}
+          title="Approved listings stay as evidence"
+          subtitle="With no link to you"
+        />
+        {membership === 'member' ? (
+          <ListRow
+            isFlush
+            icon={CreditCard}
+            title="A subscription isn't cancelled"
+            subtitle="If you pay through an app store, cancel it there"
+          />
+        ) : null}
+      </Stack>
+    </>
+  );
+}
+
+export function DeleteAccountRow(): ReactElement {
+  const sheet = useSheet();
+  const signOut = useSignOut();
+  const showToast = useShowToast();
+  const deletion = useApiMutation('deleteAccount', {
+    onSuccess: async () => {
+      sheet.close();
+      await signOut();
+      showToast({ message: 'Your account was deleted.' });
+    },
+  });
+
+  function openSheet(): void {
+    if (deletion.isError) deletion.reset();
+    sheet.open();
+  }
+
+  const footer = (
+    <>
+      {deletion.error ? (
+        <InlineAlert tone="danger" message={describeError(deletion.error)} />
+      ) : null}
+      <Button
+        label="Delete permanently"
+        variant="danger"
+        isLoading={deletion.isPending}
+        onPress={() => deletion.mutate({})}
+      />
+      <Button
+        label="Cancel"
+        variant="secondary"
+        disabled={deletion.isPending}
+        onPress={sheet.close}
+      />
+    </>
+  );
+  return (
+    <>
+      <ListRow
+        title="Delete account"
+        icon={Trash}
+        isDestructive
+        trailing={null}
+        onPress={openSheet}
+      />
+      <Sheet sheet={sheet} title="Delete your account?" footer={footer}>
+        <Consequences />
+      </Sheet>
+    </>
+  );
+}

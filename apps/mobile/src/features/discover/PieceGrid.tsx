@@ -1,0 +1,85 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { PublicPiece } from '@worthrobe/contract';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LIST_CONTENT_STYLE, Row, Skeleton, Stack } from '../../components';
+import { SPACING, useBreakpoints } from '../../theme';
+
+const CELL_PADDING = SPACING.md / 2;
+const NO_POSITION_TRACKING = { disabled: true };
+
+export type GridListProps = Pick<
+  FlashListProps<PublicPiece>,
+  'onEndReached' | 'onRefresh' | 'refreshing' | 'ListFooterComponent'
+>;
+
+interface PieceGridProps<Item> extends GridListProps {
+  pieces: readonly Item[];
+  renderCard: (piece: Item) => ReactElement;
+  header: ReactNode;
+  /** Shown while there is no piece: a skeleton, an error or an empty state. */
+  placeholder: ReactNode;
+}
+
+function useColumnCount(): number {
+  const { isWide, isLargeText } = useBreakpoints();
+  return (isWide ? 3 : 2) - (isLargeText ? 1 : 0);
+}
+
+export function PieceGrid<Item extends PublicPiece>({
+  pieces,
+  renderCard,
+  header,
+  placeholder,
+  ...listProps
+}: PieceGridProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  return (
+    <FlashList
+      ref={listRef}
+      data={pieces}
+      numColumns={useColumnCount()}
+      keyExtractor={(piece) => piece.id}
+      renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+      ListHeaderComponent={
+        <Stack gap="lg" style={styles.section}>
+          {header}
+        </Stack>
+      }
+      ListEmptyComponent={<View style={styles.section}>{placeholder}</View>}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={NO_POSITION_TRACKING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...listProps}
+    />
+  );
+}
+
+export function PieceGridSkeleton(): ReactElement {
+  const columnCount = useColumnCount();
+  const imageSize = (useBreakpoints().contentWidth - (columnCount - 1) * SPACING.md) / columnCount;
+  return (
+    <Stack gap="lg" accessible role="progressbar" aria-label="Loading">
+      {[0, 1, 2].map((rowIndex) => (
+        <Row key={rowIndex} gap="md">
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
+            <Stack key={columnIndex} gap="sm" fill>
+              <Skeleton height={imageSize} />
+              <Skeleton width="80%" />
+              <Skeleton width="55%" height={18} />
+            </Stack>
+          ))}
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...LIST_CONTENT_STYLE, paddingHorizontal: SPACING.gutter - CELL_PADDING },
+  section: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.sm },
+  cell: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,7 @@
+export const REPORT_REASONS = [
+  'Counterfeit pieces',
+  'Stolen photos',
+  'Offensive content',
+  'Spam or advertising',
+  'Personal information',
+];
