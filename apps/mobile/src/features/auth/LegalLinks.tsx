@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Row, Text, Touchable } from '../../components';
 import { useApiQuery } from '../../sync';
+import { useOpenLink } from '../evidence/use-open-link';
 
 /** The terms and the privacy policy, as far as the server's operator has set them. */
 export function useLegalLinks(): { label: string; url: string }[] {
@@ -13,10 +14,11 @@ export function useLegalLinks(): { label: string; url: string }[] {
 }
 
 export function LegalLinks(): ReactElement {
+  const openLink = useOpenLink();
   return (
     <Row gap="lg" justify="center" wrap>
       {useLegalLinks().map(({ label, url }) => (
-        <Touchable key={label} role="link" onPress={() => void Linking.openURL(url)}>
+        <Touchable key={label} role="link" onPress={() => openLink(url)}>
           <Text variant="footnote" color="textSecondary" align="center" style={styles.link}>
             {label}
           </Text>

@@ -70,7 +70,7 @@ export function ProfileCard(): ReactElement {
           control={form.control}
           name="displayName"
           label="Display name"
-          hint="Shown with your public closets. Your e-mail address never is."
+          hint="Shown with your public closets."
           autoFocus
           autoCapitalize="words"
           autoComplete="nickname"
