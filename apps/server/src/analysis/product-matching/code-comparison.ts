@@ -2,6 +2,7 @@ import type { ProductFeatures } from './product-features';
 
 export type CodeAgreement = 'same' | 'different' | 'unknown';
 
+const MIN_SECOND_CODE_LENGTH = 6;
 const MAX_LOOKALIKE_LENGTH_DIFFERENCE = 3;
 
 /** Two codes of one numbering scheme, as opposed to a code and a stock or model number. */
@@ -34,11 +35,10 @@ export function compareCodes(piece: ProductFeatures, listing: ProductFeatures): 
   const pieceKey = getMainCodeKey(piece);
   const listingKey = getMainCodeKey(listing);
   if (pieceKey !== null && hasOwnCode(listing, pieceKey)) {
-    const isContradicted =
-      listing.styleCodeKey !== null &&
-      listing.styleCodeKey !== pieceKey &&
-      areLookalikes(listing.styleCodeKey, pieceKey);
-    if (!isContradicted) return 'same';
+    // Beside the listing's own code, a short one may be a frequency or the model that inspired it.
+    const ownKey = listing.styleCodeKey ?? pieceKey;
+    const isOutranked = areLookalikes(ownKey, pieceKey) || pieceKey.length < MIN_SECOND_CODE_LENGTH;
+    if (ownKey === pieceKey || !isOutranked) return 'same';
   }
   if (listingKey === null || pieceKey === null) return 'unknown';
   if (piece.styleCodeKey === null && hasOwnCode(piece, listingKey)) return 'same';

@@ -26,7 +26,7 @@ const NON_CODE_PATTERN = new RegExp(
   'g',
 );
 const CHUNK_PATTERN = /[A-Z\d]+(?:[-./_][A-Z\d]+)*/g;
-const LABEL_PREFIX_PATTERN = /\bREF(?:ERENCE|ERENZ)?[.:]*(?=[A-Z]{0,4}\d)|(?<=\bREF)\./g;
+const LABEL_PREFIX_PATTERN = /\bREF(?:ERENCE|ERENZ)?[-.:]*(?=[A-Z]{0,4}\d)|(?<=\bREF)\./g;
 const QUANTITY_PATTERN =
   /^(?:(?:19|20)\d\d(?:S|[-/]\d+)?|\d{1,2}[-./](?:19|20)\d\d|\d+0(?:M|MT|FT|TH)|\d+[-.]?[A-Z]{4,}|[A-Z]{5,}[-.]?\d{1,4})$/;
 

@@ -33,6 +33,7 @@ export { describePiece, type PieceIdentity, type ProductDescription } from './pr
 export { extractFeatures, type ProductFeatures } from './product-features';
 export {
   buildSearchQuery,
+  getWatchDescriptionKey,
   listIndexKeys,
   type SearchQuery,
   toBarcodeSearchKey,

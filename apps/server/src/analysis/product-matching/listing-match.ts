@@ -56,6 +56,10 @@ function judgeProduct(
   if (listing.exclusion !== null && listing.exclusion !== piece.exclusion) {
     return { match: 'excluded', reason: EXCLUSION_REASONS[listing.exclusion] };
   }
+  // Shirts and caps that go with a sneaker quote its name and its code.
+  if (piece.category === 'sneakers' && ['apparel', 'accessory'].includes(listing.category ?? '')) {
+    return { match: 'excluded', reason: EXCLUSION_REASONS.accessory };
+  }
   if (decidedBy === 'brand') return { match: 'excluded', reason: 'Another brand' };
   if (decidedBy === 'barcode') return { match: 'exact', reason: 'Same barcode' };
   if (decidedBy === 'code' && isSameProduct) {

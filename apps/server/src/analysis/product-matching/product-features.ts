@@ -51,9 +51,29 @@ function listValues(terms: readonly Term[], ...kinds: Term['kind'][]): string[] 
   return [...new Set(terms.filter((term) => kinds.includes(term.kind)).map((term) => term.value))];
 }
 
-function getStatedCodeKey(styleCode: string, brand: string | null): string | null {
-  const key = normalizeStyleCode(styleCode, brand);
-  return key.length >= MIN_STYLE_CODE_LENGTH && /[1-9]/.test(key) ? key : null;
+/** Null for a placeholder, and for a model number such as "1950" in "Luminor 1950". */
+function getStatedCodeKey(
+  { styleCode, model }: ProductDescription,
+  brand: string | null,
+): string | null {
+  const key = normalizeStyleCode(styleCode ?? '', brand);
+  const isModelNumber =
+    /^\d{1,3}$/.test(key) || (/^\d{4}$/.test(key) && tokenizeText(model ?? '').includes(key));
+  const isPlaceholder = key.length < MIN_STYLE_CODE_LENGTH || /^(?:0+|\D+)$/.test(key);
+  return isModelNumber || isPlaceholder ? null : key;
+}
+
+/** The certain codes, best first: a known format before an unknown one, a field before the title. */
+function listCertainCodeKeys(
+  description: ProductDescription,
+  brand: string | null,
+  formattedKeys: readonly string[],
+): string[] {
+  const statedKey = getStatedCodeKey(description, brand);
+  // A title can give a family before the full reference: "RM 011 RM 11-03".
+  const titleKey = formattedKeys.findLast((key) => key.startsWith(formattedKeys[0] ?? key)) ?? null;
+  const isStatedKeyFormatted = findStyleCodes(description.styleCode ?? '', brand).length > 0;
+  return (isStatedKeyFormatted ? [statedKey] : [titleKey, statedKey]).filter((key) => key !== null);
 }
 
 /** A bag's size is part of its name, as in "Speedy 30". Measurements are not. */
@@ -76,13 +96,7 @@ export function extractFeatures(
   const hasNounInName = NOUN_CATEGORIES.includes(category);
 
   const mentions = findCodeMentions(title, brand, category);
-  const statedCodeKey = getStatedCodeKey(description.styleCode ?? '', brand);
-  const statedCodeKeys = statedCodeKey === null ? [] : [statedCodeKey];
-  // A code field can hold a model number ("1950"); then a formatted code in the title is better.
-  const isStatedCodeFormatted = findStyleCodes(description.styleCode ?? '', brand).length > 0;
-  const preferredCodeKeys = isStatedCodeFormatted
-    ? statedCodeKeys
-    : [...mentions.formattedCodeKeys.slice(0, 1), ...statedCodeKeys];
+  const certainCodeKeys = listCertainCodeKeys(description, brand, mentions.formattedCodeKeys);
 
   const brandKeys = [brand ?? [], findBrands(title).map(({ name }) => name)]
     .flat()
@@ -112,9 +126,9 @@ export function extractFeatures(
     category,
     brandKeys: [...new Set(brandKeys)],
     barcode: normalizeBarcode(description.barcode ?? ''),
-    styleCodeKey: preferredCodeKeys[0] ?? null,
-    codeKeys: [...new Set([...preferredCodeKeys, ...mentions.codeKeys])],
-    candidateCodeKeys: [...new Set([...statedCodeKeys, ...mentions.candidateKeys])],
+    styleCodeKey: certainCodeKeys[0] ?? null,
+    codeKeys: [...new Set([...certainCodeKeys, ...mentions.codeKeys])],
+    candidateCodeKeys: [...new Set([...certainCodeKeys, ...mentions.candidateKeys])],
     nameWords: [...new Set(nameWords)],
     words: [...new Set([...nameWords, ...listValues(terms, 'brand', ...wordKinds), ...brandKeys])],
     nameColors: listValues(nameTerms, 'color'),
@@ -129,6 +143,6 @@ export function extractFeatures(
     audiences: listValues(terms, 'audience'),
     years: category === 'sneakers' ? listValues(nameTerms, 'year') : [],
     size: normalizeSize(description.size, sizeCategory) ?? findSize(title, sizeCategory),
-    exclusion: findExclusion(title),
+    exclusion: findExclusion(title, category),
   };
 }

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { getMainCodeKey } from './code-comparison';
 import { listModelWords } from './model-names';
 import type { ProductFeatures } from './product-features';
@@ -36,8 +37,20 @@ function listIdentityKeys(features: ProductFeatures, codeKeys: readonly string[]
   ];
 }
 
+/** Equal for watches that are described alike in everything but their reference numbers. */
+export function getWatchDescriptionKey(features: ProductFeatures): string | null {
+  const { category, brandKeys, nameWords, size, colors, materials } = features;
+  if (category !== 'watch' || size === null || nameWords.length === 0) return null;
+  const description = JSON.stringify([brandKeys[0], nameWords.toSorted(), size, colors, materials]);
+  return `watch:${createHash('sha256').update(description).digest('base64url')}`;
+}
+
 export function listIndexKeys(features: ProductFeatures): string[] {
-  return limitKeys([...listIdentityKeys(features, features.candidateCodeKeys), ...features.words]);
+  return limitKeys([
+    ...listIdentityKeys(features, features.candidateCodeKeys),
+    ...[getWatchDescriptionKey(features) ?? []].flat(),
+    ...features.words,
+  ]);
 }
 
 export function buildSearchQuery(piece: ProductFeatures): SearchQuery {

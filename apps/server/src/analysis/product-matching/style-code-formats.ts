@@ -64,7 +64,11 @@ export const STYLE_CODE_FORMATS: readonly StyleCodeFormat[] = [
     isDistinctive: true,
   },
   { brand: 'IWC', pattern: String.raw`(\d{4})[-.]?(\d{2})`, prefix: 'IW' },
-  { brand: 'Jaeger-LeCoultre', pattern: String.raw`Q?(\d{3}[A-Z\d]\d{2}[A-Z\d])`, prefix: 'Q' },
+  {
+    brand: 'Jaeger-LeCoultre',
+    pattern: String.raw`Q?(\d{3})[. ]?([A-Z\d]\d)[. ]?(\d[A-Z\d])`,
+    prefix: 'Q',
+  },
   {
     brand: 'Patek Philippe',
     pattern: String.raw`(\d{4}(?:/\d{1,4})?[AGJPRT]{1,2})(?:[- ](\d{3}))?`,
@@ -94,7 +98,7 @@ export const STYLE_CODE_FORMATS: readonly StyleCodeFormat[] = [
   },
   {
     brand: 'Vacheron Constantin',
-    pattern: String.raw`(\d{4}[A-Z\d])[-/. ]?([A-Z\d]\d\d[A-Z])[-/. ]?([A-Z\d]\d{3})`,
+    pattern: String.raw`(\d{4}[A-Z\d])[-/. ]{0,3}([A-Z\d]\d\d[A-Z])[-/. ]{0,3}([A-Z\d]\d{3})`,
     separator: '-',
   },
   {

@@ -12,7 +12,9 @@ export {
   removeApprovedListing,
   saveApprovedListing,
 } from './listing-storage';
-export { type SelectedListing, selectListings } from './selection';
+export { getCurrentPriceType } from './listing-choice';
+export { NOT_MY_PIECE_REASON, type SelectedListing, selectListings } from './selection';
 export { fetchSitePages, hasSitePagesToFetch } from './sites/page-fetching';
 export { listings, products } from './tables';
 export { canonicalizeUrl, hashUrl } from './urls';
+export { addSite } from './sites/site-list';

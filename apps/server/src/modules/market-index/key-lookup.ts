@@ -2,9 +2,11 @@ import { arrayContains, arrayOverlaps, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { SearchQuery } from '../../analysis/product-matching';
 
+export const MAX_IDENTITY_MATCH_COUNT = 300;
+
 // Each lookup is capped before any sort, so its cost does not grow with the table.
 const LOOKUPS = [
-  { keyType: 'identityKeys', operator: arrayOverlaps, limit: 300 },
+  { keyType: 'identityKeys', operator: arrayOverlaps, limit: MAX_IDENTITY_MATCH_COUNT },
   { keyType: 'nameKeys', operator: arrayContains, limit: 50 },
   { keyType: 'modelKeys', operator: arrayContains, limit: 30 },
 ] as const;

@@ -1,7 +1,7 @@
 import type { Condition } from '@worthrobe/contract';
 import { countDaysBetween, MIN_EXACT_PRICE_COUNT } from '@worthrobe/valuation';
 import { listNeighboringSizes } from '../../analysis/product-matching';
-import type { ListingOrigin, ListingRow } from './tables';
+import type { ListingRow } from './tables';
 
 export interface ChoiceContext {
   today: string;
@@ -17,30 +17,40 @@ const MAX_ASK_AGE_DAYS = 90;
 const ASK_COUNT_BESIDE_SALES = 3;
 const ASK_COUNT_WITHOUT_SALES = 7;
 
-const ORIGIN_PRIORITY: Record<ListingOrigin, number> = { approved: 0, site: 1, import: 1 };
-
 function compareNewestFirst(left: ListingRow, right: ListingRow): number {
   if (left.sortDate !== right.sortDate) return left.sortDate < right.sortDate ? 1 : -1;
   return left.identityHash < right.identityHash ? 1 : -1;
 }
 
-/**
- * Keeps one listing for each page: a moderator's before a crawled or imported one, a sale before an
- * ask, then the newest. Imported sales under one URL are a product's sale history, and all stay.
- */
-export function removeDuplicatePages(listings: readonly ListingRow[]): ListingRow[] {
-  const ranked = listings.toSorted(
-    (left, right) =>
-      ORIGIN_PRIORITY[left.origin] - ORIGIN_PRIORITY[right.origin] ||
-      Number(right.isSale) - Number(left.isSale) ||
-      compareNewestFirst(left, right),
+function isImportedSale({ origin, isSale }: ListingRow): boolean {
+  return origin === 'import' && isSale;
+}
+
+function compareTrust(left: ListingRow, right: ListingRow): number {
+  return (
+    Number(right.origin === 'approved') - Number(left.origin === 'approved') ||
+    Number(right.isSale) - Number(left.isSale) ||
+    compareNewestFirst(left, right)
   );
-  const bestByUrlHash = new Map(ranked.toReversed().map((listing) => [listing.urlHash, listing]));
-  const isImportedSale = ({ origin, isSale }: ListingRow): boolean => origin === 'import' && isSale;
-  return ranked.filter((listing) => {
-    const best =
-      listing.urlHash === null ? listing : (bestByUrlHash.get(listing.urlHash) ?? listing);
-    return best === listing || (isImportedSale(best) && isImportedSale(listing));
+}
+
+/**
+ * Keeps one listing for each page, and none for `excludedUrlHashes`. Several imported sales under
+ * one URL are a product page's sale history, and all of them stay.
+ */
+export function removeDuplicatePages(
+  listings: readonly ListingRow[],
+  excludedUrlHashes: readonly (string | null)[],
+): ListingRow[] {
+  const listingsByPage = new Map<string, ListingRow[]>();
+  for (const listing of listings) {
+    const pageKey = listing.urlHash ?? listing.id;
+    listingsByPage.set(pageKey, [...(listingsByPage.get(pageKey) ?? []), listing]);
+  }
+  return [...listingsByPage].flatMap(([pageKey, pageListings]) => {
+    const importedSales = pageListings.filter(isImportedSale);
+    if (importedSales.length > 1) return importedSales;
+    return excludedUrlHashes.includes(pageKey) ? [] : pageListings.sort(compareTrust).slice(0, 1);
   });
 }
 
@@ -97,7 +107,10 @@ function chooseAsks(
 }
 
 /** An ask that was last seen more than 90 days ago is a historical price. */
-export function getCurrentPriceType(listing: ListingRow, today: string): ListingRow['priceType'] {
+export function getCurrentPriceType(
+  listing: Pick<ListingRow, 'priceType' | 'sortDate'>,
+  today: string,
+): ListingRow['priceType'] {
   const isOld = countDaysBetween(listing.sortDate, today) > MAX_ASK_AGE_DAYS;
   return listing.priceType === 'ask' && isOld ? 'historical' : listing.priceType;
 }

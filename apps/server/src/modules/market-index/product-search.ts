@@ -1,85 +1,103 @@
-import { sql } from 'drizzle-orm';
 import {
   buildSearchQuery,
   compareCloseness,
   getCodeLabel,
   getMainCodeKey,
+  getWatchDescriptionKey,
   matchProduct,
   type ProductFeatures,
   type ProductMatch,
-  type SearchQuery,
   toCodeSearchKey,
 } from '../../analysis/product-matching';
 import type { Executor } from '../../infrastructure/database';
-import { matchSearchKeys } from './key-lookup';
-import { products } from './tables';
-
-interface Candidate {
-  productId: string;
-  features: ProductFeatures;
-  hasListings: boolean;
-}
+import { MAX_IDENTITY_MATCH_COUNT } from './key-lookup';
+import { type Candidate, findCandidates, MAX_LISTING_COUNT } from './product-candidates';
 
 export type MatchedProduct = Candidate & ProductMatch;
-
-function findCandidates(executor: Executor, query: Partial<SearchQuery>): Promise<Candidate[]> {
-  // LIMIT keeps this an index probe; the planner may turn a plain EXISTS into a scan of listings.
-  const hasListings = sql<boolean>`(
-    select true from listings where listings.product_id = products.id limit 1
-  ) is not null`.as('has_listings');
-  return executor
-    .select({ productId: products.id, features: products.features, hasListings })
-    .from(products)
-    .where(matchSearchKeys(products.id, products.searchKeys, query));
-}
-
-function isExactByName({ match, comparison }: MatchedProduct): boolean {
-  return match === 'exact' && comparison.decidedBy === 'name';
-}
 
 function listDistinct(values: readonly (string | null | undefined)[]): string[] {
   return [...new Set(values.flatMap((value) => value ?? []))];
 }
 
-/** The index shows that a name is ambiguous when the products that fit it differ from each other. */
-function findAmbiguity(
-  piece: ProductFeatures,
-  namesakes: readonly MatchedProduct[],
-): string | null {
-  const countVariants = (
-    getValue: (features: ProductFeatures) => string | null | undefined,
-  ): number => listDistinct(namesakes.map(({ features }) => getValue(features))).length;
-
-  if (countVariants((features) => features.styleCodeKey) > 1) {
-    return `Several versions have this name; add your ${getCodeLabel(piece.category)}`;
-  }
-  if (piece.years.length === 0 && countVariants((features) => features.years[0]) > 1) {
-    return 'Released more than once; add the year to your name for it';
-  }
-  return piece.colors.length === 0 && countVariants((features) => features.colors[0]) > 1
-    ? 'Several colorways have this name; add yours'
-    : null;
+function replaceCode(features: ProductFeatures, styleCodeKey: string | null): ProductFeatures {
+  const codeKeys = listDistinct([styleCodeKey]);
+  return { ...features, styleCodeKey, codeKeys, candidateCodeKeys: codeKeys };
 }
 
-/** A piece with a full name but no code also matches the listings that give only its code. */
-async function findProductsOfInferredCode(
+/** The index shows that a name is ambiguous when the products that have it differ from each other. */
+function findAmbiguity(piece: ProductFeatures, candidates: readonly Candidate[]): string | null {
+  const namedPiece = { ...replaceCode(piece, null), barcode: null };
+  const namesakes = candidates
+    .map(({ features }) => features)
+    .filter((features) => matchProduct(namedPiece, features).match === 'exact');
+  const hasVariants = (
+    getValue: (features: ProductFeatures) => string | null | undefined,
+  ): boolean => listDistinct([piece, ...namesakes].map(getValue)).length > 1;
+
+  if (hasVariants((features) => features.styleCodeKey)) {
+    return `Several versions have this name; only the ${getCodeLabel(piece.category)} tells them apart`;
+  }
+  if (hasVariants((features) => features.years[0]))
+    return 'Released more than once; only the year tells them apart';
+  return hasVariants((features) => features.colors[0]) ? 'Several colorways have this name' : null;
+}
+
+/** A piece with a full name but no code also matches the listings that share only that name's code. */
+async function matchByInferredCode(
   executor: Executor,
   piece: ProductFeatures,
-  styleCodeKey: string,
+  namesakes: readonly MatchedProduct[],
 ): Promise<MatchedProduct[]> {
-  const codedPiece = {
-    ...piece,
-    styleCodeKey,
-    codeKeys: [styleCodeKey],
-    candidateCodeKeys: [styleCodeKey],
-  };
-  const candidates = await findCandidates(executor, {
-    identityKeys: [toCodeSearchKey(styleCodeKey)],
-  });
-  return candidates
-    .map((candidate) => ({ ...candidate, ...matchProduct(codedPiece, candidate.features) }))
+  const [styleCodeKey] = listDistinct(namesakes.map(({ features }) => features.styleCodeKey));
+  if (styleCodeKey === undefined || getMainCodeKey(piece) !== null) return [];
+  return (await findCandidates(executor, { identityKeys: [toCodeSearchKey(styleCodeKey)] }))
+    .map((candidate) => ({
+      ...candidate,
+      ...matchProduct(replaceCode(piece, styleCodeKey), candidate.features),
+    }))
     .filter(({ match }) => match === 'exact')
-    .map((product) => ({ ...product, reason: 'Same style code as this model and colorway' }));
+    .map((product) => ({ ...product, reason: 'Has the style code of your model and colorway' }));
+}
+
+/**
+ * A watch listed without a reference number has the piece's when its name, size, colors and
+ * materials are those of at least two listings with that number, and of none with another.
+ */
+async function matchByWatchDescription(
+  executor: Executor,
+  piece: ProductFeatures,
+  matched: readonly MatchedProduct[],
+): Promise<MatchedProduct[]> {
+  const { styleCodeKey } = piece;
+  const identityKeys = listDistinct(
+    matched
+      .filter(({ match, features }) => match === 'exact' && features.styleCodeKey === styleCodeKey)
+      .map(({ features }) => getWatchDescriptionKey(features)),
+  );
+  if (styleCodeKey === null || identityKeys.length === 0) return [];
+  const candidates = await findCandidates(executor, { identityKeys });
+  // A capped result may lack the listing with another reference number.
+  if (candidates.length === MAX_IDENTITY_MATCH_COUNT) return [];
+
+  const candidateKeys = candidates.map(({ features }) => getWatchDescriptionKey(features));
+  return identityKeys
+    .flatMap((key) => {
+      const alike = candidates.filter((_candidate, index) => candidateKeys[index] === key);
+      const numbered = alike.filter(({ features }) => features.styleCodeKey !== null);
+      const listingCount = numbered.reduce((sum, candidate) => sum + candidate.listingCount, 0);
+      const isUnanimous = numbered.every(({ features }) => features.styleCodeKey === styleCodeKey);
+      return isUnanimous && listingCount >= MAX_LISTING_COUNT ? alike : [];
+    })
+    .filter(({ features }) => features.codeKeys.length === 0)
+    .map((candidate) => ({
+      ...candidate,
+      ...matchProduct(piece, replaceCode(candidate.features, styleCodeKey)),
+    }))
+    .filter(({ match }) => match === 'exact')
+    .map((product) => ({
+      ...product,
+      reason: 'Described like the listings of your reference number',
+    }));
 }
 
 /** The exact and similar products that have listings, the closest first. */
@@ -87,39 +105,29 @@ export async function findMatchingProducts(
   executor: Executor,
   piece: ProductFeatures,
 ): Promise<MatchedProduct[]> {
-  const candidates = await findCandidates(executor, buildSearchQuery(piece));
-  const matched = candidates.map((candidate) => ({
+  const matched = (await findCandidates(executor, buildSearchQuery(piece))).map((candidate) => ({
     ...candidate,
     ...matchProduct(piece, candidate.features),
   }));
 
-  const namesakes = matched.filter(isExactByName);
-  const hasOtherCode = matched.some(
-    ({ comparison, features }) =>
-      comparison.decidedBy === 'code' &&
-      !comparison.isSameProduct &&
-      matchProduct({ ...piece, styleCodeKey: null, codeKeys: [], candidateCodeKeys: [] }, features)
-        .match === 'exact',
+  const namesakes = matched.filter(
+    ({ match, comparison }) => match === 'exact' && comparison.decidedBy === 'name',
   );
-  const ambiguity = hasOtherCode
-    ? `Several versions have this name; the listing gives no ${getCodeLabel(piece.category)}`
-    : findAmbiguity(piece, namesakes);
-  const revised: MatchedProduct[] =
-    ambiguity === null
-      ? []
-      : namesakes.map((product) => ({ ...product, match: 'similar', reason: ambiguity }));
-
-  const [inferredCodeKey] = listDistinct(namesakes.map(({ features }) => features.styleCodeKey));
-  const canInferCode =
-    ambiguity === null && piece.category !== 'watch' && getMainCodeKey(piece) === null;
-  if (canInferCode && inferredCodeKey !== undefined) {
-    revised.push(...(await findProductsOfInferredCode(executor, piece, inferredCodeKey)));
+  const ambiguity = namesakes.length > 0 ? findAmbiguity(piece, matched) : null;
+  const revised: MatchedProduct[] = [];
+  if (ambiguity !== null) {
+    revised.push(
+      ...namesakes.map((product) => ({ ...product, match: 'similar' as const, reason: ambiguity })),
+    );
+  } else if (piece.category !== 'watch') {
+    revised.push(...(await matchByInferredCode(executor, piece, namesakes)));
   }
+  revised.push(...(await matchByWatchDescription(executor, piece, matched)));
 
   return [
     ...new Map([...matched, ...revised].map((product) => [product.productId, product])).values(),
   ]
-    .filter(({ match, hasListings }) => match !== 'excluded' && hasListings)
+    .filter(({ match, listingCount }) => match !== 'excluded' && listingCount > 0)
     .sort(
       (left, right) =>
         compareCloseness(left, right) || left.productId.localeCompare(right.productId),

@@ -3,6 +3,7 @@ import {
   extractFeatures,
   findBrand,
   findStyleCodes,
+  getWatchDescriptionKey,
   listIndexKeys,
   type ProductDescription,
   type ProductFeatures,
@@ -23,10 +24,10 @@ function hashIdentity(features: ProductFeatures, keepsName: boolean): string {
     features;
   const isIdentifiedByCode =
     !keepsName && (styleCodeKey?.length ?? 0) >= MIN_IDENTIFYING_CODE_LENGTH;
-  const dial = category === 'watch' ? dialColors : [];
+  const watch = category === 'watch' ? [dialColors, getWatchDescriptionKey(features)] : [];
   // The size that is worn belongs to the listing, and so do the candidate codes that it yields.
   const identity = isIdentifiedByCode
-    ? [category, brandKeys[0], codeKeys, features.barcode, dial, alterations, exclusion]
+    ? [category, brandKeys[0], codeKeys, features.barcode, watch, alterations, exclusion]
     : { ...features, size: category === 'watch' ? features.size : null, keepsName };
   return hashText(JSON.stringify(identity));
 }
@@ -43,7 +44,7 @@ export function composeProductName({
 }
 
 /**
- * Listings with one code resolve to one product, whatever their titles. With `keepsName`, a name
+ * Listings with one code resolve to one product; watches, to one for each description. With `keepsName`, a name
  * that a person vouched for stays a product of its own, so that pieces can match it by name.
  */
 export function buildProduct(description: ProductDescription, keepsName = false): NewProduct {

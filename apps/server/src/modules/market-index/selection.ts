@@ -42,7 +42,7 @@ export interface SelectedListing extends Pick<ListingRow, ListingField | PriceFi
 
 const MAX_SIMILAR_PRODUCT_COUNT = 5;
 const MAX_SIMILAR_LISTING_COUNT = 5;
-const OWNER_REASON = 'You said this is not your piece';
+export const NOT_MY_PIECE_REASON = 'You said this is not your piece';
 
 async function loadListings(
   executor: Executor,
@@ -98,8 +98,9 @@ export async function selectListings(
   const products = [...exactProducts, ...similarProducts];
   if (products.length === 0) return [];
 
-  const listings = removeDuplicatePages(await loadListings(executor, products, context)).filter(
-    ({ urlHash }) => urlHash === null || !excludedUrlHashes.includes(urlHash),
+  const listings = removeDuplicatePages(
+    await loadListings(executor, products, context),
+    excludedUrlHashes,
   );
   const disowned = listings.filter(({ id }) => similarListingIds.includes(id));
   const getWearConflict = ({ wear }: ListingRow): string | null =>
@@ -126,7 +127,7 @@ export async function selectListings(
   ];
 
   const getReason = (listing: ListingRow): string => {
-    if (disowned.includes(listing)) return OWNER_REASON;
+    if (disowned.includes(listing)) return NOT_MY_PIECE_REASON;
     const product = products.find(({ productId }) => productId === listing.productId);
     return (product?.match === 'exact' ? getWearConflict(listing) : null) ?? product?.reason ?? '';
   };
