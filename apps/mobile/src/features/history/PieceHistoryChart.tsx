@@ -7,7 +7,7 @@ import { useApiQuery } from '../../sync';
 import { ConfidenceBadge, UnconfirmedBadge } from '../estimates/EvidenceBadges';
 import { useSelectedDay } from './chart/use-selected-day';
 import { ValueChart } from './chart/ValueChart';
-import { describePaid } from './describe-paid';
+import { describeRecordedPaid } from './describe-paid';
 import { HISTORY_QUERY_OPTIONS } from './use-closet-history';
 
 const CHART_HEIGHT = 130;
@@ -26,7 +26,7 @@ function PieceValueChart({ values }: { values: PieceValue[] }): ReactElement | n
         </Text>
         <Text variant="footnote" color="textSecondary">
           {formatDate(date)}
-          {paidCents === null ? '' : ` · ${describePaid(paidCents, isPaidApproximate)}`}
+          {paidCents === null ? '' : ` · ${describeRecordedPaid(paidCents, isPaidApproximate)}`}
         </Text>
       </Row>
       <ValueChart points={values} height={CHART_HEIGHT} {...selection} />

@@ -7,7 +7,7 @@ import {
 } from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
 import { Stack, Text } from '../../components';
-import { describePaid } from './describe-paid';
+import { describeRecordedPaid } from './describe-paid';
 
 interface SnapshotReadoutProps {
   closetName: string;
@@ -28,7 +28,7 @@ export function SnapshotReadout({ closetName, snapshot }: SnapshotReadoutProps):
       <Text variant="footnote" color="textSecondary">
         {totalPaidCents === null
           ? 'Nothing was valued on this day'
-          : `${describePaid(totalPaidCents, isPaidApproximate)} · estimates, not realized profit`}
+          : `${describeRecordedPaid(totalPaidCents, isPaidApproximate)} · estimates, not realized profit`}
       </Text>
     </Stack>
   );

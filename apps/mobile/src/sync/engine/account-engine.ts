@@ -13,7 +13,7 @@ import {
 } from '../outbox/photo-uploader';
 import { sendChange } from '../outbox/send-change';
 import { createWrites, type Writes } from '../outbox/writes';
-import { createViewBuilder, type AccountView } from './account-view';
+import { buildAccountView, type AccountView } from './account-view';
 import { createSerialTask } from './serial-task';
 
 export interface AccountEngineOptions {
@@ -45,7 +45,6 @@ export async function startAccountEngine(options: AccountEngineOptions): Promise
   const { user, client, databases, fileSystem, generateUuid } = options;
   const stopController = new AbortController();
   const { signal } = stopController;
-  const buildView = createViewBuilder();
   const photoUploader = createPhotoUploader(client, fileSystem);
 
   let serverData = await loadServerData(databases.cache, user);
@@ -55,12 +54,12 @@ export async function startAccountEngine(options: AccountEngineOptions): Promise
     generateUuid,
     onChange: publishView,
   });
-  let view: AccountView;
-  publishView();
+  let view = buildAccountView(serverData, outbox.getEntries());
+  options.onViewChange(view);
 
   function publishView(): void {
     if (signal.aborted) return;
-    view = buildView(serverData, outbox.getEntries());
+    view = buildAccountView(serverData, outbox.getEntries(), view);
     options.onViewChange(view);
   }
 

@@ -10,6 +10,8 @@ export interface AccountView {
   closets: Closet[];
   pieces: readonly Piece[];
   hasSynced: boolean;
+  /** What `pieces` was built from. */
+  shards: ServerData['shards'];
   outboxEntries: readonly OutboxEntry[];
 }
 
@@ -33,54 +35,55 @@ function applyEntriesToAccount(
   return { user, closets };
 }
 
-/**
- * Returns a function that builds successive views. Whatever did not change keeps its identity from
- * one view to the next, so that an edit renders one row.
- */
-export function createViewBuilder(): (
+function applyEntriesToPieces(
+  pieces: readonly Piece[],
+  entries: readonly OutboxEntry[],
+): readonly Piece[] {
+  if (entries.length === 0) return pieces;
+  const nextPieces = pieces.slice();
+  for (const entry of entries) {
+    const { targetId } = entry.change;
+    const index = nextPieces.findIndex((piece) => piece.id === targetId);
+    const piece = applyChangeToPiece(nextPieces[index], entry);
+    if (piece !== undefined) nextPieces[index === -1 ? nextPieces.length : index] = piece;
+    else if (index !== -1) nextPieces.splice(index, 1);
+  }
+  return nextPieces;
+}
+
+function listAppliedEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
+  return entries.filter((entry) => entry.status !== 'rejected');
+}
+
+/** Continues from `previous` when entries were only appended, so that an edit replaces one piece. */
+function buildPieces(
+  { shards }: ServerData,
+  entries: readonly OutboxEntry[],
+  previous: AccountView | undefined,
+): readonly Piece[] {
+  if (previous?.shards === shards) {
+    const previousEntries = listAppliedEntries(previous.outboxEntries);
+    if (previousEntries.every((entry, index) => entry.change === entries[index]?.change)) {
+      return applyEntriesToPieces(previous.pieces, entries.slice(previousEntries.length));
+    }
+  }
+  return applyEntriesToPieces(([] as Piece[]).concat(...shards), entries);
+}
+
+/** What did not change since `previous` keeps its identity, so that it does not render again. */
+export function buildAccountView(
   serverData: ServerData,
   outboxEntries: readonly OutboxEntry[],
-) => AccountView {
-  let previousView: AccountView | undefined;
-  let previousEditedPieces = new Map<string, Piece | undefined>();
-
-  function applyEntriesToPieces(serverPieces: Piece[], entries: readonly OutboxEntry[]): Piece[] {
-    const editedPieces = new Map<string, Piece | undefined>();
-    if (entries.length === 0) {
-      previousEditedPieces = editedPieces;
-      return serverPieces;
-    }
-
-    const targetIds = new Set(entries.map((entry) => entry.change.targetId));
-    const pieces: Piece[] = [];
-    serverPieces.forEach((piece) => {
-      if (targetIds.has(piece.id)) editedPieces.set(piece.id, piece);
-      else pieces.push(piece);
-    });
-    for (const entry of entries) {
-      const { targetId } = entry.change;
-      editedPieces.set(targetId, applyChangeToPiece(editedPieces.get(targetId), entry));
-    }
-    for (const [pieceId, editedPiece] of editedPieces) {
-      const piece = replaceEqualDeep(previousEditedPieces.get(pieceId), editedPiece);
-      editedPieces.set(pieceId, piece);
-      if (piece !== undefined) pieces.push(piece);
-    }
-    previousEditedPieces = editedPieces;
-    return pieces;
-  }
-
-  return (serverData, outboxEntries) => {
-    const appliedEntries = outboxEntries.filter((entry) => entry.status !== 'rejected');
-    const { user, closets } = applyEntriesToAccount(serverData, appliedEntries);
-    const serverPieces = ([] as Piece[]).concat(...serverData.shards);
-    previousView = {
-      user: replaceEqualDeep(previousView?.user, user),
-      closets: replaceEqualDeep(previousView?.closets, closets),
-      pieces: applyEntriesToPieces(serverPieces, appliedEntries),
-      hasSynced: serverData.hasSynced,
-      outboxEntries,
-    };
-    return previousView;
+  previous?: AccountView,
+): AccountView {
+  const appliedEntries = listAppliedEntries(outboxEntries);
+  const { user, closets } = applyEntriesToAccount(serverData, appliedEntries);
+  return {
+    user: replaceEqualDeep(previous?.user, user),
+    closets: replaceEqualDeep(previous?.closets, closets),
+    pieces: buildPieces(serverData, appliedEntries, previous),
+    hasSynced: serverData.hasSynced,
+    shards: serverData.shards,
+    outboxEntries,
   };
 }

@@ -87,6 +87,10 @@ async function performRequest(requestId: number, request: NativeRequest): Promis
   activeRequestIds.delete(requestId);
 }
 
+export function getLastRequestId(): number | undefined {
+  return [...activeRequestIds].at(-1);
+}
+
 export function abortAllRequests(): void {
   activeRequestIds.clear();
   blobs.clear();
