@@ -5,7 +5,11 @@ import type { SmtpTestServer } from './smtp-test-server';
 const MAX_SHOWN_CODE_COUNT = 20;
 
 export function createInboxApp({ receivedCodes }: SmtpTestServer): Hono {
-  return new Hono().get('/', (context) => {
+  const app = new Hono();
+  app.get('/legal/:page', (context) =>
+    context.text("A deployed server links to its operator's pages: set TERMS_URL and PRIVACY_URL."),
+  );
+  return app.get('/', (context) => {
     const items = receivedCodes
       .slice(0, MAX_SHOWN_CODE_COUNT)
       .map(({ email, signInCode }) => html`<p><code>${signInCode}</code> ${email}</p>`);

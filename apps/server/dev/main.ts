@@ -6,6 +6,7 @@ import { parseConfig } from '../src/infrastructure/config';
 import { createDependencies } from '../src/infrastructure/dependencies';
 import { createHttpClient, publicWebPolicy } from '../src/infrastructure/http-client';
 import { createLogger } from '../src/infrastructure/logger';
+import { addSite } from '../src/modules/market-index/sites/site-list';
 import { users } from '../src/modules/users/tables';
 import { prepareDatabase, startServer, waitForShutdownSignal } from '../src/server';
 import { devDatabaseName, devSettings } from './dev-settings';
@@ -44,6 +45,8 @@ const config = parseConfig({
   STORAGE_DIRECTORY: join(dataDirectory, 'storage'),
   MAIL_FROM: 'Worthrobe <sign-in@worthrobe.example>',
   SUPPORT_EMAIL: 'support@worthrobe.example',
+  TERMS_URL: `${inbox.origin}/legal/terms`,
+  PRIVACY_URL: `${inbox.origin}/legal/privacy`,
   ...process.env,
   DATABASE_URL: devSettings.DATABASE_URL,
   SMTP_URL: smtpServer.url,
@@ -60,6 +63,7 @@ if ((await dependencies.database.$count(users)) === 0) {
   console.log('Creating the sample accounts. This happens once.');
   await seedDatabase(dependencies, shop);
 }
+await addSite(dependencies, shop.origin);
 const server = await startServer(dependencies);
 
 await shutdownSignal;

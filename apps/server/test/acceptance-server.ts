@@ -19,6 +19,7 @@ import { createSession } from '../src/modules/auth/sessions';
 import { listClosets } from '../src/modules/closets/queries';
 import { runUserWrite, updateUser } from '../src/modules/users/user-write';
 import { prepareDatabase, startServer, waitForShutdownSignal } from '../src/server';
+import { drawLabelPhoto } from './support/label-photo';
 import { createTemporaryEnvironment } from './support/temporary-environment';
 
 function createControlApp(dependencies: Dependencies, smtpServer: SmtpTestServer): Hono {
@@ -28,6 +29,10 @@ function createControlApp(dependencies: Dependencies, smtpServer: SmtpTestServer
       const received = smtpServer.receivedCodes.find((code) => code.email === email);
       return received ? context.json({ signInCode: received.signInCode }) : context.notFound();
     })
+    .post(
+      '/label-photo',
+      async (context) => new Response(await drawLabelPhoto(await context.req.json())),
+    )
     .post('/users', async (context) => {
       const { email, ...changes } = await context.req.json<NewAccount>();
       const { id } = await findOrCreateAccount(dependencies, { email });
@@ -53,6 +58,8 @@ try {
       ...environment.variables,
       SMTP_URL: smtpServer.url,
       SUPPORT_EMAIL: 'support@worthrobe.example',
+      TERMS_URL: `${shop.origin}/terms`,
+      PRIVACY_URL: `${shop.origin}/privacy`,
     }),
     logger: createLogger('error', process.stderr),
     httpClient: createHttpClient(createOriginPolicy([shop.origin])),

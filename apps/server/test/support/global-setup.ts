@@ -1,6 +1,7 @@
 import type { TestProject } from 'vitest/node';
 import { connectDatabase, migrateDatabase } from '../../src/infrastructure/database';
 import { createLogger } from '../../src/infrastructure/logger';
+import { loadSeedCatalog } from '../../src/modules/market-index/catalog-seeding';
 import { createTemporaryEnvironment } from './temporary-environment';
 
 declare module 'vitest' {
@@ -15,6 +16,7 @@ export async function setup(project: TestProject): Promise<() => Promise<void>> 
   const logger = createLogger('warn');
   const database = connectDatabase(String(template.variables.DATABASE_URL), 4, logger);
   await migrateDatabase(database, logger);
+  await loadSeedCatalog(database);
   await database.$client.end();
 
   project.provide('templateDatabaseName', template.databaseName);
