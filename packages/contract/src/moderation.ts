@@ -1,12 +1,11 @@
 import { z } from 'zod';
+import { reasonBodySchema } from './discover';
 import { defineEndpoint } from './endpoint';
 import { linkErrorCodeSchema } from './errors';
-import { LIMITS } from './limits';
 import { extractedListingSchema } from './link-import';
 import { pieceSchema } from './pieces';
 import {
   calendarDateSchema,
-  createRequiredTextSchema,
   currencySchema,
   idSchema,
   matchSchema,
@@ -76,16 +75,11 @@ export const approvedValuesSchema = z.strictObject({
 });
 export type ApprovedValues = z.infer<typeof approvedValuesSchema>;
 
-export const rejectionReasonSchema = createRequiredTextSchema(
-  LIMITS.maxReasonLength,
-  'Give a reason.',
-);
-
 const decisionTargetSchema = z.strictObject({ sourceId: idSchema, revision: z.int().min(0) });
 
 export const sourceDecisionSchema = z.discriminatedUnion('action', [
   decisionTargetSchema.extend({ action: z.literal('approve'), values: approvedValuesSchema }),
-  decisionTargetSchema.extend({ action: z.literal('reject'), reason: rejectionReasonSchema }),
+  decisionTargetSchema.extend({ action: z.literal('reject'), ...reasonBodySchema.shape }),
 ]);
 export type SourceDecision = z.infer<typeof sourceDecisionSchema>;
 

@@ -1,3 +1,5 @@
 import type { AuthorizationCases } from './authorization-case';
 
-export const exchangeRatesCases: AuthorizationCases = {};
+export const exchangeRatesCases: AuthorizationCases = {
+  getExchangeRate: { kind: 'caller-only' },
+};

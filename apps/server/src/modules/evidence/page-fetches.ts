@@ -1,0 +1,153 @@
+import { and, eq } from 'drizzle-orm';
+import type { Executor } from '../../infrastructure/database';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import { enqueueJob } from '../../infrastructure/job-queue';
+import { fetchListing, type ListingResult } from '../link-import/fetch-listing';
+import { hashUrl } from '../market-index';
+import type { PieceRow } from '../pieces/tables';
+import { beginUserWrite, type UserWrite } from '../users/user-write';
+import { refreshEvidence } from './evidence-refresh';
+import { shareListing } from './index-sharing';
+import { extractSourceJob } from './jobs';
+import {
+  findPieceSource,
+  findResearchState,
+  listOwnedPieces,
+  listSourceRows,
+  saveResearchState,
+  updateSourceRow,
+} from './source-queries';
+import { createSourceRow, getLinkUrlHash, isIndexSource } from './source-rows';
+import { sources } from './tables';
+
+/** Runs nothing for a user who was deleted after the job was enqueued. */
+export async function runOwnerWrite(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  ownerId: string,
+  action: (write: UserWrite) => Promise<void>,
+): Promise<void> {
+  await database.transaction(async (transaction) => {
+    const write = await beginUserWrite(transaction, ownerId, clock.now());
+    if (write) await action(write);
+  });
+}
+
+/** When our own limit on requests to the host deferred the fetch, the time to repeat it. */
+function getDeferralTime(result: ListingResult, now: Date): Date | null {
+  if (result.status === 'extracted' || result.errorCode !== 'link_timeout') return null;
+  if (result.retryAfterSeconds === null) return null;
+  return new Date(now.getTime() + result.retryAfterSeconds * 1000);
+}
+
+export async function extractSource(
+  dependencies: Dependencies,
+  payload: { ownerId: string; sourceId: string },
+): Promise<void> {
+  const { database, clock } = dependencies;
+  const submission = await findPieceSource(database, payload.sourceId);
+  if (submission === null) return;
+
+  const result = await fetchListing(dependencies, submission.source.url);
+  const runAt = getDeferralTime(result, clock.now());
+  if (runAt) return enqueueJob(database, extractSourceJob, payload, { runAt });
+
+  await runOwnerWrite(dependencies, payload.ownerId, async (write) => {
+    const current = await findPieceSource(write.transaction, payload.sourceId);
+    if (current === null) return;
+    const { source, piece } = current;
+    const columns =
+      result.status === 'extracted'
+        ? { extracted: result.listing }
+        : { extractionErrorCode: result.errorCode };
+    await updateSourceRow(write.transaction, source.id, columns);
+    // A moderator can decide before the page has been read.
+    const { approval } = source;
+    if (approval) await shareListing(write, { ...source, ...columns, approval });
+    await refreshEvidence(write, piece);
+  });
+}
+
+export async function isLinkFetchDue(
+  executor: Executor,
+  piece: PieceRow,
+  fetchedBefore: Date,
+): Promise<boolean> {
+  const urlHash = getLinkUrlHash(piece);
+  if (urlHash === null) return false;
+  const state = await findResearchState(executor, piece.id);
+  if (state?.linkUrlHash !== urlHash || state.linkFetchedAt === null) return true;
+  if (state.linkFetchedAt > fetchedBefore) return false;
+
+  // A completed sale is final. The page can later show another item or a new offer.
+  const saleCount = await executor.$count(
+    sources,
+    and(eq(sources.pieceId, piece.id), eq(sources.urlHash, urlHash), eq(sources.priceType, 'sold')),
+  );
+  return saleCount === 0;
+}
+
+/** A failed fetch, or a page that has lost its price, never erases or re-dates a price. */
+async function storeLinkResult(
+  { transaction, now }: UserWrite,
+  { pieceId, url }: { pieceId: string; url: string },
+  result: ListingResult,
+): Promise<void> {
+  const urlHash = hashUrl(url);
+  const isFirstFetch = (await findResearchState(transaction, pieceId))?.linkUrlHash !== urlHash;
+  await saveResearchState(transaction, pieceId, { linkUrlHash: urlHash, linkFetchedAt: now });
+
+  const storedRow = (await listSourceRows(transaction, [pieceId])).find(
+    (row) => row.urlHash === urlHash && !isIndexSource(row),
+  );
+  const linkColumns = { pieceId, url, isPieceLink: true, createdAt: now };
+  if (result.status === 'failed') {
+    // After the first fetch, a missing row means that the owner withdrew it.
+    if (storedRow || !isFirstFetch) return;
+    await transaction.insert(sources).values(
+      createSourceRow({
+        ...linkColumns,
+        origin: 'user',
+        status: 'pending',
+        extractionErrorCode: result.errorCode,
+      }),
+    );
+    return;
+  }
+
+  const columns = {
+    origin: 'research',
+    status: 'active',
+    extracted: result.listing,
+    extractionErrorCode: null,
+    observedAt: now,
+  } as const;
+  if (!storedRow) {
+    await transaction.insert(sources).values(createSourceRow({ ...linkColumns, ...columns }));
+    return;
+  }
+  const hasLostPrice = result.listing.priceCents === null && storedRow.priceCents !== null;
+  if (storedRow.isPieceLink && !hasLostPrice) {
+    await updateSourceRow(transaction, storedRow.id, columns);
+  }
+}
+
+/** Returns the time to call it again when the fetch was deferred. */
+export async function fetchPieceLink(
+  dependencies: Dependencies,
+  piece: PieceRow,
+): Promise<Date | null> {
+  const { id: pieceId, ownerId, sourceUrl: url } = piece;
+  if (url === null) return null;
+
+  const result = await fetchListing(dependencies, url);
+  const runAt = getDeferralTime(result, dependencies.clock.now());
+  if (runAt) return runAt;
+
+  await runOwnerWrite(dependencies, ownerId, async (write) => {
+    const [currentPiece] = await listOwnedPieces(write.transaction, ownerId, [pieceId]);
+    if (currentPiece?.sourceUrl !== url) return;
+    await storeLinkResult(write, { pieceId, url }, result);
+    await refreshEvidence(write, currentPiece, { skipsUnchanged: true });
+  });
+  return null;
+}

@@ -1,0 +1,142 @@
+import { setTimeout } from 'node:timers/promises';
+import type { Evidence } from '@worthrobe/contract';
+import { describePiece } from '../../analysis/product-matching';
+import { splitIntoBatches, type Executor } from '../../infrastructure/database';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import {
+  BACKGROUND_PRIORITY,
+  enqueueJob,
+  type EnqueueOptions,
+} from '../../infrastructure/job-queue';
+import { writeDailySnapshot } from '../history/snapshots';
+import { fetchListing } from '../link-import/fetch-listing';
+import { fetchSitePages, hasSitePagesToFetch } from '../market-index';
+import { getOwnedPiece } from '../pieces/queries';
+import type { PieceRow } from '../pieces/tables';
+import { runUserWrite } from '../users/user-write';
+import { refreshEvidence } from './evidence-refresh';
+import { fetchPiecePagesJob } from './jobs';
+import { fetchPieceLink, isLinkFetchDue, runOwnerWrite } from './page-fetches';
+import { listOwnedPieces } from './source-queries';
+
+/** Leaves half of the app's 10 s timeout for the queries and the network. */
+const FETCH_DEADLINE_MS = 5000;
+/** Under a day, so that each daily refresh reads the link again. */
+const MAX_LINK_AGE_MS = 20 * 60 * 60 * 1000;
+const MAX_LINK_AGE_ON_REQUEST_MS = 5 * 60 * 1000;
+/** A transaction holds the owner's lock, so their own writes wait for at most this many pieces. */
+const PIECES_PER_TRANSACTION = 20;
+
+interface DueFetches {
+  hasLink: boolean;
+  hasSitePages: boolean;
+}
+
+function enqueuePageFetch(
+  executor: Executor,
+  { id: pieceId, ownerId }: PieceRow,
+  options: EnqueueOptions = {},
+): Promise<void> {
+  const jobKey = `${fetchPiecePagesJob.name}:${pieceId}`;
+  return enqueueJob(executor, fetchPiecePagesJob, { ownerId, pieceId }, { ...options, jobKey });
+}
+
+async function findDueFetches(
+  executor: Executor,
+  piece: PieceRow,
+  now: Date,
+  maxLinkAgeMs = MAX_LINK_AGE_MS,
+): Promise<DueFetches> {
+  return {
+    hasLink: await isLinkFetchDue(executor, piece, new Date(now.getTime() - maxLinkAgeMs)),
+    hasSitePages:
+      piece.status !== 'pending_identification' &&
+      (await hasSitePagesToFetch(executor, describePiece(piece), now)),
+  };
+}
+
+/** Resolves to false when a host's request limit or crawl delay left pages for a later job. */
+async function fetchPages(
+  dependencies: Dependencies,
+  piece: PieceRow,
+  { hasLink, hasSitePages }: DueFetches,
+): Promise<boolean> {
+  const linkRetryAt = hasLink ? await fetchPieceLink(dependencies, piece) : null;
+  const siteResult = hasSitePages
+    ? await fetchSitePages(
+        { ...dependencies, fetchListing: (url) => fetchListing(dependencies, url) },
+        describePiece(piece),
+      )
+    : null;
+
+  const runAt = linkRetryAt ?? siteResult?.retryAt;
+  if (!runAt) return true;
+  await enqueuePageFetch(dependencies.database, piece, { runAt, priority: BACKGROUND_PRIORITY });
+  return false;
+}
+
+/** Researches pieces from the market index and enqueues their page fetches. Writes no snapshot. */
+export async function researchPieces(
+  dependencies: Dependencies,
+  ownerId: string,
+  pieceIds: readonly string[],
+): Promise<void> {
+  const priority = pieceIds.length > 1 ? BACKGROUND_PRIORITY : 0;
+  for (const batch of splitIntoBatches(pieceIds, PIECES_PER_TRANSACTION)) {
+    await runOwnerWrite(dependencies, ownerId, async (write) => {
+      for (const piece of await listOwnedPieces(write.transaction, ownerId, batch)) {
+        await refreshEvidence(write, piece, { skipsUnchanged: true });
+        const { hasLink, hasSitePages } = await findDueFetches(write.transaction, piece, write.now);
+        if (hasLink || hasSitePages) await enqueuePageFetch(write.transaction, piece, { priority });
+      }
+    });
+  }
+}
+
+/** Researches one piece and waits for its page fetches. Writes no snapshot. */
+export async function researchPieceWithFetches(
+  dependencies: Dependencies,
+  { ownerId, pieceId }: { ownerId: string; pieceId: string },
+): Promise<void> {
+  const { database, clock } = dependencies;
+  const [piece] = await listOwnedPieces(database, ownerId, [pieceId]);
+  if (!piece) return;
+
+  await fetchPages(dependencies, piece, await findDueFetches(database, piece, clock.now()));
+  await runOwnerWrite(dependencies, ownerId, async (write) => {
+    const [currentPiece] = await listOwnedPieces(write.transaction, ownerId, [pieceId]);
+    if (currentPiece) await refreshEvidence(write, currentPiece, { skipsUnchanged: true });
+  });
+}
+
+/** Resolves to false when the fetches fail, are deferred or outlast the deadline. They are not cancelled. */
+function fetchPagesWithinDeadline(
+  dependencies: Dependencies,
+  piece: PieceRow,
+  dueFetches: DueFetches,
+): Promise<boolean> {
+  const completion = fetchPages(dependencies, piece, dueFetches).catch((error: unknown) => {
+    dependencies.logger.error({ error, pieceId: piece.id }, 'Research fetch failed');
+    return false;
+  });
+  return Promise.race([completion, setTimeout(FETCH_DEADLINE_MS, false, { ref: false })]);
+}
+
+/** The owner's Refresh: responds within the app's timeout and writes the day's first snapshot. */
+export async function researchPieceOnRequest(
+  dependencies: Dependencies,
+  { ownerId, pieceId }: { ownerId: string; pieceId: string },
+): Promise<Evidence & { isFetching: boolean }> {
+  const { database, clock } = dependencies;
+  const piece = await getOwnedPiece(database, ownerId, pieceId);
+  const dueFetches = await findDueFetches(database, piece, clock.now(), MAX_LINK_AGE_ON_REQUEST_MS);
+  const isFetching = !(await fetchPagesWithinDeadline(dependencies, piece, dueFetches));
+
+  const evidence = await runUserWrite(dependencies, ownerId, async (write) => {
+    const currentPiece = await getOwnedPiece(write.transaction, ownerId, pieceId);
+    if (isFetching) await enqueuePageFetch(write.transaction, currentPiece);
+    return refreshEvidence(write, currentPiece);
+  });
+  await writeDailySnapshot(database, piece.closetId, clock.now());
+  return { ...evidence, isFetching };
+}

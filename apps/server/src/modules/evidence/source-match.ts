@@ -1,0 +1,106 @@
+import { LIMITS } from '@worthrobe/contract';
+import { suggestFromUrl } from '../../analysis/page-extraction';
+import {
+  compareProducts,
+  EXCLUSION_REASONS,
+  extractFeatures,
+  isSameProduct,
+  matchListing,
+  type ListingMatch,
+  type ProductDescription,
+} from '../../analysis/product-matching';
+import { NOT_MY_PIECE_REASON } from '../market-index';
+import { getDomain } from './source-queries';
+import type { SourceRow } from './tables';
+
+const MARKED_SIMILAR_REASON = 'Marked as a similar product';
+const OTHER_NAME_REASON = 'Named differently from yours';
+const UNREAD_PAGE_REASON = 'The page could not be compared';
+const CHANGED_PIECE_REASON = 'Submitted before the piece changed';
+
+type MatchColumns = Pick<SourceRow, 'match' | 'matchReason' | 'isOtherSize'> &
+  Partial<Pick<SourceRow, 'status' | 'rejectionReason' | 'approval' | 'listingId' | 'revision'>>;
+
+/** What the page says about the product, or what its URL says when the page was not read. */
+export function describeListing({ extracted, url }: SourceRow): ProductDescription {
+  if (extracted) {
+    const { title, brand, category, colorway, styleCode, barcode, size, condition } = extracted;
+    return { title, brand, category, colorway, styleCode, barcode, size, condition };
+  }
+  const { name, ...identity } = suggestFromUrl(url);
+  const title = name ?? getDomain(url) + new URL(url).pathname.replace(/\/$/, '');
+  return { ...identity, title: title.slice(0, LIMITS.maxSourceTitleLength) };
+}
+
+/**
+ * The owner chose this listing, so a name that merely differs, such as a nickname, makes it
+ * similar. Another brand, code or category, a replica or an accessory still excludes it.
+ */
+function matchChosenListing(
+  product: ProductDescription,
+  listing: ProductDescription,
+): ListingMatch {
+  const result = matchListing(product, listing);
+  const [pieceFeatures, listingFeatures] = [extractFeatures(product), extractFeatures(listing)];
+  const differsByNameOnly =
+    result.match === 'excluded' &&
+    !Object.values(EXCLUSION_REASONS).includes(result.reason) &&
+    compareProducts(pieceFeatures, listingFeatures).decidedBy === 'name' &&
+    (listingFeatures.category ?? pieceFeatures.category) === pieceFeatures.category;
+  return differsByNameOnly ? { ...result, match: 'similar', reason: OTHER_NAME_REASON } : result;
+}
+
+function matchPieceLink(row: SourceRow, product: ProductDescription): MatchColumns {
+  const { match, reason, isOtherSize } = matchChosenListing(product, describeListing(row));
+  const isMarkedSimilar = row.submitted.match === 'similar';
+  const isExact = match === 'exact' && !isMarkedSimilar;
+  return {
+    match: isExact ? 'exact' : 'similar',
+    matchReason: isExact ? null : isMarkedSimilar ? NOT_MY_PIECE_REASON : reason,
+    isOtherSize,
+    status: match === 'excluded' ? 'rejected' : 'active',
+    rejectionReason: match === 'excluded' ? reason : null,
+  };
+}
+
+function matchSubmission(row: SourceRow, product: ProductDescription): MatchColumns {
+  const { match, reason, isOtherSize } = matchListing(product, describeListing(row));
+  const chosenMatch = row.approval?.match ?? row.submitted.match;
+  if ((chosenMatch ?? match) === 'exact') return { match: 'exact', matchReason: null, isOtherSize };
+
+  const hasPageReason = match !== 'exact' && row.extracted !== null;
+  const fallbackReason = chosenMatch ? MARKED_SIMILAR_REASON : UNREAD_PAGE_REASON;
+  return { match: 'similar', matchReason: hasPageReason ? reason : fallbackReason, isOtherSize };
+}
+
+/** The moderator's match was for the earlier product, so it no longer holds. */
+function matchAfterProductChange(
+  row: SourceRow,
+  approvedProduct: ProductDescription,
+  product: ProductDescription,
+): MatchColumns {
+  const listing = row.extracted ? describeListing(row) : approvedProduct;
+  const { match, reason, isOtherSize } = matchChosenListing(product, listing);
+  if (match === 'exact') return { match, matchReason: null, isOtherSize };
+  if (match === 'similar') return { match, matchReason: reason, isOtherSize };
+
+  // The price of an unrelated product would give a wrong estimate, so it returns to review.
+  return {
+    match: 'similar',
+    matchReason: CHANGED_PIECE_REASON,
+    isOtherSize,
+    status: 'pending',
+    approval: null,
+    listingId: null,
+    revision: row.revision + 1,
+  };
+}
+
+/** The match of a submitted source or of the piece's own link. */
+export function deriveMatch(row: SourceRow, product: ProductDescription): MatchColumns {
+  if (row.origin === 'research') return matchPieceLink(row, product);
+  if (row.approval && !isSameProduct(row.approval.product, product)) {
+    return matchAfterProductChange(row, row.approval.product, product);
+  }
+  return matchSubmission(row, product);
+}
