@@ -1,1 +1,4 @@
-export const evidenceScreens = {};
+import { SourcesScreen } from '../../screens/SourcesScreen';
+import { SubmitSourceScreen } from '../../screens/SubmitSourceScreen';
+
+export const evidenceScreens = { Sources: SourcesScreen, SubmitSource: SubmitSourceScreen };

@@ -1,1 +1,3 @@
-export const helpScreens = {};
+import { HelpScreen } from '../../screens/HelpScreen';
+
+export const helpScreens = { Help: HelpScreen };

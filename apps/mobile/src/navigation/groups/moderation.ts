@@ -1,1 +1,3 @@
-export const moderationScreens = {};
+import { ModerationScreen } from '../../screens/ModerationScreen';
+
+export const moderationScreens = { Moderation: ModerationScreen };

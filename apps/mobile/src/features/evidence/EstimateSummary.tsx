@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Piece } from '@worthrobe/contract';
+import { explainEstimate, toLocalCalendarDate } from '@worthrobe/valuation';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { CardSection, DividedCard, ListRow, Row, Stack, Text } from '../../components';
+import { EvidenceBadges } from '../estimates/EvidenceBadges';
+import { formatEstimateValue } from '../pieces/piece-text';
+
+export function EstimateSummary({ piece }: { piece: Piece }): ReactElement {
+  const navigation = useNavigation();
+  const { estimate } = piece;
+  const { summary, caveats, improvement } = explainEstimate(
+    estimate,
+    toLocalCalendarDate(new Date()),
+  );
+
+  return (
+    <DividedCard>
+      <CardSection>
+        <Row gap="sm" justify="space-between" wrap>
+          <Stack style={styles.value}>
+            <Text variant="caption" numberOfLines={1}>
+              Estimate
+            </Text>
+            <Text variant="title">{formatEstimateValue(piece)}</Text>
+          </Stack>
+          <EvidenceBadges estimate={estimate} style={styles.badges} />
+        </Row>
+        <Text variant="footnote" color="textSecondary">
+          {[summary, ...caveats, improvement].filter(Boolean).join(' ')}
+        </Text>
+      </CardSection>
+      {estimate?.identityHint ? (
+        <ListRow
+          title="Edit details"
+          subtitle={estimate.identityHint}
+          onPress={() => navigation.navigate('PieceForm', { pieceId: piece.id })}
+        />
+      ) : null}
+    </DividedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexShrink: 1 },
+  badges: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
+});

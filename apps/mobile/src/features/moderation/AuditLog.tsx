@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import type { AuditAction, AuditEntry } from '@worthrobe/contract';
+import { formatDate, toLocalCalendarDate } from '@worthrobe/valuation';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Badge,
+  Button,
+  Divider,
+  EmptyState,
+  LIST_CONTENT_STYLE,
+  Row,
+  Stack,
+  Text,
+} from '../../components';
+import { useApiInfiniteQuery } from '../../sync';
+import { SPACING, type Tone } from '../../theme';
+import { getPagingProps } from '../discover/paging-props';
+import { ListPlaceholder } from './ListPlaceholder';
+import { useUndoDecisions } from './use-decisions';
+import { usePullToRefresh } from '../../components/use-pull-to-refresh';
+
+const ACTION_BADGES: Record<AuditAction, { label: string; tone: Tone }> = {
+  approve_source: { label: 'Approved', tone: 'accent' },
+  reject_source: { label: 'Rejected', tone: 'danger' },
+  undo_decision: { label: 'Undone', tone: 'neutral' },
+  hide_closet: { label: 'Closet hidden', tone: 'danger' },
+  unhide_closet: { label: 'Closet restored', tone: 'neutral' },
+  dismiss_report: { label: 'Report dismissed', tone: 'neutral' },
+  grant_role: { label: 'Role granted', tone: 'neutral' },
+  revoke_role: { label: 'Role revoked', tone: 'neutral' },
+};
+
+function describeAuthor({ action, moderatorName }: AuditEntry): string {
+  if (action === 'grant_role' || action === 'revoke_role') return 'Operator';
+  return moderatorName ?? 'Deleted account';
+}
+
+function AuditRow({ entry, onUndo }: { entry: AuditEntry; onUndo: () => void }): ReactElement {
+  const date = formatDate(toLocalCalendarDate(new Date(entry.createdAt)));
+  return (
+    <Row gap="md" style={styles.row}>
+      <Stack gap="xs" fill>
+        <Row gap="sm" wrap>
+          <Badge {...ACTION_BADGES[entry.action]} />
+          <Text variant="small" color="textSecondary">
+            {describeAuthor(entry)} · {date}
+          </Text>
+        </Row>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {entry.subject ?? 'Since removed'}
+        </Text>
+        <Text variant="footnote" color="textSecondary">
+          {entry.summary}
+        </Text>
+      </Stack>
+      {entry.canUndo ? (
+        <Button
+          label="Undo"
+          accessibilityLabel={`Undo the decision on ${entry.subject}`}
+          variant="outline"
+          size="small"
+          onPress={onUndo}
+        />
+      ) : null}
+    </Row>
+  );
+}
+
+export function AuditLog(): ReactElement {
+  const log = useApiInfiniteQuery('listAuditEntries', { query: {} }, { staleTime: 0 });
+  const refreshProps = usePullToRefresh(log.refetch);
+  const undoDecisions = useUndoDecisions();
+
+  if (!log.data) return <ListPlaceholder error={log.error} onRetry={log.refetch} />;
+  return (
+    <FlashList
+      data={log.data.pages.flatMap((page) => page.entries)}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item }) => <AuditRow entry={item} onUndo={() => undoDecisions([item.id])} />}
+      ItemSeparatorComponent={Divider}
+      ListEmptyComponent={
+        <EmptyState
+          icon={ScrollText}
+          title="No decisions yet"
+          message="Every approval, rejection and undo is recorded here."
+        />
+      }
+      {...getPagingProps(log)}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+      {...refreshProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md } });

@@ -1,0 +1,154 @@
+import { CONDITION_LABELS, formatDate, formatMoney, PRICE_TYPE_LABELS } from '@worthrobe/valuation';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  CardSection,
+  DividedCard,
+  Icon,
+  IconButton,
+  Row,
+  Stack,
+  StatisticRow,
+  Text,
+  Touchable,
+} from '../../components';
+import { RADII, SPACING } from '../../theme';
+import { comparePrices } from '../evidence/price-comparison';
+import { useOpenLink } from '../evidence/use-open-link';
+import { LINK_ERROR_REASONS } from '../link-import/link-error-reasons';
+import { joinFacts } from '../pieces/piece-text';
+import type { Review, ReviewDraft } from './review-drafts';
+
+export interface ReviewActions {
+  onChange: (review: Review, changes: ReviewDraft) => void;
+  onEdit: (review: Review) => void;
+  onReject: (review: Review) => void;
+  onApprove: (reviews: Review[]) => void;
+}
+
+interface CheckboxProps {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactElement {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={styles.checkbox}
+    >
+      <Icon
+        icon={isChecked ? SquareCheck : Square}
+        size={20}
+        color={isChecked ? 'accentText' : 'textSecondary'}
+      />
+      <Text variant="footnoteStrong">{label}</Text>
+    </Touchable>
+  );
+}
+
+function describeDoubt({ source, match }: Review): string | null {
+  if (source.extractionErrorCode) return LINK_ERROR_REASONS[source.extractionErrorCode];
+  if (source.extracted === null) return 'The page has not been read yet.';
+  return match === 'similar' ? source.matchReason : null;
+}
+
+export function ReviewRow({
+  review,
+  actions,
+}: {
+  review: Review;
+  actions: ReviewActions;
+}): ReactElement {
+  const openLink = useOpenLink();
+  const { source, priceCents, currency, priceType, priceDate } = review;
+  const { extracted } = source;
+  const doubt = describeDoubt(review);
+  const details = joinFacts([
+    source.domain,
+    priceDate ? formatDate(priceDate) : null,
+    extracted?.size,
+    extracted?.condition ? CONDITION_LABELS[extracted.condition] : null,
+  ]);
+
+  return (
+    <CardSection>
+      <Touchable
+        role="link"
+        aria-label={`Open ${source.title}`}
+        onPress={() => openLink(source.url)}
+      >
+        <Row gap="sm" align="flex-start">
+          <Stack fill>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {source.title}
+            </Text>
+            <Text variant="small" color="textSecondary">
+              {details}
+            </Text>
+          </Stack>
+          <Icon icon={ExternalLink} size={18} color="textSecondary" />
+        </Row>
+      </Touchable>
+      <DividedCard style={styles.comparison}>
+        <StatisticRow statistics={comparePrices(extracted, source.submitted, 'Submitted')} />
+      </DividedCard>
+      {doubt ? (
+        <Text variant="small" color="warning">
+          {doubt}
+        </Text>
+      ) : null}
+      <Row wrap style={styles.checkboxes}>
+        <Checkbox
+          label="Exact match"
+          isChecked={review.match === 'exact'}
+          onChange={(isExact) => actions.onChange(review, { match: isExact ? 'exact' : 'similar' })}
+        />
+        {review.isOnPage || priceCents === null ? null : (
+          <Checkbox
+            label="I saw this price"
+            isChecked={review.isPriceSeen}
+            onChange={(isPriceSeen) => actions.onChange(review, { isPriceSeen })}
+          />
+        )}
+      </Row>
+      <Row gap="sm">
+        <IconButton icon={X} label="Reject" onPress={() => actions.onReject(review)} />
+        <IconButton icon={Pencil} label="Edit" onPress={() => actions.onEdit(review)} />
+        <Stack fill>
+          {priceCents === null ? (
+            <Button
+              label="Add price"
+              variant="secondary"
+              size="small"
+              onPress={() => actions.onEdit(review)}
+            />
+          ) : (
+            <Button
+              label={`Approve ${formatMoney(priceCents, currency)} · ${PRICE_TYPE_LABELS[priceType]}`}
+              variant="secondary"
+              size="small"
+              onPress={() => actions.onApprove([review])}
+            />
+          )}
+        </Stack>
+      </Row>
+    </CardSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: { borderRadius: RADII.control },
+  checkboxes: { columnGap: SPACING.lg, marginVertical: -SPACING.xs },
+  checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

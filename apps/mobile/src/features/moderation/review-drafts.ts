@@ -1,0 +1,56 @@
+import type { ApprovedValues, PendingSource, SourceDecision } from '@worthrobe/contract';
+import { PRICE_TYPE_BY_LISTING_STATE } from '@worthrobe/valuation';
+
+/** The moderator's changes to the server's suggestion. */
+export type ReviewDraft = Partial<ApprovedValues>;
+
+export interface Review extends Omit<ApprovedValues, 'priceCents'> {
+  source: PendingSource;
+  priceCents: number | null;
+  /** The page's visible text shows this amount and currency. */
+  isOnPage: boolean;
+}
+
+/** Changes with each edit or undo, which then discards the moderator's draft. */
+export function getReviewKey({ id, revision }: Pick<PendingSource, 'id' | 'revision'>): string {
+  return `${id}:${revision}`;
+}
+
+export function createReview(source: PendingSource, draft: ReviewDraft | undefined): Review {
+  const { priceCents, currency, priceType, priceDate, match, extracted } = source;
+  const values = {
+    priceCents,
+    currency,
+    priceType,
+    priceDate,
+    match,
+    isPriceSeen: false,
+    ...draft,
+  };
+  const isOnPage =
+    extracted?.priceConfirmed === true &&
+    extracted.priceCents === values.priceCents &&
+    extracted.currency === values.currency;
+  return { ...values, source, isOnPage };
+}
+
+/** The page shows the same price and type, so only the match is left to judge. */
+export function agreesWithPage({ isOnPage, priceType, source: { extracted } }: Review): boolean {
+  return (
+    isOnPage && extracted !== null && PRICE_TYPE_BY_LISTING_STATE[extracted.state] === priceType
+  );
+}
+
+/** A source with no price cannot be approved, and is left out. */
+export function createApprovals(reviews: readonly Review[]): SourceDecision[] {
+  return reviews.flatMap(({ source, isOnPage, priceCents, ...values }) =>
+    priceCents === null
+      ? []
+      : {
+          action: 'approve',
+          sourceId: source.id,
+          revision: source.revision,
+          values: { ...values, priceCents },
+        },
+  );
+}
