@@ -1,10 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII, SPACING } from '../theme';
+import {
+  createStyles,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  MOTION_DURATION_MS,
+  RADII,
+  SPACING,
+} from '../theme';
 import { Text } from './Text';
+import { useDragToClose } from './use-drag-to-close';
 import type { SheetController } from './use-sheet';
 
 interface SheetProps {
@@ -18,6 +33,7 @@ export function Sheet({ sheet, title, children, footer }: SheetProps): ReactElem
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const { dragHandlers, dragOffset } = useDragToClose(sheet.close);
   // On iOS, onModalHide fires while the modal is still presented; onDismiss exists only there.
   const dismissalProps =
     Platform.OS === 'ios'
@@ -27,6 +43,7 @@ export function Sheet({ sheet, title, children, footer }: SheetProps): ReactElem
   return (
     <Modal
       isVisible={sheet.isOpen}
+      onModalWillShow={() => dragOffset.setValue(0)}
       onBackButtonPress={sheet.close}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
@@ -47,25 +64,30 @@ export function Sheet({ sheet, title, children, footer }: SheetProps): ReactElem
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <View
+        <Animated.View
           role="dialog"
           aria-modal
           onAccessibilityEscape={sheet.close}
-          style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom + SPACING.md, transform: [{ translateY: dragOffset }] },
+          ]}
         >
-          <View style={styles.handle} />
+          <View style={styles.header} {...dragHandlers}>
+            <View style={styles.handle} />
+            <Text role="heading" variant="heading" numberOfLines={3}>
+              {title}
+            </Text>
+          </View>
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -73,7 +95,7 @@ export function Sheet({ sheet, title, children, footer }: SheetProps): ReactElem
 
 const useStyles = createStyles(({ colors }) => ({
   modal: { margin: 0 },
-  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: { flex: 1, minHeight: MIN_TOUCH_SIZE, backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
@@ -87,11 +109,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  header: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
   handle: {
     width: 36,
     height: 4,
     alignSelf: 'center',
-    marginVertical: 10,
+    marginTop: 10,
+    marginBottom: SPACING.lg,
     borderRadius: RADII.pill,
     backgroundColor: colors.border,
   },

@@ -57,7 +57,7 @@ export function ClosetScreen({ route }: ClosetScreenProps): ReactElement {
     <Screen title={<ClosetSwitcher />} actions={actions} isTab isScrollable={false}>
       <ClosetList
         key={closet.id}
-        closetId={closet.id}
+        closet={closet}
         list={route.params?.list ?? 'owned'}
         onListChange={(list) => navigation.navigate('Tabs', { screen: 'Closet', params: { list } })}
       />

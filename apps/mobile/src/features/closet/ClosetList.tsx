@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { Piece, PieceList } from '@worthrobe/contract';
+import type { Closet, Piece, PieceList } from '@worthrobe/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
@@ -13,21 +13,18 @@ import {
   SearchField,
   Stack,
   UnderlinedTabs,
+  usePullToRefresh,
 } from '../../components';
 import { usePieces, useSyncNow } from '../../sync';
 import { useTheme } from '../../theme';
 import { RefreshAllProgress } from '../history/RefreshAllProgress';
 import { LIST_LABELS } from '../pieces/piece-text';
+import { HiddenClosetNotice } from '../privacy/HiddenClosetNotice';
 import { SyncStatusBanner } from '../sync-status/SyncStatusBanner';
 import { ClosetEmptyState } from './ClosetEmptyState';
 import { ClosetSummary } from './ClosetSummary';
-import {
-  createSearchIndex,
-  groupPiecesByList,
-  searchPieces,
-  sortPieces,
-  type SortOrder,
-} from './piece-list';
+import { createSearchIndex, groupPiecesByList, searchPieces, type SortOrder } from './piece-list';
+import { createPieceSorter } from './piece-sorter';
 import { PieceRow } from './PieceRow';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 import { SortButton } from './SortButton';
@@ -39,25 +36,25 @@ const getRowKey = (piece: Piece): string => piece.id;
 const NO_POSITION_TRACKING = { disabled: true };
 
 interface ClosetListProps {
-  closetId: string;
+  closet: Closet;
   list: PieceList;
   onListChange: (list: PieceList) => void;
 }
 
-export function ClosetList({ closetId, list, onListChange }: ClosetListProps): ReactElement {
+export function ClosetList({ closet, list, onListChange }: ClosetListProps): ReactElement {
   const { colors } = useTheme();
-  const pieces = usePieces(closetId);
-  const syncNow = useSyncNow();
+  const pieces = usePieces(closet.id);
+  const refreshProps = usePullToRefresh(useSyncNow());
   const [sortOrder, setSortOrder] = useState<SortOrder>('recent');
   const [searchText, setSearchText] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<Piece>>(null);
   useScrollToTop(listRef);
 
   // The index is built on focus, so that neither the launch nor the first keystroke waits for it.
   const isSearching = isSearchFocused || searchText !== '';
-  const sortedPieces = useMemo(() => sortPieces(pieces, sortOrder), [pieces, sortOrder]);
+  const sortPieces = useMemo(() => createPieceSorter(sortOrder), [sortOrder]);
+  const sortedPieces = useMemo(() => sortPieces(pieces), [sortPieces, pieces]);
   const searchIndex = useMemo(
     () => (isSearching ? createSearchIndex(sortedPieces) : null),
     [isSearching, sortedPieces],
@@ -67,12 +64,6 @@ export function ClosetList({ closetId, list, onListChange }: ClosetListProps): R
     [searchIndex, searchText, sortedPieces],
   );
 
-  async function refreshPieces(): Promise<void> {
-    setIsRefreshing(true);
-    await syncNow();
-    setIsRefreshing(false);
-  }
-
   const tabs = createOptions(LIST_LABELS).map((tab) => ({
     ...tab,
     count: piecesByList[tab.value].length,
@@ -81,11 +72,12 @@ export function ClosetList({ closetId, list, onListChange }: ClosetListProps): R
   const header = (
     <Stack gap="md">
       <SyncStatusBanner />
-      <RefreshAllProgress closetId={closetId} />
-      <ReadOnlyNotice closetId={closetId} />
+      <RefreshAllProgress closetId={closet.id} />
+      <HiddenClosetNotice closet={closet} />
+      <ReadOnlyNotice closetId={closet.id} />
       <Stack gap="xs">
         {/* Hidden while searching, which leaves room for results above the keyboard. */}
-        {isSearching ? null : <ClosetSummary closetId={closetId} pieces={pieces} list={list} />}
+        {isSearching ? null : <ClosetSummary closetId={closet.id} pieces={pieces} list={list} />}
         <UnderlinedTabs tabs={tabs} value={list} onChange={onListChange} />
       </Stack>
       {isSearching || piecesByList[list].length > 0 ? (
@@ -130,13 +122,7 @@ export function ClosetList({ closetId, list, onListChange }: ClosetListProps): R
       maintainVisibleContentPosition={NO_POSITION_TRACKING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={() => void refreshPieces()}
-          tintColor={colors.textSecondary}
-        />
-      }
+      refreshControl={<RefreshControl {...refreshProps} tintColor={colors.textSecondary} />}
     />
   );
 }

@@ -16,6 +16,7 @@ import type { Statistic } from '../../components';
 import { getProfitColor } from '../estimates/ProfitText';
 import { ClosetSparkline } from '../history/ClosetSparkline';
 import { APPROXIMATE_LABEL } from '../pieces/piece-text';
+import { listProfitStatistics } from './profit-statistics';
 import { SummaryCard } from './SummaryCard';
 
 interface SummaryProps {
@@ -34,7 +35,6 @@ function OwnedSummary({ closetId, pieces }: SummaryProps): ReactElement {
   const navigation = useNavigation();
   const totals = computeClosetTotals(pieces);
   const hasValues = totals.valuedCount > 0;
-  const color = getProfitColor(totals.differenceCents);
   return (
     <SummaryCard
       caption="Total estimate"
@@ -42,15 +42,7 @@ function OwnedSummary({ closetId, pieces }: SummaryProps): ReactElement {
       coverage={describeValuedCount(totals)}
       onPress={totals.pieceCount > 0 ? () => navigation.navigate('NeedsAttention') : undefined}
       chart={<ClosetSparkline closetId={closetId} />}
-      statistics={hideValuesUnless(hasValues, [
-        {
-          label: 'Paid',
-          value: formatMoney(totals.totalPaidCents),
-          detail: totals.isPaidApproximate ? APPROXIMATE_LABEL : undefined,
-        },
-        { label: 'Difference', value: formatSignedMoney(totals.differenceCents), color },
-        { label: 'Change', value: formatPercent(totals.percent), color },
-      ])}
+      statistics={hideValuesUnless(hasValues, listProfitStatistics(totals))}
       evidence={totals}
       note="These are estimates, not realized profit."
     />
