@@ -128,6 +128,26 @@ CREATE TABLE "value_snapshots" (
 	CONSTRAINT "value_snapshots_closetId_date_unique" UNIQUE("closet_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "indexed_images" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid,
+	"image_url" text,
+	"photo_key" uuid,
+	"owner_id" uuid,
+	"signature" bit(256) NOT NULL,
+	"descriptor" "bytea" NOT NULL,
+	"fingerprint" "bytea" NOT NULL,
+	CONSTRAINT "indexed_images_listingId_unique" UNIQUE("listing_id"),
+	CONSTRAINT "indexed_images_photoKey_unique" UNIQUE("photo_key"),
+	CONSTRAINT "indexed_images_has_one_source" CHECK (("indexed_images"."listing_id" is null) = ("indexed_images"."owner_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "photo_analyses" (
+	"photo_key" uuid PRIMARY KEY NOT NULL,
+	"lease_expires_at" timestamp (3) with time zone NOT NULL,
+	"analysis" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "import_batches" (
 	"owner_id" uuid NOT NULL,
 	"import_id" uuid NOT NULL,
@@ -271,6 +291,17 @@ CREATE TABLE "pieces" (
 	CONSTRAINT "pieces_sold_has_sale" CHECK (("pieces"."list" = 'sold') = ("pieces"."sale" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "share_cards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"scope" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"style" text NOT NULL,
+	"background" text NOT NULL,
+	"unit" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -306,6 +337,10 @@ ALTER TABLE "research_states" ADD CONSTRAINT "research_states_piece_id_pieces_id
 ALTER TABLE "sources" ADD CONSTRAINT "sources_piece_id_pieces_id_fk" FOREIGN KEY ("piece_id") REFERENCES "public"."pieces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "piece_value_periods" ADD CONSTRAINT "piece_value_periods_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "value_snapshots" ADD CONSTRAINT "value_snapshots_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indexed_images" ADD CONSTRAINT "indexed_images_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indexed_images" ADD CONSTRAINT "indexed_images_photo_key_photos_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."photos"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "indexed_images" ADD CONSTRAINT "indexed_images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_analyses" ADD CONSTRAINT "photo_analyses_photo_key_photos_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."photos"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -319,6 +354,7 @@ ALTER TABLE "piece_tombstones" ADD CONSTRAINT "piece_tombstones_owner_id_users_i
 ALTER TABLE "pieces" ADD CONSTRAINT "pieces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pieces" ADD CONSTRAINT "pieces_closet_id_closets_id_fk" FOREIGN KEY ("closet_id") REFERENCES "public"."closets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pieces" ADD CONSTRAINT "pieces_saved_from_piece_id_pieces_id_fk" FOREIGN KEY ("saved_from_piece_id") REFERENCES "public"."pieces"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_cards" ADD CONSTRAINT "share_cards_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "closets_owner_id_index" ON "closets" USING btree ("owner_id");--> statement-breakpoint
@@ -333,6 +369,7 @@ CREATE UNIQUE INDEX "sources_piece_id_url_hash_index" ON "sources" USING btree (
 CREATE INDEX "sources_listing_id_index" ON "sources" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "sources_created_at_index" ON "sources" USING btree ("created_at") WHERE "sources"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "piece_value_periods_closet_id_end_date_index" ON "piece_value_periods" USING btree ("closet_id","end_date");--> statement-breakpoint
+CREATE INDEX "indexed_images_owner_id_index" ON "indexed_images" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "import_batches_owner_id_content_hash_index" ON "import_batches" USING btree ("owner_id","content_hash");--> statement-breakpoint
 CREATE INDEX "listings_newest_index" ON "listings" USING btree ("product_id","is_sale","wear","sort_date","identity_hash");--> statement-breakpoint
 CREATE INDEX "listings_newest_of_size_index" ON "listings" USING btree ("product_id","fit_size","wear","sort_date","identity_hash") WHERE "listings"."is_sale";--> statement-breakpoint
@@ -352,4 +389,5 @@ CREATE INDEX "pieces_created_at_id_index" ON "pieces" USING btree ("created_at",
 CREATE INDEX "pieces_photo_keys_index" ON "pieces" USING gin ("photo_keys");--> statement-breakpoint
 CREATE INDEX "pieces_search_words_index" ON "pieces" USING gin (array_to_tsvector("search_words"));--> statement-breakpoint
 CREATE UNIQUE INDEX "pieces_saved_from_piece_id_owner_id_index" ON "pieces" USING btree ("saved_from_piece_id","owner_id") WHERE "pieces"."saved_from_piece_id" is not null;--> statement-breakpoint
+CREATE INDEX "share_cards_owner_id_index" ON "share_cards" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");
