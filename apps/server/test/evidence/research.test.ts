@@ -65,6 +65,8 @@ async function createLinkOwner(
 
 function advanceDays(dayCount: number): void {
   server.setTime(new Date(Date.now() + dayCount * DAY_MS));
+  // The page cache belongs to a client and expires by the system's time, so this empties it.
+  server.dependencies.httpClient = { ...server.dependencies.httpClient };
 }
 
 describe("a piece's own link", () => {
