@@ -54,8 +54,10 @@ export function formatDate(calendarDate: string): string {
   return `${formatMonthAndDay(calendarDate)}, ${calendarDate.slice(0, 4)}`;
 }
 
-/** Omits the year only for the past half year, where it cannot be misread. */
+/** Within the past half year, a date without its year cannot be misread. */
+export const MAX_RECENT_AGE_DAYS = 183;
+
 export function formatRecentDate(calendarDate: string, today: string): string {
-  const isRecent = countDaysBetween(calendarDate, today) <= 183;
+  const isRecent = countDaysBetween(calendarDate, today) <= MAX_RECENT_AGE_DAYS;
   return isRecent ? formatMonthAndDay(calendarDate) : formatDate(calendarDate);
 }

@@ -1,5 +1,10 @@
 import type { Estimate, EstimateBasis } from '@worthrobe/contract';
-import { countDaysBetween, formatRecentDate } from './calendar-dates';
+import {
+  countDaysBetween,
+  formatDate,
+  formatMonthAndDay,
+  MAX_RECENT_AGE_DAYS,
+} from './calendar-dates';
 import { MIN_EXACT_PRICE_COUNT } from './estimate';
 import { formatCount } from './money-format';
 
@@ -30,10 +35,11 @@ function describePrices(basis: EstimateBasis): string {
 
 function describeDates({ earliestDate, latestDate }: EstimateBasis, today: string): string {
   if (earliestDate === null || latestDate === null) return 'date unknown';
-  const latest = formatRecentDate(latestDate, today);
-  return earliestDate === latestDate
-    ? latest
-    : `${formatRecentDate(earliestDate, today)} to ${latest}`;
+  // Both dates show the year, or neither does.
+  const isRecent = countDaysBetween(earliestDate, today) <= MAX_RECENT_AGE_DAYS;
+  return [...new Set([earliestDate, latestDate])]
+    .map(isRecent ? formatMonthAndDay : formatDate)
+    .join(' to ');
 }
 
 function describeBasis(basis: EstimateBasis, today: string): string {

@@ -5,6 +5,10 @@ import { createAsks, createEstimate, createSources, TODAY } from './fixtures';
 describe('explainEstimate', () => {
   it.each([
     [
+      [createSources([5], { priceDate: '2026-06-14' }), createSources([5])],
+      'Median of 2 sales, Jun 14, 2026 to Jan 3, 2027.',
+    ],
+    [
       [createSources([200], { priceDate: '2026-12-12' }), createAsks([900, 1000])],
       'Median of 1 sale and 2 asking prices, Dec 12 to Jan 3.',
     ],

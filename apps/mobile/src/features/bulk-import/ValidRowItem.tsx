@@ -12,16 +12,20 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack, Text, Touchable } from '../../components';
 import { SPACING } from '../../theme';
 import { useUsdConversion, type UsdConversion } from '../money/use-usd-conversion';
+import { joinFacts, LIST_LABELS } from '../pieces/piece-text';
 import { PieceImage } from '../pieces/PieceImage';
 import { getRowPayment } from './usd-corrections';
-
-const LIST_LABELS = { owned: null, sold: 'Sold', wishlist: 'Wishlist' };
 
 function describeUsdValue(overrideCents: number | null, { usdValue }: UsdConversion): string {
   if (overrideCents !== null) return `${formatMoney(overrideCents)}, your figure`;
   if (!usdValue?.rateDate) return 'Enter the US dollar value';
   const prefix = isApproximate(usdValue) ? 'approx. ' : '';
   return `${prefix}${formatMoney(usdValue.cents)} at the rate of ${formatDate(usdValue.rateDate)}`;
+}
+
+function describePrice({ purchasePriceCents, currency }: ValidRow['piece']): string {
+  if (purchasePriceCents === null) return MISSING_VALUE;
+  return purchasePriceCents === 0 ? 'Gift' : formatMoney(purchasePriceCents, currency);
 }
 
 interface ValidRowItemProps {
@@ -34,7 +38,7 @@ export function ValidRowItem({ row, onCorrectUsdValue }: ValidRowItemProps): Rea
   const conversion = useUsdConversion(getRowPayment(row), null);
   const usdText = describeUsdValue(piece.paidUsdOverrideCents, conversion);
   const facts = [
-    LIST_LABELS[piece.list],
+    piece.list === 'owned' ? null : LIST_LABELS[piece.list],
     piece.brand,
     CATEGORY_LABELS[piece.category],
     piece.size,
@@ -50,15 +54,11 @@ export function ValidRowItem({ row, onCorrectUsdValue }: ValidRowItemProps): Rea
             {quantity > 1 ? `${quantity} × ${piece.name}` : piece.name}
           </Text>
           <Text variant="footnote" color="textSecondary" numberOfLines={2}>
-            {facts.filter(Boolean).join(' · ')}
+            {joinFacts(facts)}
           </Text>
         </Stack>
         <Stack align="flex-end">
-          <Text variant="figure">
-            {piece.purchasePriceCents === null
-              ? MISSING_VALUE
-              : formatMoney(piece.purchasePriceCents, piece.currency)}
-          </Text>
+          <Text variant="figure">{describePrice(piece)}</Text>
           {piece.purchaseDate ? (
             <Text variant="small" color="textSecondary">
               {formatDate(piece.purchaseDate)}

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row, Stack, Text } from '../../components';
-import { SPACING } from '../../theme';
-import { PieceImage } from '../pieces/PieceImage';
+import { Stack, Text } from '../../components';
+import { IllustrationFan } from '../pieces/IllustrationFan';
 
 export function MembershipHero({
   title,
@@ -13,19 +11,7 @@ export function MembershipHero({
 }): ReactElement {
   return (
     <Stack gap="sm" align="center">
-      <Row justify="center" style={styles.images}>
-        <PieceImage
-          piece={{ category: 'watch', name: 'green gold' }}
-          size={72}
-          style={styles.left}
-        />
-        <PieceImage
-          piece={{ category: 'sneakers', name: 'purple' }}
-          size={92}
-          style={styles.center}
-        />
-        <PieceImage piece={{ category: 'bag', name: 'burgundy' }} size={72} style={styles.right} />
-      </Row>
+      <IllustrationFan />
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
@@ -35,10 +21,3 @@ export function MembershipHero({
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  images: { paddingBottom: SPACING.xs },
-  left: { transform: [{ translateX: 8 }, { rotate: '-10deg' }] },
-  center: { zIndex: 1 },
-  right: { transform: [{ translateX: -8 }, { rotate: '10deg' }] },
-});

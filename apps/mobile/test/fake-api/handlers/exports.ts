@@ -1,3 +1,6 @@
 import type { FakeHandlers } from '../fake-handlers';
 
-export const exportsHandlers: FakeHandlers = {};
+export const exportsHandlers: FakeHandlers = {
+  exportPieces: () => 'name\r\n',
+  exportInsuranceReport: () => '%PDF-1.3',
+};

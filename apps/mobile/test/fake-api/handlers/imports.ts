@@ -1,3 +1,6 @@
 import type { FakeHandlers } from '../fake-handlers';
 
-export const importsHandlers: FakeHandlers = {};
+export const importsHandlers: FakeHandlers = {
+  saveImportBatch: ({ body }) => ({ importedCount: body.pieces.length }),
+  listImports: () => ({ imports: [] }),
+};

@@ -74,17 +74,15 @@ export async function saveImportBatch(
   }
 
   const pieceIds = await createImportedPieces(write, closetId, batch.pieces);
-  await transaction
-    .insert(importBatches)
-    .values({
-      ownerId: user.id,
-      importId,
-      batchIndex,
-      fileName,
-      contentHash,
-      pieceIds,
-      createdAt: now,
-    });
+  await transaction.insert(importBatches).values({
+    ownerId: user.id,
+    importId,
+    batchIndex,
+    fileName,
+    contentHash,
+    pieceIds,
+    createdAt: now,
+  });
   return pieceIds.length;
 }
 
