@@ -1,1 +1,3 @@
-export const shareCardScreens = {};
+import { ShareCardScreen } from '../../screens/ShareCardScreen';
+
+export const shareCardScreens = { ShareCard: ShareCardScreen };

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useDevice } from '../../../device';
+import { usePhotoSource } from '../../../sync';
+import { CategoryIllustration } from '../../pieces/illustrations/CategoryIllustration';
+import type { IllustrationSubject } from '../../pieces/illustrations/illustration-colors';
+import { IllustrationBackdrop } from '../../pieces/illustrations/IllustrationBackdrop';
+import { useImageLoading } from '../image-loading';
+
+export type PicturedPiece = IllustrationSubject & { id: string; photoKeys: readonly string[] };
+
+interface CardPictureProps {
+  piece: PicturedPiece;
+  /** An illustration then stands on the card itself, with no backdrop. */
+  isFloating?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The full photo; offline, the cached thumbnail; failing both, the category's illustration. */
+export function CardPicture({ piece, isFloating = false, style }: CardPictureProps): ReactElement {
+  const { ImageView } = useDevice();
+  const [photoKey] = piece.photoKeys;
+  const sources = [usePhotoSource(photoKey, 'full'), usePhotoSource(photoKey, 'thumbnail')];
+  const [failedUris, setFailedUris] = useState<string[]>([]);
+  const source = sources.find((candidate) => candidate && !failedUris.includes(candidate.uri));
+  const finishLoading = useImageLoading(source?.uri);
+
+  return (
+    <View style={[styles.frame, style]}>
+      {source ? (
+        <ImageView
+          source={source}
+          style={StyleSheet.absoluteFill}
+          onLoad={finishLoading}
+          onError={() => setFailedUris([...failedUris, source.uri])}
+        />
+      ) : (
+        <>
+          {isFloating ? null : <IllustrationBackdrop piece={piece} />}
+          <View style={isFloating ? StyleSheet.absoluteFill : styles.drawing}>
+            <CategoryIllustration piece={piece} size="100%" />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  drawing: { position: 'absolute', top: '5%', right: '5%', bottom: '5%', left: '5%' },
+});
