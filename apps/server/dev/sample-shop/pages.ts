@@ -1,4 +1,10 @@
-import { CONDITION_LABELS, formatDate, formatMoney, formatPlainAmount } from '@worthrobe/valuation';
+import {
+  CATEGORY_LABELS,
+  CONDITION_LABELS,
+  formatDate,
+  formatMoney,
+  formatPlainAmount,
+} from '@worthrobe/valuation';
 import { html, raw } from 'hono/html';
 import { SAMPLE_LISTINGS } from './catalog';
 import type { SampleListing } from './sample-listing';
@@ -70,6 +76,7 @@ function renderJsonLd(listing: SampleListing, imagePath: string): Markup {
     '@type': 'Product',
     name: listing.title,
     brand: { '@type': 'Brand', name: listing.brand },
+    category: CATEGORY_LABELS[listing.category],
     mpn: listing.styleCode,
     image: imagePath,
     offers: {

@@ -1,3 +1,3 @@
 import type { AuthorizationCases } from './authorization-case';
 
-export const linkImportCases: AuthorizationCases = {};
+export const linkImportCases: AuthorizationCases = { extractLink: { kind: 'caller-only' } };

@@ -3,8 +3,9 @@ import { normalizeSearchText } from '@worthrobe/valuation';
 import { getMarkupValue } from './markup/page-markup';
 import { listVisibleLines } from './page';
 import { isInPeripheralBlock, type PageContext } from './page-context';
+import { joinPhrases } from './phrase-patterns';
 import type { SelectedPrice } from './price/select-price';
-import { findSaleDate } from './sale-date';
+import { findSaleDate, MONTH_PATTERN } from './sale-date';
 
 export interface ListingState extends Pick<ExtractedListing, 'state' | 'saleDate'> {
   /** The amount is a running bid, or the ask of an item that sold for an undisclosed offer. */
@@ -12,13 +13,14 @@ export interface ListingState extends Pick<ExtractedListing, 'state' | 'saleDate
 }
 
 function compileLinePattern(phrases: string): RegExp {
-  return new RegExp(`^\\W*(?:${normalizeSearchText(phrases).split(/,\s+/).join('|')})`);
+  return new RegExp(`^[\\s\\p{P}\\p{S}]*${joinPhrases(phrases)}`, 'u');
 }
 
 /** Statements that this very item was bought. "Sold out", "sold by" and "37 sold" are none. */
 const SOLD_PATTERN = compileLinePattern(
   `(?:this )?(?:item|listing|lot) (?:has been |has |was |is )?sold(?:\\W*$| on | for | at ),
-  sold (?:on )?(?=\\w+\\W+\\d+\\W+\\w+|\\d+\\W+\\w+\\W+\\d{4}), dieses angebot wurde (?:am .+ )?verkauft,
+  sold (?:on )?(?=(?:\\w{3},?\\s)?(?:${MONTH_PATTERN} \\d|\\d\\d? ${MONTH_PATTERN})|\\d+[-./]\\d+[-./]\\d+),
+  dieses angebot wurde (?:am .+ )?verkauft,
   この商品は.{0,12}で売れました, 購入日時`,
 );
 const SOLD_BADGE_PATTERN = compileLinePattern(
@@ -79,11 +81,13 @@ export function detectListingState(
   const hasLine = (pattern: RegExp): boolean => lines.some((line) => pattern.test(line));
 
   const availability = getMarkupValue(markup, 'availability') ?? '';
-  const hasSoldBadge = hasLine(SOLD_BADGE_PATTERN) && !/InStock/i.test(availability);
+  // A shop's page for an item on offer can list earlier sales of the same product.
+  const isOnOffer = siteRule?.isPeerToPeer !== true && /InStock/i.test(availability);
+  const hasSoldBadge = hasLine(SOLD_BADGE_PATTERN) && !isOnOffer;
   const isSold =
     price?.role === 'sale_result' ||
     getMarkupValue(markup, 'isSold') === true ||
-    hasLine(SOLD_PATTERN) ||
+    (hasLine(SOLD_PATTERN) && !isOnOffer) ||
     (siteRule?.isPeerToPeer === true && hasSoldBadge) ||
     (siteRule?.soldAvailability?.test(availability) ?? false);
 

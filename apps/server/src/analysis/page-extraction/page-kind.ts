@@ -25,6 +25,9 @@ const RESULT_COUNT_PATTERN =
 const BUY_BUTTON_PATTERN =
   /^(?:add to (?:shopping )?(?:cart|bag|basket)|buy (?:it )?now|place bid|in den warenkorb|ajouter au panier|aggiungi al carrello|añadir a)/i;
 
+const ITEM_NUMBER_PATTERN =
+  /^\W*(?:sku|(?:item|product|article|stock|lot) (?:code|number|no|id)|artikelnummer|商品(?:編號|番号|コード))/i;
+
 function findInterstitialError({ page, heading }: PageContext): PageErrorCode | undefined {
   const titles = `${page.documentTitle}\n${heading ? getElementText(page, heading) : ''}`;
   if (page.text.length < MAX_INTERSTITIAL_LENGTH) {
@@ -58,8 +61,15 @@ function isProductPage(context: PageContext, price: SelectedPrice | undefined): 
 
   const nearbyLines = listVisibleLines(page, heading.start, 100, 600).map(({ text }) => text);
   if (nearbyLines.some((line) => RESULT_COUNT_PATTERN.test(line))) return false;
-  const buyButtonCount = nearbyLines.filter((line) => BUY_BUTTON_PATTERN.test(line)).length;
-  return price !== undefined || hasProductPath || buyButtonCount === 1;
+  // A list has a button or a label for each of its products.
+  const hasOneLine = (pattern: RegExp): boolean =>
+    nearbyLines.filter((line) => pattern.test(line)).length === 1;
+  return (
+    price !== undefined ||
+    hasProductPath ||
+    hasOneLine(BUY_BUTTON_PATTERN) ||
+    hasOneLine(ITEM_NUMBER_PATTERN)
+  );
 }
 
 /** Why the page is no product page, whatever its HTTP status was; undefined when it is one. */

@@ -54,7 +54,9 @@ export function extractAttributes(context: PageContext, title: string): ProductA
   const labeled = findLabeledValues(context);
   const brand = selectBrand(context, title, labeled.brand);
   const category =
-    inferCategory(title, brand) ?? parseCategory(getMarkupValue(markup, 'category') ?? '');
+    inferCategory(title, brand) ??
+    parseCategory(getMarkupValue(markup, 'category') ?? '') ??
+    inferCategory(context.page.url.pathname);
   const sku = getMarkupValue(markup, 'sku');
   const barcode = [getMarkupValue(markup, 'barcode'), labeled.barcode].find(
     (text) => text !== undefined && normalizeBarcode(text) !== null,

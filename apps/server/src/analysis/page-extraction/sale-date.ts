@@ -1,9 +1,9 @@
 import { parseCalendarDate } from '@worthrobe/valuation';
 
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
+export const MONTH_PATTERN = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
 const DAY = '\\d\\d?(?:st|nd|rd|th)?';
 const NAMED_DATE_PATTERN = new RegExp(
-  `(?:\\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*,? )?\\b(${MONTH} ${DAY}|${DAY} ${MONTH})(?![\\d:])(?:,? (\\d{4}))?`,
+  `(?:\\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*,? )?\\b(${MONTH_PATTERN} ${DAY}|${DAY} ${MONTH_PATTERN})(?![\\d:])(?:,? (\\d{4}))?`,
   'i',
 );
 const NUMERIC_DATE_PATTERN = /\d{4}[-/年]\d\d?[-/月]\d\d?|\d\d?[./]\d\d?[./]\d{4}/;

@@ -100,6 +100,16 @@ export function selectTitle(
     })
     .sort((left, right) => toComparisonKey(left).length - toComparisonKey(right).length);
 
-  const titles = [...titlesInHeading, markupName, headingText, ...declaredTitles];
+  const markupKey = toComparisonKey(markupName);
+  const isMarkupNameFuller = markupKey !== headingKey && markupKey.includes(headingKey);
+  const isHeadingFuller =
+    headingKey.includes(markupKey) && headingKey.length < 3 * markupKey.length;
+  const titles = [
+    ...(isMarkupNameFuller ? [] : titlesInHeading),
+    ...(isHeadingFuller ? [headingText] : []),
+    markupName,
+    headingText,
+    ...declaredTitles,
+  ];
   return titles.find(isName) ?? titles.find(Boolean) ?? '';
 }

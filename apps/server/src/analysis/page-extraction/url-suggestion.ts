@@ -8,13 +8,15 @@ const LOWERCASE_WORDS = new Set('a and de for in of the with x'.split(' '));
 const UPPERCASE_WORDS = new Set('gm gmt gs ii iii iv mm og pm qs sb se sp uk us xl'.split(' '));
 /** Listing ids: a long number, "id123456", or a long run of hexadecimal digits. */
 const IDENTIFIER_PATTERN = /^(?:[a-z]{0,2}\d{7,}|(?=.*\d)[\da-f]{12,})$/i;
+/** A random token, such as "6n3vKB". */
+const TOKEN_PATTERN = /^(?=.*[a-z][A-Z\d])(?=.*[A-Z])(?=.*\d)\w{6,}$/;
 const WORD_PATTERN = /^\p{L}{2,}$/u;
 
 function splitSegment(segment: string): string[] {
   return unescape(segment)
     .replace(/\.(?:s?html?|php|aspx?|jsp)$/i, '')
     .split(/[^\p{L}\p{N}.&']+/u)
-    .filter((word) => word !== '' && !IDENTIFIER_PATTERN.test(word));
+    .filter((word) => word !== '' && !IDENTIFIER_PATTERN.test(word) && !TOKEN_PATTERN.test(word));
 }
 
 function countWords(words: string[]): number {
@@ -53,9 +55,12 @@ export function suggestFromUrl(urlText: string): UrlSuggestion {
   );
   const slugText = slugWords.join(' ');
   const pathText = segments.flat().join(' ');
-  const brand =
-    (findBrand(slugText) ?? findBrand(pathText) ?? resolveBrand(getSiteName(url)))?.name ?? null;
-  const styleCode = findStyleCodes(pathText, brand)[0]?.styleCode ?? null;
+  const namedBrand = findBrand(slugText) ?? findBrand(pathText) ?? resolveBrand(getSiteName(url));
+  const [codeMatch] = [url.pathname, pathText].flatMap((text) =>
+    findStyleCodes(text, namedBrand?.name),
+  );
+  const brand = namedBrand?.name ?? codeMatch?.brand ?? null;
+  const styleCode = codeMatch?.styleCode ?? null;
 
   const isDescriptive = countWords(slugWords) >= 2 || (brand !== null && slugWords.length >= 2);
   const name = removeStyleCode(slugWords, styleCode).map(capitalizeWord).join(' ');

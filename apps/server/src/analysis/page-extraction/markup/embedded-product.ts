@@ -79,9 +79,9 @@ function readStateRecord(record: JsonObject): MarkupProduct {
 function readNextDataProduct(page: Page): MarkupProduct | undefined {
   const script = page.scripts.find(({ id }) => id === '__NEXT_DATA__');
   const segments = page.url.pathname.split('/');
-  const urlIds = new Set([...segments, ...segments.flatMap((segment) => segment.split(/[-_.]/))]);
-  const isInUrl = (value: unknown): boolean =>
-    String(toText(value)).length > 4 && urlIds.has(toText(value) ?? '');
+  const words = segments.flatMap((segment) => segment.split(/[-_.]/));
+  const urlIds = new Set([...segments, ...words].filter((id) => id.length > 4));
+  const isInUrl = (value: unknown): boolean => urlIds.has(toText(value) ?? '');
 
   let record: JsonObject | undefined;
   walkObjects(parseJson(script?.source ?? ''), (node) => {

@@ -5,6 +5,8 @@ import type { MarkupProduct } from './markup-product';
 import { readSchemaProduct } from './schema-product';
 
 const PRODUCT_TYPE_PATTERN = /^(?:(?:individual|some)?products?(?:group|model)?|book|vehicle|car)$/;
+const CONTAINER_TYPE_PATTERN =
+  /page|website|list|catalog|organization|store|business|application|service/;
 /** Products under these properties are other products, or parts of the main one. */
 const SECONDARY_PROPERTY_PATTERN =
   /^(?:itemListElement|isRelatedTo|isSimilarTo|isAccessoryOrSparePartFor|itemReviewed|hasOfferCatalog|makesOffer)$/;
@@ -24,6 +26,13 @@ function listTypes(node: JsonObject): string[] {
       .replace(/^.*[/:]/, '')
       .toLowerCase(),
   );
+}
+
+/** Auction houses and galleries offer things of other types, such as VisualArtwork. */
+function isProductNode(node: JsonObject, types: string[]): boolean {
+  if (types.some((type) => PRODUCT_TYPE_PATTERN.test(type))) return true;
+  const isOffered = node.offers !== undefined && node.name !== undefined;
+  return isOffered && !types.some((type) => CONTAINER_TYPE_PATTERN.test(type));
 }
 
 function selectMainProduct(products: MarkupProduct[], page: Page): MarkupProduct | undefined {
@@ -54,7 +63,7 @@ export function readSchemaGraph(roots: unknown[], page: Page): SchemaGraph {
     const nodeTypes = listTypes(node);
     for (const type of nodeTypes) types.add(type);
     if (node['@id'] !== undefined && nodeTypes.length > 0) nodesById.set(node['@id'], node);
-    const isProduct = nodeTypes.some((type) => PRODUCT_TYPE_PATTERN.test(type));
+    const isProduct = isProductNode(node, nodeTypes);
     if (isProduct) productNodes.push(node);
     return !isProduct;
   });

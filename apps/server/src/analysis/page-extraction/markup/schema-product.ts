@@ -20,6 +20,10 @@ function toMarkupOffers(offer: JsonObject): MarkupOffer[] {
   });
 }
 
+function countAmounts(offers: JsonObject[]): number {
+  return new Set(offers.flatMap(toMarkupOffers).map(({ amount }) => amount)).size;
+}
+
 function isPriceRange({ lowPrice, highPrice }: JsonObject): boolean {
   const high = Number(toText(highPrice));
   return high > Number(toText(lowPrice));
@@ -74,6 +78,6 @@ export function readSchemaProduct(
     availability: getSharedText(offers, 'availability'),
     offers: [...offers, product].flatMap(toMarkupOffers),
     isPriceRange: offers.some(isPriceRange),
-    isVariantSelected: isGroupNarrowed || offers.length < allOffers.length,
+    isVariantSelected: isGroupNarrowed || countAmounts(offers) < countAmounts(allOffers),
   };
 }

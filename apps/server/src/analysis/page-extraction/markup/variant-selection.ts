@@ -35,6 +35,14 @@ export function selectVariants(
   pageUrl: URL,
   getOfferUrl: (variant: JsonObject) => string | undefined = () => undefined,
 ): JsonObject[] {
+  const identities = variants.map((variant) =>
+    [variant.url ?? getOfferUrl(variant), variant.sku, variant.mpn, variant.size]
+      .map(toText)
+      .join(''),
+  );
+  // Offers that do not identify themselves differently are not variants.
+  if (new Set(identities.filter(Boolean)).size < 2) return variants;
+
   const scores = variants.map((variant) => scoreVariant(variant, getOfferUrl(variant), pageUrl));
   const bestScore = scores.reduce((best, score) => Math.max(best, score), 0);
   return variants.filter((_, index) => scores[index] === bestScore);

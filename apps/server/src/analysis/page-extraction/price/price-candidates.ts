@@ -7,6 +7,8 @@ import { isNamedPrice, isSameMoney, type Money, type PriceMention } from './pric
 export interface PriceCandidate extends PriceMention {
   role: PriceRole;
   isInMarkup: boolean;
+  /** In navigation, a link or another product's card. */
+  isPeripheral: boolean;
   score: number;
 }
 
@@ -19,7 +21,7 @@ const WEIGHTS = {
   noCurrencyMarker: -2,
   inProse: -2.5,
   variantOption: -3,
-  repeatedLayout: -3,
+  repeatedLayout: -4,
   peripheral: -5,
 };
 const ROLE_WEIGHTS: Record<PriceRole, number> = {
@@ -98,11 +100,7 @@ function isVariantOption(element: PageElement): boolean {
   );
 }
 
-function listWeights(
-  context: PageContext,
-  mention: PriceMention,
-  ancestors: PageElement[],
-): number[] {
+function listWeights(mention: PriceMention, ancestors: PageElement[]): number[] {
   const { element } = mention;
   const isNamed = isNamedPrice(element, 4);
   const isCurrent = ancestors.some((own) => CURRENT_NAME_PATTERN.test(getElementNames(own)));
@@ -111,7 +109,7 @@ function listWeights(
     isNamed && isCurrent ? WEIGHTS.namedCurrent : 0,
     mention.hasCurrencyMarker ? 0 : WEIGHTS.noCurrencyMarker,
     !isNamed && element.end - element.start > MIN_PROSE_LENGTH ? WEIGHTS.inProse : 0,
-    isInPeripheralBlock(context, element) ? WEIGHTS.peripheral : 0,
+
     ancestors.some(isVariantOption) ? WEIGHTS.variantOption : 0,
   ];
 }
@@ -141,12 +139,14 @@ function scoreMentions(
       next: mentions[index + 1],
     };
     const role = findPriceRole(context.page, mention, surroundings);
+    const isPeripheral = isInPeripheralBlock(context, mention.element);
     const score = [
       ROLE_WEIGHTS[role],
       repeatedLayoutKeys.has(getLayoutKey(mention)) ? WEIGHTS.repeatedLayout : 0,
-      ...listWeights(context, mention, ancestors),
+      isPeripheral ? WEIGHTS.peripheral : 0,
+      ...listWeights(mention, ancestors),
     ].reduce((sum, weight) => sum + weight, baseScore);
-    return { ...mention, role, isInMarkup, score };
+    return { ...mention, role, isInMarkup, isPeripheral, score };
   });
 }
 
@@ -161,7 +161,7 @@ export function rankPriceCandidates(
 
   const aboveNeighbor = candidates.filter((candidate) => isAboveNeighbor(candidate, candidates));
   const discounted = aboveNeighbor.filter(
-    ({ role }) => role === 'former' || role === 'named_former',
+    ({ role, isPeripheral }) => !isPeripheral && (role === 'former' || role === 'named_former'),
   );
 
   function getFinalScore(candidate: PriceCandidate): number {

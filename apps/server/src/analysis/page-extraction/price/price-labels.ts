@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '@worthrobe/valuation';
 import { BLOCK_BREAK, getElementNames, INLINE_BREAK, type Page, type PageElement } from '../page';
+import { joinPhrases } from '../phrase-patterns';
 import type { PriceMention } from './price-mentions';
 
 /** What the words and markup around an amount say that it is. */
@@ -16,20 +17,23 @@ export type PriceRole =
 
 const LABEL_LENGTH = 48;
 
-function compileWords(words: string, prefix: string, suffix: string): RegExp {
-  const alternatives = normalizeSearchText(words).split(/,\s+/).join('|');
-  return new RegExp(`${prefix}(?:${alternatives})${suffix}`);
-}
-
 /** Matches a label that ends with one of the words, or has at most a few characters after it. */
 function compileLabel(words: string, trailingLength = 0): RegExp {
-  return compileWords(words, '(?<![a-z])', `(?![a-z])\\D{0,${trailingLength}}\\W*$`);
+  return new RegExp(
+    `(?<![a-z])${joinPhrases(words)}(?![a-z])\\D{0,${trailingLength}}[\\s\\p{P}]*$`,
+    'u',
+  );
+}
+
+/** Matches text that starts with one of the words. */
+function compileSuffix(words: string): RegExp {
+  return new RegExp(`^[ *]*${joinPhrases(words)}(?![a-z])`);
 }
 
 const LABEL_PATTERNS: [PriceRole, RegExp][] = [
   [
     'sale_result',
-    compileLabel(`sold for, sold price, lot sold, price reali[sz]ed, reali[sz]ed price, winning bid,
+    compileLabel(`(?<!last |recently |previously )sold for, sold price, lot sold, price reali[sz]ed, reali[sz]ed price, winning bid,
       hammer price, final bid, erfolgreiches gebot, verkauft für, zuschlag, enchère gagnante, adjugé,
       vendu pour, offerta vincente, puja ganadora, 落札価格`),
   ],
@@ -47,7 +51,7 @@ const LABEL_PATTERNS: [PriceRole, RegExp][] = [
     compileLabel(
       `shipping, delivery, postage, over, above, under, up to, spend, save, saving, savings, coupon,
       cashback, credit, deposit, fees?, payments? of, installments? of, as low as, approx, approximately,
-      estimate, est, starting price, start price, maximum bid, next bid, last sale, highest bid, sell for,
+      estimate, est, last sold, recently sold, starting price, start price, maximum bid, next bid, last sale, highest bid, sell for,
       subtotal, excl?, ex vat, ex tax, without vat, versand, sparen, ca, netto, livraison, environ,
       économisez, spedizione, risparmi, circa, envío, ahorra, aprox, frete, bez dph, brez ddv, 送料,
       開始時の価格, 税抜, 実質`,
@@ -76,13 +80,9 @@ const FOLLOWING_PATTERNS: [PriceRole, RegExp][] = [
   ['bid', /^\W*\d+ (?:bids?|gebote?)\b/],
   [
     'other',
-    compileWords(
-      `off, shipping, delivery, postage, versand, de frais, de livraison, credit, cash ?back, discount,
+    compileSuffix(`off, shipping, delivery, postage, versand, de frais, de livraison, credit, cash ?back, discount,
       coupon, voucher, gift, deposit, a month, monthly, (?:per|/) ?(?:mo|month|mth|monat|mois|mes|week|wk|kg|l|100),
-      or more, and up, excl?, ex\\.? vat, ht, netto, includes buyer protection, incl\\.? buyer protection`,
-      '^[ *]*',
-      '(?![a-z])',
-    ),
+      or more, and up, excl?, ex\\.? vat, ht, netto, includes buyer protection, incl\\.? buyer protection`),
   ],
 ];
 

@@ -28,7 +28,10 @@ const INTEGER = `\\d{1,3}(?:(?:,\\d\\d)*${BREAK}[.,'’ ]\\d{3}(?!\\d))+|\\d+`;
 const FRACTION = `(?: ?${INLINE_BREAK} ?)?[.,](?: ?${INLINE_BREAK} ?)?\\d\\d?(?!\\d)`;
 const NUMBER_PATTERN = new RegExp(`(?:${INTEGER})(${FRACTION})?`, 'g');
 /** Cents in an element of their own with no separator, as in `68<sup>50</sup>`. */
-const DETACHED_CENTS_PATTERN = new RegExp(`( ?[${INLINE_BREAK}\\n] ?€?)(\\d\\d)(?![\\d%.,])`, 'y');
+const DETACHED_CENTS_PATTERN = new RegExp(
+  `( ?€?[${INLINE_BREAK}\\n] ?€?)(\\d\\d)(?![\\d%.,])`,
+  'y',
+);
 const CENTS_NAME_PATTERN = /\b(?:cents?|decimals?|fraction\w*|penn\w+|sup\w*)\b/;
 const MAX_MENTION_COUNT = 1000;
 

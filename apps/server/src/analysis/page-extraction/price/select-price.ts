@@ -35,6 +35,7 @@ function isConfirmable(best: PriceCandidate, candidates: PriceCandidate[]): bool
   const rival = candidates.find((candidate) => !isSameMoney(candidate, best));
   return (
     best.hasCurrencyMarker &&
+    !best.isPeripheral &&
     CONFIRMABLE_ROLES.includes(best.role) &&
     (best.isInMarkup || best.score >= MIN_SCORE_TO_CONFIRM_ALONE) &&
     best.score - (rival?.score ?? 0) >= MIN_MARGIN_TO_CONFIRM
