@@ -12,6 +12,7 @@ export const scenes: Scene[] = [
       await pressButton('Edit');
       await page.getByLabel('Notes').fill('Serviced in March. The papers are in the safe.');
       await pressButton('Save');
+      await page.getByText('Mark sold').waitFor();
       await pressButton('Back');
       await capture('offline');
 

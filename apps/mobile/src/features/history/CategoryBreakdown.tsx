@@ -1,10 +1,10 @@
-import { CATEGORY_LABELS, formatMoney } from '@worthrobe/valuation';
+import { CATEGORY_LABELS, describeValuedCount, formatMoney } from '@worthrobe/valuation';
 import { useMemo, type ReactElement } from 'react';
-import { CardSection, DividedCard, ProgressBar, Row, Section, Text } from '../../components';
+import { CardSection, DividedCard, ProgressBar, Row, Section, Stack, Text } from '../../components';
 import { usePieces } from '../../sync';
 import { ProfitText } from '../estimates/ProfitText';
+import { WeakEvidenceBadges } from '../estimates/WeakEvidenceBadges';
 import { computeCategoryTotals } from './category-totals';
-import { EvidenceCounts } from './EvidenceCounts';
 
 /** Uses the current estimates, which can be newer than the latest snapshot. */
 export function CategoryBreakdown({ closetId }: { closetId: string }): ReactElement | null {
@@ -14,7 +14,7 @@ export function CategoryBreakdown({ closetId }: { closetId: string }): ReactElem
 
   const caption = (
     <Text variant="footnote" color="textSecondary">
-      Current estimate vs. paid
+      Now, against paid
     </Text>
   );
   return (
@@ -23,14 +23,19 @@ export function CategoryBreakdown({ closetId }: { closetId: string }): ReactElem
         {categories.map((totals) => (
           <CardSection key={totals.category}>
             <Row gap="sm" justify="space-between" wrap accessible>
-              <Text variant="bodyStrong">{CATEGORY_LABELS[totals.category]}</Text>
-              <Row gap="sm" align="baseline" wrap>
-                <ProfitText profit={totals} unit="percent" />
+              <Stack>
+                <Text variant="bodyStrong">{CATEGORY_LABELS[totals.category]}</Text>
+                <Text variant="footnote" color="textSecondary">
+                  {describeValuedCount(totals)}
+                </Text>
+              </Stack>
+              <Stack align="flex-end">
                 <Text variant="figure">{formatMoney(totals.totalEstimateCents)}</Text>
-              </Row>
+                <ProfitText profit={totals} unit="percent" />
+              </Stack>
             </Row>
             <ProgressBar progress={totals.share} label="Share of the total estimate" />
-            <EvidenceCounts counts={totals} />
+            <WeakEvidenceBadges counts={totals} />
           </CardSection>
         ))}
       </DividedCard>

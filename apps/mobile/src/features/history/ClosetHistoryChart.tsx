@@ -1,10 +1,11 @@
 import { historyRangeSchema, type ClosetHistory, type HistoryRange } from '@worthrobe/contract';
+import { describeValuedCount } from '@worthrobe/valuation';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { InlineAlert, SegmentedControl, Stack, Text } from '../../components';
+import { Row, SegmentedControl, Stack, Text } from '../../components';
+import { WeakEvidenceBadges } from '../estimates/WeakEvidenceBadges';
 import { useSelectedDay } from './chart/use-selected-day';
 import { ValueChart } from './chart/ValueChart';
-import { EvidenceCounts } from './EvidenceCounts';
 import { MovementBreakdown } from './MovementBreakdown';
 import { SnapshotReadout } from './SnapshotReadout';
 import { selectRangeSnapshots, toChartPoint } from './use-closet-history';
@@ -61,16 +62,26 @@ export function ClosetHistoryChart({ closetName, history }: ClosetHistoryChartPr
           value={range}
           onChange={changeRange}
         />
-        {snapshot ? <EvidenceCounts counts={snapshot} /> : null}
+        {snapshot ? (
+          <>
+            <Row gap="sm" justify="space-between" wrap>
+              <Text variant="footnote" color="textSecondary">
+                {describeValuedCount(snapshot)}
+              </Text>
+              <Text variant="footnote" color="textSecondary">
+                Dashed: paid
+              </Text>
+            </Row>
+            <WeakEvidenceBadges counts={snapshot} />
+          </>
+        ) : null}
       </Stack>
       {movement ? <MovementBreakdown movement={movement} /> : null}
-      <InlineAlert
-        message={
-          history.snapshots.length === 1
-            ? 'This is your first snapshot. One is added each day, so the line starts tomorrow.'
-            : 'The dashed line is what you paid. A snapshot is taken once a day, so changes since then appear in the next one.'
-        }
-      />
+      <Text variant="footnote" color="textSecondary">
+        {history.snapshots.length === 1
+          ? 'This is your first snapshot. One is added each day, so the line starts with the next.'
+          : 'A snapshot is taken once a day. Changes since then appear in the next one.'}
+      </Text>
     </>
   );
 }

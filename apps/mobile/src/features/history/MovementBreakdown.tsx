@@ -1,10 +1,5 @@
 import type { ValueMovement } from '@worthrobe/contract';
-import {
-  formatCount,
-  formatRecentDate,
-  formatSignedMoney,
-  toLocalCalendarDate,
-} from '@worthrobe/valuation';
+import { formatCount, formatDate, formatSignedMoney } from '@worthrobe/valuation';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -29,7 +24,6 @@ function describePieces(pieceCount: number, suffix = ''): string {
 /** Only market moves take the color of a gain or loss. */
 export function MovementBreakdown({ movement }: { movement: ValueMovement }): ReactElement {
   const { market, added, removed, startDate, endDate } = movement;
-  const today = toLocalCalendarDate(new Date());
   return (
     <Section title="What moved it">
       <DividedCard>
@@ -53,7 +47,7 @@ export function MovementBreakdown({ movement }: { movement: ValueMovement }): Re
         />
         <ListRow
           title="Change in the total"
-          subtitle={`${formatRecentDate(startDate, today)} to ${formatRecentDate(endDate, today)}`}
+          subtitle={`${formatDate(startDate)} to ${formatDate(endDate)}`}
           trailing={renderAmount(market.cents + added.cents + removed.cents)}
         />
       </DividedCard>

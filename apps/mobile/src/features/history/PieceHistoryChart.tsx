@@ -69,7 +69,7 @@ export function PieceHistoryChart({
         <Stack fill>
           <Text variant="footnote" color="textSecondary">
             {isConnectionError(error)
-              ? 'This history loads when you reconnect.'
+              ? 'Needs a connection the first time you open it.'
               : describeError(error)}
           </Text>
         </Stack>

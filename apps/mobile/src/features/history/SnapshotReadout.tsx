@@ -14,7 +14,6 @@ interface SnapshotReadoutProps {
   snapshot: ValueSnapshot;
 }
 
-/** Has the same height for every day, so that the chart stays still under a finger. */
 export function SnapshotReadout({ closetName, snapshot }: SnapshotReadoutProps): ReactElement {
   const { date, totalEstimateCents, totalPaidCents, isPaidApproximate } = snapshot;
   return (

@@ -42,7 +42,7 @@ function listLines(values: [label: string, value: string | null | undefined][]):
   return values.flatMap(([label, value]) => (value ? `${label}: ${value}` : []));
 }
 
-function describePieceFields(fields: PieceChanges, piece: Piece | undefined): string[] {
+function describePieceFields(fields: PieceChanges, pieceCurrency: string | undefined): string[] {
   const { category, condition, purchasePriceCents: cents, purchaseDate } = fields;
   const textFields = Object.keys(TEXT_FIELD_LABELS) as (keyof typeof TEXT_FIELD_LABELS)[];
   return [
@@ -52,16 +52,11 @@ function describePieceFields(fields: PieceChanges, piece: Piece | undefined): st
       ['Condition', condition && CONDITION_LABELS[condition]],
       [
         'Paid',
-        typeof cents === 'number' ? describePrice(cents, fields.currency ?? piece?.currency) : null,
+        typeof cents === 'number' ? formatMoney(cents, fields.currency ?? pieceCurrency) : null,
       ],
       ['Bought', purchaseDate && formatDate(purchaseDate)],
     ]),
   ];
-}
-
-/** An edit names no currency unless it changed, and a deleted piece no longer supplies one. */
-function describePrice(cents: number, currency: string | undefined): string | null {
-  return currency === undefined ? null : formatMoney(cents, currency);
 }
 
 function describeSale({ salePriceCents, feesCents, currency, saleDate }: SaleInput): string[] {
@@ -101,14 +96,17 @@ export function groupRejectedChanges(
   const firstEntries = entries.filter(
     (entry) => entries.find(({ change }) => change.targetId === entry.change.targetId) === entry,
   );
-  return firstEntries.map(({ change: { type, targetId }, rejection }) => {
+  return firstEntries.map(({ change: { type, targetId }, pieceSummary, rejection }) => {
     const changes = entries.flatMap(({ change }) => (change.targetId === targetId ? change : []));
     const piece = pieces.find(
       ({ id, photoKeys }) => id === targetId || photoKeys.includes(targetId),
     );
     const fields = mergePieceFields(changes);
     const targetName =
-      piece?.name ?? closets.find(({ id }) => id === targetId)?.name ?? fields?.name;
+      piece?.name ??
+      closets.find(({ id }) => id === targetId)?.name ??
+      pieceSummary?.name ??
+      fields?.name;
     const targetText = targetName === undefined ? 'a piece' : `“${targetName}”`;
 
     return {
@@ -116,10 +114,13 @@ export function groupRejectedChanges(
       title: type === 'updateUser' ? ACTION_LABELS[type] : `${ACTION_LABELS[type]} ${targetText}`,
       reason: describeError(rejection && new ApiError(rejection.code, type, rejection.fields)),
       contentLines: [
-        ...describePieceFields(fields ?? {}, piece),
+        ...describePieceFields(fields ?? {}, pieceSummary?.currency),
         ...changes.flatMap(describeOtherContent),
       ],
-      formParams: fields && { pieceId: piece?.id, prefill: fields },
+      formParams: fields && {
+        pieceId: piece?.id,
+        prefill: { ...(piece ? null : pieceSummary), ...fields },
+      },
     };
   });
 }

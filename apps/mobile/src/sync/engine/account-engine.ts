@@ -13,7 +13,7 @@ import {
 } from '../outbox/photo-uploader';
 import { sendChange } from '../outbox/send-change';
 import { createWrites, type Writes } from '../outbox/writes';
-import { buildAccountView, type AccountView } from './account-view';
+import { buildAccountView, findPiece, type AccountView } from './account-view';
 import { createSerialTask } from './serial-task';
 
 export interface AccountEngineOptions {
@@ -122,6 +122,7 @@ export async function startAccountEngine(options: AccountEngineOptions): Promise
       outbox,
       photoUploader,
       generateUuid,
+      findPiece: (pieceId) => findPiece(view.pieces, pieceId),
       removeEntries,
       onQueued: options.onChangeQueued,
     }),

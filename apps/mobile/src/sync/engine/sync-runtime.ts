@@ -106,7 +106,13 @@ export async function startSyncRuntime(options: SyncRuntimeOptions): Promise<Syn
   }
 
   connectivityStore.subscribe((state, previousState) => {
-    if (selectIsOnline(state) && !selectIsOnline(previousState)) refetchStaleQueries();
+    if (!selectIsOnline(state) || selectIsOnline(previousState)) return;
+    // A stored response that stood in while offline counts as fresh, whatever its age.
+    void queryClient.invalidateQueries({
+      predicate: (query) => query.meta?.isPersisted === true,
+      refetchType: 'none',
+    });
+    refetchStaleQueries();
   });
 
   const storedSession = await sessionStorage.loadSession();

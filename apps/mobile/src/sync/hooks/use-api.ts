@@ -55,6 +55,7 @@ export function useApiQuery<Name extends JsonEndpointName>(
   return useQuery({
     ...options,
     queryKey,
+    meta: { isPersisted },
     queryFn: ({ signal }) => {
       const fetchResponse = (): Promise<ApiResponse<Name>> =>
         client.call(name, request, { signal });

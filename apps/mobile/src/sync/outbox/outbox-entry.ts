@@ -5,6 +5,7 @@ import {
   pieceChangesSchema,
   saleInputSchema,
   userChangesSchema,
+  type Piece,
 } from '@worthrobe/contract';
 import { z } from 'zod';
 import type { ApiErrorCode, FieldError } from '../../api/api-error';
@@ -28,6 +29,8 @@ export interface OutboxEntry {
   idempotencyKey: string;
   createdAt: string;
   change: Change;
+  /** Describes the piece if the change is rejected because the piece no longer exists. */
+  pieceSummary?: Pick<Piece, 'name' | 'currency'>;
   /**
    * An `accepted` entry stays applied until a later pull includes its effect. The write's own
    * response is not stored, because a replayed response can be older than the cache.

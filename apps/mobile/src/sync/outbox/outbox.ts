@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../key-value-storage';
-import type { Change, OutboxEntry } from './outbox-entry';
+import type { OutboxEntry } from './outbox-entry';
 
 /** Unsent changes exist nowhere else: a new version must migrate older entries, never drop them. */
 const OUTBOX_FORMAT_VERSION = 1;
@@ -12,7 +12,7 @@ interface StoredEntry {
 /** An account's changes in the order they were made. Each method resolves once it is stored. */
 export interface Outbox {
   getEntries(): readonly OutboxEntry[];
-  append(change: Change): Promise<void>;
+  append(content: Pick<OutboxEntry, 'change' | 'pieceSummary'>): Promise<void>;
   /** Does nothing when the entry has been removed. */
   setStatus(entry: OutboxEntry, state: Pick<OutboxEntry, 'status' | 'rejection'>): Promise<void>;
   remove(entries: readonly OutboxEntry[]): Promise<void>;
@@ -57,13 +57,13 @@ export async function loadOutbox(options: OutboxOptions): Promise<Outbox> {
   return {
     getEntries: () => entries,
 
-    append: (change) =>
+    append: (content) =>
       enqueueUpdate(async () => {
         const entry: OutboxEntry = {
           sequence: (entries[entries.length - 1]?.sequence ?? 0) + 1,
           idempotencyKey: generateUuid(),
           createdAt: new Date().toISOString(),
-          change,
+          ...content,
           status: 'pending',
         };
         await storeEntry(entry);

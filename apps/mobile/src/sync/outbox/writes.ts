@@ -1,6 +1,7 @@
 import type {
   ClosetChanges,
   NewPiece,
+  Piece,
   PieceChanges,
   SaleInput,
   UserChanges,
@@ -34,6 +35,7 @@ interface WritesOptions {
   outbox: Outbox;
   photoUploader: PhotoUploader;
   generateUuid: () => string;
+  findPiece: (pieceId: string) => Piece | undefined;
   /** Removes entries together with their files. */
   removeEntries: (entries: readonly OutboxEntry[]) => Promise<void>;
   onQueued: () => void;
@@ -43,8 +45,12 @@ export function createWrites(options: WritesOptions): Writes {
   const { userId, outbox, photoUploader, generateUuid, removeEntries, onQueued } = options;
 
   async function queueChange(change: Change): Promise<void> {
-    // The JSON round trip drops undefined fields, as storage and the request will.
-    await outbox.append(changeSchema.parse(JSON.parse(JSON.stringify(change))));
+    const piece = options.findPiece(change.targetId);
+    await outbox.append({
+      // The JSON round trip drops undefined fields, as storage and the request will.
+      change: changeSchema.parse(JSON.parse(JSON.stringify(change))),
+      pieceSummary: piece && { name: piece.name, currency: piece.currency },
+    });
     onQueued();
   }
 

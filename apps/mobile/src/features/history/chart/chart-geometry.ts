@@ -51,7 +51,9 @@ export function computeValueDomain(points: readonly ChartPoint[]): ValueDomain {
   const maxCents = Math.max(0, ...amounts);
   // A change of a few cents must not fill the chart's height.
   const minSpanCents = Math.max(maxCents * 0.04, 200);
-  const paddingCents = Math.max(0, minSpanCents - (maxCents - minCents)) / 2;
+  const spanCents = maxCents - minCents;
+  // The least padding keeps a line off the outermost grid lines.
+  const paddingCents = Math.max(spanCents * 0.01, (minSpanCents - spanCents) / 2);
   return { minCents: Math.max(0, minCents - paddingCents), maxCents: maxCents + paddingCents };
 }
 

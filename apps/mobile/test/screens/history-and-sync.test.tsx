@@ -1,0 +1,153 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Piece } from '@worthrobe/contract';
+import { createFakeApi, type FakeApi } from '../fake-api';
+import { buildClosetHistory, buildSnapshot, getFakeHistory } from '../fake-api/handlers/history';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+  setAppState,
+  setOnline,
+} from '../support';
+
+const MOVEMENT = {
+  startDate: '2024-01-01',
+  endDate: '2024-01-03',
+  market: { cents: 3_001, pieceCount: 1 },
+  added: { cents: 9_000, pieceCount: 2 },
+  removed: { cents: -4_000, pieceCount: 1 },
+};
+const SNAPSHOTS = [
+  buildSnapshot('2024-01-01', 21_000),
+  buildSnapshot('2024-01-02', null),
+  buildSnapshot('2024-01-03', 29_001, { limitedCount: 1 }),
+];
+
+let api: FakeApi;
+let piece: Piece;
+
+beforeEach(() => {
+  api = createFakeApi();
+  piece = api.addPiece({ name: 'Dunk', purchasePriceCents: 20_000 }, [{ title: 'Dunk Low, sold' }]);
+});
+
+const findChart = () => screen.findByLabelText(/^Value history\. From/);
+
+describe('the History tab', () => {
+  async function openHistory(): ReturnType<typeof renderApp> {
+    getFakeHistory(api.state).closetHistory = buildClosetHistory(SNAPSHOTS, MOVEMENT);
+    const app = await renderApp(api);
+    await pressControl('tab', 'History');
+    await screen.findByText('What moved it');
+    return app;
+  }
+
+  it('shows the three parts of the change and their sum', async () => {
+    await openHistory();
+
+    const amounts = screen.getAllByText(/^[+−]\$/).map((text) => text.props.children as string);
+    expect(amounts).toEqual(['+$30.01', '+$90', '−$40', '+$80.01']);
+  });
+
+  it('reads the touched day', async () => {
+    await openHistory();
+    fireEvent(await findChart(), 'responderGrant', { nativeEvent: { locationX: 0 } });
+
+    expect(await screen.findByText('$210')).toBeOnTheScreen();
+  });
+
+  it('tells a screen reader that a day had nothing valued', async () => {
+    await openHistory();
+    fireEvent(await findChart(), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(await findChart()).toHaveAccessibilityValue({ text: 'Jan 2, 2024: nothing valued' });
+  });
+
+  it('is readable after a launch with no connection', async () => {
+    const { restartApp } = await openHistory();
+    setOnline(false);
+    await restartApp();
+    await pressControl('tab', 'History');
+
+    expect(await screen.findByText('$290.01')).toBeOnTheScreen();
+  });
+
+  it('shows the first snapshot once the refresh that takes it ends', async () => {
+    await renderApp(api);
+    await pressControl('tab', 'History');
+    await screen.findByText('No history yet');
+    getFakeHistory(api.state).closetHistory = buildClosetHistory(SNAPSHOTS.slice(0, 1));
+    await pressButton('Take the first snapshot');
+
+    expect(await screen.findByText(/^This is your first snapshot/)).toBeOnTheScreen();
+  });
+});
+
+it('shows the progress of Refresh all until it is stopped', async () => {
+  api.handlers.getClosetRefresh = () => ({
+    status: api.getRequests('cancelClosetRefresh').length === 0 ? 'running' : 'cancelled',
+    completedCount: 4,
+    totalCount: 12,
+  });
+  await renderApp(api);
+  await pressButton('Refresh all');
+  expect(await screen.findByText('Refreshed 4 of 12 pieces')).toBeOnTheScreen();
+  await pressButton('Stop refreshing');
+
+  expect(await screen.findByText('Refresh stopped')).toBeOnTheScreen();
+});
+
+describe('syncing', () => {
+  it("shows a piece's sources after a launch with no connection", async () => {
+    const { restartApp } = await renderApp(api);
+    await screen.findByText('Dunk');
+    setOnline(false);
+    await restartApp();
+    await pressButton(/^Dunk, /);
+    await pressButton(/^Sources,/);
+
+    expect(await screen.findByText('Dunk Low, sold')).toBeOnTheScreen();
+  });
+
+  it('pulls on return to the foreground', async () => {
+    await renderApp(api);
+    await screen.findByText('Dunk');
+    setAppState('background');
+    piece.name = 'Renamed on another phone';
+    setAppState('active');
+
+    expect(await screen.findByText('Renamed on another phone')).toBeOnTheScreen();
+  });
+
+  describe('an edit to a piece that another phone deleted', () => {
+    beforeEach(async () => {
+      await renderApp(api);
+      await pressButton(/^Dunk, /);
+      setOnline(false);
+      await pressButton('Edit');
+      await enterText('Notes', 'Spare laces');
+      await pressButton('Save');
+      await screen.findByText('Spare laces');
+      await pressButton('Back');
+      api.state.pieces = [];
+      setOnline(true);
+      await pressButton('Review');
+    });
+
+    it('can be reopened in the form with its content', async () => {
+      await pressButton('Edit: Editing “Dunk”');
+
+      expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Spare laces');
+    });
+
+    it('is discarded after a confirmation', async () => {
+      await pressButton(/^Discard:/);
+      await pressButton(/^Discard for good:/);
+
+      await waitFor(() => expect(screen.queryByText("1 change wasn't saved")).toBeNull());
+    });
+  });
+});
