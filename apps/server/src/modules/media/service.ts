@@ -3,10 +3,10 @@ import { photoVariantSchema, type PhotoVariant } from '@worthrobe/contract';
 import { inArray, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
 import type { Dependencies } from '../../infrastructure/dependencies';
-import { BACKGROUND_PRIORITY, enqueueJob, type Job } from '../../infrastructure/job-queue';
+import { BACKGROUND_PRIORITY, type Job } from '../../infrastructure/job-queue';
 import { getUserStoragePrefix } from '../../infrastructure/storage';
 import { normalizeImage, WEB_FORMATS } from './image-normalization';
-import { indexPhotoJob, type PhotoJobPayload } from './jobs';
+import { enqueuePhotoJob, indexPhotoJob, type PhotoJobPayload } from './jobs';
 import { assertPhotoKeysUsable, getStoredSizeBytes } from './queries';
 import { photos, type PhotoRow } from './tables';
 import type { PhotoVariants } from './variant-encoding';
@@ -66,8 +66,7 @@ export async function savePhotos(
         const storageKey = getStorageKey({ key, ownerId }, variant);
         await storage.put(storageKey, variants[variant], { contentType: MEDIA_TYPE });
       }
-      const jobKey = `${job.name} ${key}`;
-      await enqueueJob(transaction, job, { ownerId, photoKey: key }, { jobKey, priority });
+      await enqueuePhotoJob(transaction, job, { ownerId, photoKey: key }, priority);
     }
   });
 }

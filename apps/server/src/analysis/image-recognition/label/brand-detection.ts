@@ -1,0 +1,117 @@
+import { distance } from 'fastest-levenshtein';
+import {
+  type Brand,
+  BRANDS,
+  findBrandMentions,
+  resolveBrand,
+  tokenizeText,
+} from '../../product-matching';
+import { computeSum } from '../statistics';
+import type { Reading, TextLine } from '../text/text-line';
+import { BRAND_MARKS } from './brand-marks';
+
+const MIN_FUZZY_NAME_LENGTH = 7;
+const MAX_PHRASE_TOKEN_COUNT = 5;
+const MIN_SCORE = 0.5;
+const CERTAIN_SCORE = 1;
+
+export interface DetectedBrand {
+  name: string;
+  isCertain: boolean;
+}
+
+interface Evidence {
+  brand: Brand;
+  weight: number;
+}
+
+/** OCR drops and adds spaces, so long names are compared without them. */
+const LONG_NAMES = BRANDS.flatMap((brand) =>
+  [brand.name, ...brand.aliases, ...(BRAND_MARKS[brand.name] ?? [])]
+    .map(tokenizeText)
+    .filter((tokens) => !findBrandMentions(tokens)[0]?.isCommonWord)
+    .map((tokens) => ({ brand, letters: tokens.join('') })),
+).filter(({ letters }) => letters.length >= MIN_FUZZY_NAME_LENGTH - 1);
+
+/** Noise can spell a short name and ordinary words occur anywhere, so both need a clear line. */
+function findExactEvidence(tokens: readonly string[], { confidence }: Reading): Evidence[] {
+  const lineLength = tokens.join('').length;
+  return findBrandMentions(tokens).flatMap(
+    ({ value: brand, startIndex, endIndex, isCommonWord }) => {
+      const length = tokens.slice(startIndex, endIndex).join('').length;
+      const isWholeLine = lineLength - length <= (length > 4 ? 1 : 0);
+      if (length <= 2) return [];
+      if (isCommonWord || length === 3) {
+        return isWholeLine && confidence >= 75 ? [{ brand, weight: length > 4 ? 0.5 : 0.2 }] : [];
+      }
+      if (length === 4) return [{ brand, weight: confidence >= 75 ? 0.6 : 0.2 }];
+      return [{ brand, weight: confidence >= 50 ? 1 : 0.6 }];
+    },
+  );
+}
+
+function getMaxEditCount(nameLength: number): number {
+  if (nameLength < MIN_FUZZY_NAME_LENGTH) return 0;
+  return nameLength < 11 ? 1 : Math.floor(nameLength / 5);
+}
+
+function findFuzzyEvidence(tokens: readonly string[]): Evidence[] {
+  const phrases = tokens.flatMap((_, startIndex) =>
+    tokens
+      .slice(startIndex, startIndex + MAX_PHRASE_TOKEN_COUNT)
+      .map((_token, offset, rest) => rest.slice(0, offset + 1).join('')),
+  );
+  const lineLength = tokens.join('').length;
+  return LONG_NAMES.flatMap(({ brand, letters }) => {
+    if (phrases.includes(letters)) return [{ brand, weight: 0.8 }];
+    // Inside a sentence, a near miss of a name is more likely another word.
+    if (lineLength > letters.length * 2) return [];
+    const maxEditCount = getMaxEditCount(letters.length);
+    const isNearMiss = phrases.some(
+      (phrase) =>
+        Math.abs(phrase.length - letters.length) <= maxEditCount &&
+        distance(phrase, letters) <= maxEditCount,
+    );
+    return isNearMiss ? [{ brand, weight: 0.5 }] : [];
+  });
+}
+
+/** The tongue label of an adidas shoe has a logo, but its code follows the caption "ART". */
+function findCaptionEvidence({ text }: Reading): Evidence[] {
+  const brand = /\bART [A-Z]{1,2}\d{4,5}\b/.test(text) ? resolveBrand('adidas') : null;
+  return brand ? [{ brand, weight: MIN_SCORE }] : [];
+}
+
+function findEvidence(reading: Reading): Evidence[] {
+  const tokens = tokenizeText(reading.text);
+  const exact = findExactEvidence(tokens, reading);
+  const fuzzy = findFuzzyEvidence(tokens);
+  return [...exact, ...fuzzy, ...findCaptionEvidence(reading)].filter(
+    ({ brand }, index, all) => all.findIndex((other) => other.brand === brand) === index,
+  );
+}
+
+/** A line counts once, however many passes read it. */
+function scoreFamily(evidenceByLine: readonly Evidence[][], family: string): number {
+  return computeSum(
+    evidenceByLine.map((evidence) =>
+      Math.min(
+        1,
+        computeSum(evidence.map(({ brand, weight }) => (brand.family === family ? weight : 0))),
+      ),
+    ),
+  );
+}
+
+/** The brand with the most support; a tie goes to the most text-like line, which comes first. */
+export function detectBrand(lines: readonly Pick<TextLine, 'readings'>[]): DetectedBrand | null {
+  const evidenceByLine = lines.map(({ readings }) => readings.flatMap(findEvidence));
+  const brands = [...new Set(evidenceByLine.flat().map(({ brand }) => brand))];
+  const [best] = brands
+    .map(({ family }) => ({ family, score: scoreFamily(evidenceByLine, family) }))
+    .sort((left, right) => right.score - left.score);
+  if (best === undefined || best.score < MIN_SCORE) return null;
+
+  const subBrand = brands.find(({ name, family }) => family === best.family && name !== family);
+  return { name: subBrand?.name ?? best.family, isCertain: best.score >= CERTAIN_SCORE };
+}

@@ -1,0 +1,46 @@
+import { type RotatedBox, toBoxOffset } from '../rotated-box';
+import { computeSum } from '../statistics';
+
+export interface Reading {
+  text: string;
+  /** From 0 to 100. */
+  confidence: number;
+}
+
+/** One line of a photo, with the result of each OCR pass over it. */
+export interface TextLine extends RotatedBox {
+  readings: Reading[];
+}
+
+/** High for a long, confident reading; noise reads as short or unsure text. */
+export function scoreReading({ text, confidence }: Reading): number {
+  const characterCount = text.match(/[A-Za-z\d]{3,}|\b(?:US|UK|EU|\d\d)\b/g)?.join('').length ?? 0;
+  return (confidence / 100) ** 2 * Math.min(characterCount, 16);
+}
+
+export function getBestReading({ readings }: Pick<TextLine, 'readings'>): Reading {
+  return readings.reduce(
+    (best, reading) => (scoreReading(reading) > scoreReading(best) ? reading : best),
+    readings[0] ?? { text: '', confidence: 0 },
+  );
+}
+
+/** How much readable text a photo has. */
+export function scoreText(lines: readonly TextLine[]): number {
+  return computeSum(lines.map((line) => scoreReading(getBestReading(line))));
+}
+
+/** The nearest parallel line under `line`, such as the rest of a wrapped title. */
+export function findLineBelow(line: TextLine, lines: readonly TextLine[]): TextLine | null {
+  const below = lines
+    .map((other) => ({ other, ...toBoxOffset(line, other) }))
+    .filter(
+      ({ other, along, across }) =>
+        Math.cos(other.angle - line.angle) > 0.97 &&
+        across > line.height * 0.8 &&
+        across < (line.height + other.height) * 1.6 &&
+        Math.abs(along) < Math.max(line.width, other.width) / 2,
+    )
+    .sort((left, right) => left.across - right.across);
+  return below[0]?.other ?? null;
+}
