@@ -3,6 +3,7 @@ import type { ProductFeatures } from './product-features';
 export type CodeAgreement = 'same' | 'different' | 'unknown';
 
 const MIN_SECOND_CODE_LENGTH = 6;
+const MAX_MODEL_CODE_LENGTH = 6;
 const MAX_LOOKALIKE_LENGTH_DIFFERENCE = 3;
 
 /** Two codes of one numbering scheme, as opposed to a code and a stock or model number. */
@@ -43,5 +44,11 @@ export function compareCodes(piece: ProductFeatures, listing: ProductFeatures): 
   if (listingKey === null || pieceKey === null) return 'unknown';
   if (piece.styleCodeKey === null && hasOwnCode(piece, listingKey)) return 'same';
   // A shortened reference, such as 5711/1A for 5711/1A-010, neither confirms nor contradicts.
-  return isPartOf(pieceKey, listingKey) ? 'unknown' : 'different';
+  if (isPartOf(pieceKey, listingKey)) return 'unknown';
+  // Nor does a short code of another scheme, which is usually the model's name.
+  const hasShortCode = Math.min(pieceKey.length, listingKey.length) <= MAX_MODEL_CODE_LENGTH;
+  const areBothCertain = piece.styleCodeKey !== null && listing.styleCodeKey !== null;
+  return hasShortCode && !areBothCertain && !areLookalikes(pieceKey, listingKey)
+    ? 'unknown'
+    : 'different';
 }

@@ -18,7 +18,8 @@ const MAX_CHUNKS_PER_CANDIDATE = 8;
 /** Measurements, prices, calibers, serial numbers and edition counts, which resemble codes. */
 const NON_CODE_PATTERN = new RegExp(
   [
-    String.raw`[$€£¥] ?\d[\d.,]*`,
+    String.raw`[$€£¥] ?(?:\d{1,3} (?=\d{3}\b))?\d[\d.,]*`,
+    String.raw`(?<![A-Z\d./-])\d{1,4}\.00\b(?![-./]\d)`,
     String.raw`(?<![A-Z\d.,/-])\d[\d.,]*(?: 00)? ?(?:[$€£¥%円本]|(?:EUR|USD|PLN|CHF|PCS|PIECES|ATM|BAR)\b)`,
     String.raw`(?<![A-Z\d./-])\d{1,2}(?:[.,]\d+)?(?:MM)?(?: ?X ?\d{2}(?:[.,]\d+)?)? ?MM\b`,
     String.raw`\b(?:CAL|CALIB(?:ER|RE|RO)|KALIBER|VALJOUX|ETA|SERIAL|SKU|STOCK|N#)[.:# ]*[A-Z]{0,2}[. ]?\d[\d-]+[A-Z]?\b`,

@@ -1,3 +1,4 @@
+import { hasNickname } from './model-names';
 import { areDisjoint, listMissingWords, subtract } from './word-sets';
 import type { ProductFeatures } from './product-features';
 
@@ -9,8 +10,9 @@ const AUDIENCE_REASONS: Record<string, string> = {
   kids: "Kids' version",
 };
 
-/** These multiply a price, so they must be stated on both sides or on neither. */
-const PRECIOUS_MATERIALS = ['diamond', 'crocodile', 'alligator', 'ostrich', 'lizard', 'python'];
+/** A name may leave these out. Any other material must be stated on both sides or on neither. */
+const ORDINARY_MATERIALS =
+  'steel canvas leather togo epsom clemence swift goatskin lambskin calfskin caviar'.split(' ');
 
 const findAudienceConflict: ConflictRule = (piece, listing) => {
   const getAudience = ({ audiences }: ProductFeatures): string | undefined =>
@@ -24,25 +26,29 @@ const findAudienceConflict: ConflictRule = (piece, listing) => {
 };
 
 const findNameConflict: ConflictRule = (piece, listing) => {
-  const missingWords = listMissingWords(piece, listing);
-  const extraWords = listMissingWords(listing, piece);
+  const missingWords = listMissingWords(piece.nameWords, listing.words);
+  const extraWords = listMissingWords(listing.nameWords, piece.words);
   if (missingWords.length > 0 && extraWords.length > 0) return 'Another model or colorway';
   if (extraWords.length > 0) return 'May be another version';
   return missingWords.length > 0 ? "The listing doesn't say which version" : null;
 };
 
 const findColorConflict: ConflictRule = (piece, listing) => {
-  if (piece.colors.length === 0 && listing.colors.length === 0) return null;
+  if (piece.colors.length === 0)
+    return listing.nameColors.length > 0 ? 'May be another colorway' : null;
   if (listing.colors.length === 0) {
-    return piece.nameColors.length > 0 ? "The listing doesn't state the color" : null;
+    const isNamedAlike = piece.nameColors.length === 0 && hasNickname(piece);
+    return isNamedAlike ? null : "The listing doesn't state the color";
   }
-  const isConflict =
-    subtract(piece.nameColors, listing.colors).length > 0 ||
-    subtract(listing.nameColors, piece.colors).length > 0 ||
-    (piece.colors.length > 0 && piece.colors[0] !== listing.colors[0]) ||
-    (subtract(piece.colors, listing.colors).length > 0 &&
-      subtract(listing.colors, piece.colors).length > 0);
-  return isConflict ? 'Another colorway' : null;
+  const isSameColorway =
+    piece.colors.join() === listing.colors.join() ||
+    (hasNickname(piece) &&
+      piece.nameColors.join() === listing.nameColors.join() &&
+      !areDisjoint(piece.colors, listing.colors));
+  const hasOtherShade =
+    listing.colorListWords.length > 0 &&
+    listMissingWords(piece.colorListWords, listing.words).length > 0;
+  return isSameColorway && !hasOtherShade ? null : 'Another colorway';
 };
 
 const findMaterialConflict: ConflictRule = (piece, listing) => {
@@ -50,7 +56,7 @@ const findMaterialConflict: ConflictRule = (piece, listing) => {
   const listingOnly = subtract(listing.materials, piece.materials);
   const isConflict =
     (pieceOnly.length > 0 && listingOnly.length > 0) ||
-    [...pieceOnly, ...listingOnly].some((material) => PRECIOUS_MATERIALS.includes(material));
+    [...pieceOnly, ...listingOnly].some((material) => !ORDINARY_MATERIALS.includes(material));
   return isConflict ? 'Another material' : null;
 };
 
@@ -59,13 +65,22 @@ const findCaseSizeConflict: ConflictRule = (piece, listing) => {
   return listing.size === null ? "The listing doesn't state the size" : 'Another case size';
 };
 
+/** A sneaker's reissue has the original's name and another price. */
+const findYearConflict: ConflictRule = (piece, listing) => {
+  if (piece.years[0] === listing.years[0]) return null;
+  if (listing.years[0] === undefined) return "The listing doesn't state the year";
+  return piece.years[0] === undefined
+    ? `The ${listing.years[0]} release; add your year`
+    : 'Another release year';
+};
+
 const CONFLICT_RULES: ConflictRule[] = [
   findNameConflict,
   findColorConflict,
   findAudienceConflict,
   findMaterialConflict,
   (piece, listing) => (areDisjoint(piece.hardware, listing.hardware) ? 'Other hardware' : null),
-  (piece, listing) => (areDisjoint(piece.years, listing.years) ? 'Another release year' : null),
+  findYearConflict,
   findCaseSizeConflict,
 ];
 

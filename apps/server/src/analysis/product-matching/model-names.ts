@@ -8,7 +8,7 @@ const MAX_MODEL_WORD_COUNT = 2;
 const GENERIC_WORDS = new Set([...CUT_WORDS, ...BAG_SIZE_WORDS, 'vintage', 'limited', 'automatic']);
 
 function isSneakerModelWord(word: string): boolean {
-  return SNEAKER_MODEL_WORDS.has(word) || /^[a-z]{0,2}\d/.test(word);
+  return SNEAKER_MODEL_WORDS.has(word) || /^[a-z]{0,2}\d|^[a-z]$/.test(word);
 }
 
 /** The words that a listing must share to be of the same model: "jordan 1", "submariner". */
@@ -21,15 +21,20 @@ export function listModelWords({ category, nameWords }: ProductFeatures): string
   return words.slice(0, category === 'watch' || category === 'bag' ? 1 : MAX_MODEL_WORD_COUNT);
 }
 
-/** A sneaker's name states its colorway when other words follow a known model: "Dunk Low Panda". */
+/** Other words follow a known sneaker model: "Dunk Low Panda". */
+export function hasNickname({ category, nameWords }: ProductFeatures): boolean {
+  const modelIndex = nameWords.findIndex(isSneakerModelWord);
+  return (
+    category === 'sneakers' &&
+    modelIndex >= 0 &&
+    !nameWords.slice(modelIndex).every(isSneakerModelWord)
+  );
+}
+
 function hasColorway(piece: ProductFeatures): boolean {
-  if (piece.hasColorwayField || piece.colors.length > 0) return true;
-  if (piece.category === 'jewelry') return piece.materials.length > 0;
-  const firstModelIndex = piece.nameWords.findIndex(isSneakerModelWord);
-  const nicknameWords = piece.nameWords
-    .slice(firstModelIndex)
-    .filter((word) => !isSneakerModelWord(word));
-  return piece.category === 'sneakers' && firstModelIndex >= 0 && nicknameWords.length > 0;
+  const hasMetal =
+    piece.category === 'jewelry' && piece.materials.some((material) => material !== 'diamond');
+  return piece.hasColorwayField || piece.colors.length > 0 || hasMetal || hasNickname(piece);
 }
 
 function lacksCut({ category, nameWords }: ProductFeatures): boolean {

@@ -8,6 +8,7 @@ import {
   FILLER_PHRASES,
   HARDWARE_PHRASES,
   MATERIAL_PHRASES,
+  MODEL_NOUNS,
   SHOP_PHRASES,
   SYNONYM_PHRASES,
 } from './vocabulary';
@@ -25,21 +26,25 @@ type TermKind =
   | 'shop'
   | 'filler';
 
+/**
+ * Where a term stands in "Dunk Low Panda Shoes Restock - White/Black | Free shipping": the head of
+ * the name up to "Panda", the rest of the name, the maker's list of colors, and the shop's text.
+ */
+export type Zone = 'head' | 'name' | 'color_list' | 'shop';
+
 export interface Term {
   kind: TermKind;
   /** The canonical spelling. */
   value: string;
-  /** Part of the product's name, as opposed to the description that a seller appends. */
-  isInName: boolean;
+  zone: Zone;
 }
 
-type VocabularyTerm = Omit<Term, 'isInName'>;
+type VocabularyTerm = Omit<Term, 'zone'>;
 type VocabularyEntry = readonly [phrase: string, terms: VocabularyTerm[]];
 
 function listEntries(kind: TermKind, phrasesByValue: Record<string, string>): VocabularyEntry[] {
   return Object.entries(phrasesByValue).flatMap(([value, phrases]) => {
-    const values = kind === 'word' ? value.split(' ') : [value];
-    const terms = values.map((termValue) => ({ kind, value: termValue }));
+    const terms = value.split('+').map((termValue) => ({ kind, value: termValue }));
     return phrases.split(',').map((phrase) => [phrase, terms] as const);
   });
 }
@@ -76,12 +81,12 @@ const findTermPhrases = createPhraseFinder([
   ...listEntries('alteration', ALTERATION_PHRASES),
   ...listEntries('hardware', HARDWARE_PHRASES),
   ...listEntries('audience', AUDIENCE_PHRASES),
+  ...MODEL_NOUNS.flatMap((noun) => listEntries('word', { [noun]: noun })),
   ...listEntries('word', SYNONYM_PHRASES),
 ]);
 
 const YEAR_PATTERN = /^(?:19[89]|20[0-3])\d$/;
-const SEGMENT_SEPARATOR_PATTERN = /\s-|-\s|[|·•@★✓]/;
-const MIN_COLOR_LIST_TERM_COUNT = 5;
+const SEGMENT_SEPARATOR_PATTERN = /\s-|-\s|\s[–—]\s|[|·•@★✓]/;
 
 function listTerms(text: string): VocabularyTerm[] {
   const tokens = tokenizeText(text);
@@ -95,40 +100,36 @@ function listTerms(text: string): VocabularyTerm[] {
   return terms.flat();
 }
 
-/** A brand, model or colorway field holds nothing but the name. */
+function isColorList(text: string, terms: readonly VocabularyTerm[]): boolean {
+  return /[a-z] ?\/ ?[a-z]{3}/i.test(text) && terms.some((term) => term.kind === 'color');
+}
+
+/** A brand, model or colorway field holds no text of a shop. */
 export function parseField(text: string): Term[] {
-  return listTerms(text).map((term) => ({ ...term, isInName: true }));
+  const terms = listTerms(text);
+  return terms.map((term) => ({ ...term, zone: isColorList(text, terms) ? 'color_list' : 'head' }));
 }
 
-function isNameSegment(segment: string, terms: readonly VocabularyTerm[]): boolean {
-  const hasKind = (kind: TermKind): boolean => terms.some((term) => term.kind === kind);
-  if (hasKind('shop') || hasKind('category') || hasKind('audience')) return false;
-  if (/\.[a-z]{2,3}\b/i.test(segment) || terms.every((term) => term.value.length <= 2))
-    return false;
-  return !hasKind('color') || (!segment.includes('/') && terms.length < MIN_COLOR_LIST_TERM_COUNT);
+function getSegmentZone(segment: string, terms: readonly VocabularyTerm[]): Zone {
+  if (isColorList(segment, terms)) return 'color_list';
+  return /\.(?:com|net|co)\b/i.test(segment) ? 'shop' : 'name';
 }
 
-/**
- * A title starts with the product's name and continues with a seller's description:
- * "Dunk Low Panda - White/Black Men's Shoes | Free shipping". The name ends at the first shop word,
- * or at a separator unless what follows is a short colorway name.
- */
+/** The head ends at a separator, or at a category word if `endsAtCategoryWord`. */
 export function parseTitle(title: string, endsAtCategoryWord: boolean): Term[] {
   const terms: Term[] = [];
   let hasNameWord = false;
-  let isInName = true;
+  let zone: Zone = 'head';
 
-  for (const [index, section] of title.split('|').entries()) {
-    if (index > 0 && hasNameWord) isInName = false;
-    for (const segment of section.split(SEGMENT_SEPARATOR_PATTERN)) {
-      const segmentTerms = listTerms(segment);
-      if (hasNameWord && !isNameSegment(segment, segmentTerms)) isInName = false;
-      for (const term of segmentTerms) {
-        const endsName = term.kind === 'shop' || (term.kind === 'category' && endsAtCategoryWord);
-        if (hasNameWord && endsName) isInName = false;
-        hasNameWord ||= term.kind === 'word';
-        terms.push({ ...term, isInName });
-      }
+  for (const segment of title.split(SEGMENT_SEPARATOR_PATTERN)) {
+    const segmentTerms = listTerms(segment);
+    if (hasNameWord && zone !== 'shop') zone = getSegmentZone(segment, segmentTerms);
+    for (const term of segmentTerms) {
+      const endsHead = term.kind === 'category' && endsAtCategoryWord && zone === 'head';
+      if (hasNameWord && endsHead) zone = 'name';
+      if (hasNameWord && term.kind === 'shop') zone = 'shop';
+      hasNameWord ||= term.kind === 'word';
+      terms.push({ ...term, zone });
     }
   }
   return terms;

@@ -5,7 +5,7 @@ import { inferCategory } from './categories';
 import { findCodeMentions } from './code-mentions';
 import { findColors } from './colors';
 import { type ExclusionKind, findExclusion } from './exclusions';
-import { parseField, parseTitle, type Term } from './name-parsing';
+import { parseField, parseTitle, type Term, type Zone } from './name-parsing';
 import type { ProductDescription } from './product-description';
 import { findSize, normalizeSize, removeSizes } from './sizes';
 import { findStyleCodes, normalizeStyleCode } from './style-codes';
@@ -23,10 +23,15 @@ export interface ProductFeatures {
   /** Everything that looks like a code, the product's own most likely first. */
   codeKeys: string[];
   candidateCodeKeys: string[];
-  /** The words of the model and the colorway name, in order. */
+  /** The words that start the name: the model, and often the colorway. */
+  headWords: string[];
+  /** `headWords` and the rest of the name. */
   nameWords: string[];
-  /** `nameWords` and the words of the seller's description. */
+  /** The other words of a list such as "Black/Gym Red". */
+  colorListWords: string[];
+  /** All of the above, the brands, and the words of the shop's text. */
   words: string[];
+  /** The colors outside a list of colors and the shop's text. */
   nameColors: string[];
   colors: string[];
   dialColors: string[];
@@ -112,15 +117,19 @@ export function extractFeatures(
     ...parseTitle(removeSizes(mentions.remainingText, sizeCategory), !hasNounInName),
   ].filter((term) => !unknownBrandWords.includes(term.value));
 
-  const nameTerms = terms.filter((term) => term.isInName || VARIANT_WORDS.has(term.value));
   const wordKinds: Term['kind'][] = hasNounInName ? ['word', 'category'] : ['word'];
-  const isCollaboration = listValues(nameTerms, 'brand').length > 1;
+  const filterByZone = (...zones: Zone[]): Term[] =>
+    terms.filter((term) => zones.includes(term.zone) || VARIANT_WORDS.has(term.value));
+  const nameTerms = filterByZone('head', 'name');
   const sizeWords = category === 'bag' ? listBagSizeWords(description.size ?? '') : [];
-  const nameWords = [
-    ...listValues(nameTerms, ...wordKinds),
-    ...(isCollaboration ? listValues(nameTerms, 'brand') : []),
-    ...sizeWords,
-  ];
+  const listWords = (zoneTerms: Term[]): string[] => {
+    // In a collaboration, the brands are part of the name.
+    const brands = listValues(zoneTerms, 'brand');
+    const words = listValues(zoneTerms, ...wordKinds);
+    const isCollaboration = new Set([...brands, ...brandKeys]).size > 1;
+    return [...new Set([...words, ...(isCollaboration ? brands : []), ...sizeWords])];
+  };
+  const nameWords = listWords(nameTerms);
 
   return {
     category,
@@ -129,7 +138,9 @@ export function extractFeatures(
     styleCodeKey: certainCodeKeys[0] ?? null,
     codeKeys: [...new Set([...certainCodeKeys, ...mentions.codeKeys])],
     candidateCodeKeys: [...new Set([...certainCodeKeys, ...mentions.candidateKeys])],
-    nameWords: [...new Set(nameWords)],
+    headWords: listWords(filterByZone('head')),
+    nameWords,
+    colorListWords: listValues(filterByZone('color_list'), 'word'),
     words: [...new Set([...nameWords, ...listValues(terms, 'brand', ...wordKinds), ...brandKeys])],
     nameColors: listValues(nameTerms, 'color'),
     colors: listValues(terms, 'color'),

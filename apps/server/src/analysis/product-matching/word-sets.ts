@@ -1,5 +1,3 @@
-import type { ProductFeatures } from './product-features';
-
 /** Both sides state something, and they share nothing. */
 export function areDisjoint(left: readonly string[], right: readonly string[]): boolean {
   return left.length > 0 && right.length > 0 && !left.some((value) => right.includes(value));
@@ -13,13 +11,14 @@ function joinNeighbors(words: readonly string[]): string[] {
   return words.slice(1).map((word, index) => `${words[index]}${word}`);
 }
 
-/** Name words that `other` lacks. "Turtle Dove" and "Turtledove" are one name. */
-export function listMissingWords(features: ProductFeatures, other: ProductFeatures): string[] {
-  const otherSpellings = [...other.words, ...joinNeighbors(other.words)];
-  const isJoinedInOther = joinNeighbors(features.nameWords).map((joinedWord) =>
-    other.words.includes(joinedWord),
-  );
-  return features.nameWords.filter(
+/** The words that `otherWords` lacks. "Turtle Dove" and "Turtledove" are one name. */
+export function listMissingWords(
+  words: readonly string[],
+  otherWords: readonly string[],
+): string[] {
+  const otherSpellings = [...otherWords, ...joinNeighbors(otherWords)];
+  const isJoinedInOther = joinNeighbors(words).map((joinedWord) => otherWords.includes(joinedWord));
+  return words.filter(
     (word, index) =>
       !otherSpellings.includes(word) && !isJoinedInOther[index - 1] && !isJoinedInOther[index],
   );

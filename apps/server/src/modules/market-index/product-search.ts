@@ -37,8 +37,6 @@ function findAmbiguity(piece: ProductFeatures, candidates: readonly Candidate[])
   if (hasVariants((features) => features.styleCodeKey)) {
     return `Several versions have this name; only the ${getCodeLabel(piece.category)} tells them apart`;
   }
-  if (hasVariants((features) => features.years[0]))
-    return 'Released more than once; only the year tells them apart';
   return hasVariants((features) => features.colors[0]) ? 'Several colorways have this name' : null;
 }
 
