@@ -6,6 +6,7 @@ const UNCOMPILED_PACKAGE_PATTERN = [
   '@react-navigation',
   '@dr.pogodin',
   '@shopify/flash-list',
+  'expo',
   'lucide-react-native',
   'standard-navigation',
 ].join('|');
@@ -13,14 +14,20 @@ const UNCOMPILED_PACKAGE_PATTERN = [
 function createProject(platform, testMatch) {
   return {
     ...preset,
+    id: `worthrobe-${platform}`,
     displayName: platform,
     rootDir: __dirname,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch,
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { ...preset.transform, '^.+\\.mjs$': 'babel-jest' },
+    transform: {
+      '\\.(m?js|tsx?)$': '<rootDir>/test/support/transformer.js',
+      '\\.png$': '@react-native/jest-preset/jest/assetFileTransformer',
+    },
     transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED_PACKAGE_PATTERN})/)`],
+    // A global is slow to look up inside Jest's sandbox, and React reads these for each element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     setupFiles: [
       // First, because React Native reads the module proxy once, when it loads.
       '<rootDir>/test/support/fake-native/install.ts',
@@ -40,5 +47,6 @@ module.exports = {
   ],
   globalSetup: '<rootDir>/test/support/global-setup.js',
   globalTeardown: '<rootDir>/test/support/global-teardown.js',
+  maxWorkers: '100%',
   testTimeout: 90_000,
 };

@@ -19,7 +19,7 @@ const describeFile = (file: File) => ({ uri: URL.createObjectURL(file), fileSize
 const imagePicker: ImagePicker = {
   async pickImages(_source, selectionLimit) {
     const files = await chooseFiles('image/*,.heic', selectionLimit > 1);
-    const images = files.map((file) => ({ ...describeFile(file), mimeType: file.type }));
+    const images = files.map(describeFile);
     return images.length > 0 ? { status: 'picked', images } : { status: 'cancelled' };
   },
 };

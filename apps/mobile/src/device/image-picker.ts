@@ -4,8 +4,6 @@ export interface PickedImage {
   /** A temporary file: keep it with `FileSystem.importFile`. */
   uri: string;
   fileSizeBytes: number;
-  /** As the system reports it. Only the server detects the type from the content. */
-  mimeType: string;
 }
 
 export type ImagePickerResult =

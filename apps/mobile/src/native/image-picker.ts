@@ -31,8 +31,8 @@ function convertResponse({ didCancel, errorCode, assets }: ImagePickerResponse):
   if (errorCode) {
     return RESULT_BY_ERROR_CODE[errorCode];
   }
-  const images = (assets ?? []).flatMap(({ uri, fileSize = 0, type = 'image/jpeg' }) =>
-    uri ? [{ uri, fileSizeBytes: fileSize, mimeType: type }] : [],
+  const images = (assets ?? []).flatMap(({ uri, fileSize = 0 }) =>
+    uri ? [{ uri, fileSizeBytes: fileSize }] : [],
   );
   // iOS returns no usable asset when it cannot load one, such as an iCloud photo while offline.
   return images.length > 0 ? { status: 'picked', images } : { status: 'failed' };

@@ -3,7 +3,7 @@ import { configure, render, screen, waitFor } from '@testing-library/react-nativ
 import type { User } from '@worthrobe/contract';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
-import type { MembershipService } from '../../src/device';
+import type { Device, MembershipService } from '../../src/device';
 import type { Session } from '../../src/state/session-store';
 import { createSessionStorage } from '../../src/sync/engine/session-storage';
 import { DATABASE_NAMES } from '../../src/sync/key-value-storage';
@@ -29,6 +29,7 @@ beforeEach(() => {
 
 interface LaunchOptions {
   membershipService?: MembershipService;
+  ImageView?: Device['ImageView'];
 }
 
 export interface RenderedApp {
@@ -50,9 +51,9 @@ async function mountApp(device: TestDevice, serverUrl: string): Promise<void> {
 async function launchApp(
   serverUrl: string,
   session: Session | null,
-  { membershipService }: LaunchOptions,
+  { membershipService, ImageView }: LaunchOptions,
 ): Promise<RenderedApp> {
-  const device = createTestDevice(membershipService);
+  const device = createTestDevice(membershipService, ImageView);
   if (session !== null) {
     const storage = createAsyncStorage(DATABASE_NAMES.durable);
     await createSessionStorage(device.secureStorage, storage).saveSession(session);

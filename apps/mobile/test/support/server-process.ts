@@ -22,6 +22,8 @@ const SERVER_DIRECTORY = dirname(require.resolve('@worthrobe/server/package.json
 export async function startServerProcess(args: string[] = []): Promise<ServerProcess> {
   const child = spawn(process.execPath, ['--import', 'tsx', 'test/acceptance-server.ts', ...args], {
     cwd: SERVER_DIRECTORY,
+    // A zone other than the phone's, so that a date that shifts with the zone fails a test.
+    env: { ...process.env, TZ: 'Europe/Berlin' },
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const exitPromise = once(child, 'exit');

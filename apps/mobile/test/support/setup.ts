@@ -18,6 +18,11 @@ console.warn = (...args: unknown[]) => {
   }
 };
 
+// React's development build reads the clock for each component and captures a stack for each
+// element. The preset's clock is a mock function that records every call, and Jest keeps 100 frames.
+performance.now = Date.now;
+Error.stackTraceLimit = 12;
+
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 beforeEach(() => {

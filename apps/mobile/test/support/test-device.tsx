@@ -30,9 +30,8 @@ function writeCacheFile(fileName: string, content: Buffer | string): string {
 /** Puts an image where the system's picker would leave it. */
 export function createPickedImage(
   bytes: Buffer = Buffer.from([0xff, 0xd8, 0xff, 0xe0]),
-  mimeType = 'image/jpeg',
 ): PickedImage {
-  return { uri: writeCacheFile(randomUUID(), bytes), fileSizeBytes: bytes.length, mimeType };
+  return { uri: writeCacheFile(randomUUID(), bytes), fileSizeBytes: bytes.length };
 }
 
 export function createPickedDocument(fileName: string, content: Buffer | string): PickedDocument {
@@ -91,7 +90,10 @@ function TestImageView({ source, style, accessibilityLabel, onLoad }: ImageViewP
 }
 
 /** The system's pickers and sheets are mock functions; the pickers cancel by default. */
-export function createTestDevice(membershipService: MembershipService | null = null) {
+export function createTestDevice(
+  membershipService: MembershipService | null = null,
+  ImageView: Device['ImageView'] = TestImageView,
+) {
   return {
     secureStorage: {
       getItem: async (key) => phoneState.secureStorage.get(key) ?? null,
@@ -115,7 +117,7 @@ export function createTestDevice(membershipService: MembershipService | null = n
     crashReporter: { reportError: jest.fn() },
     membershipService,
     DatePicker: TestDatePicker,
-    ImageView: TestImageView,
+    ImageView,
     generateUuid: (): string => randomUUID(),
     getTimeZone: (): string => 'UTC',
     hideSplashScreen: jest.fn(async () => {}),

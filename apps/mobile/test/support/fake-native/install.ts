@@ -14,6 +14,13 @@ const nativeModules: Record<string, object> = {
     getConstants: () => ({ initialAppState: 'active' }),
     getCurrentAppState: () => {},
   },
+  PlatformConstants: {
+    // Animated then jumps to each final value, so a test does not wait for a sheet to slide.
+    getConstants: () => ({
+      isDisableAnimations: true,
+      reactNativeVersion: { major: 1000, minor: 0, patch: 0 },
+    }),
+  },
   DeviceEventManager: {
     invokeDefaultBackPressHandler: () => (phoneState.exitAppCount += 1),
   },
