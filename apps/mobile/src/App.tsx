@@ -14,6 +14,7 @@ function ThemedApp(): ReactElement {
   const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
 
+  useEffect(() => device.setAppearance(appearance), [device, appearance]);
   useEffect(() => {
     void device.hideSplashScreen();
   }, [device]);

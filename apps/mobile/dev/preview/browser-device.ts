@@ -62,6 +62,10 @@ export async function createBrowserDevice(): Promise<Device> {
     ImageView: BrowserImageView,
     generateUuid: () => crypto.randomUUID(),
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     hideSplashScreen: async () => {},
   };
 }

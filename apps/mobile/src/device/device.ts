@@ -1,3 +1,4 @@
+import type { User } from '@worthrobe/contract';
 import type { ComponentType } from 'react';
 import type { DatePickerProps } from './date-picker';
 import type { DocumentPicker } from './document-picker';
@@ -37,5 +38,7 @@ export interface Device {
   generateUuid(): string;
   /** An IANA name, such as "Europe/Paris". */
   getTimeZone(): string;
+  /** Applies the in-app choice to what the system draws, such as dialogs and the keyboard. */
+  setAppearance(appearance: User['appearance']): void;
   hideSplashScreen(): Promise<void>;
 }

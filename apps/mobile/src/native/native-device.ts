@@ -1,5 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { uuid } from 'expo-modules-core';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { Device } from '../device';
 import { documentPicker } from './document-picker';
@@ -32,6 +33,8 @@ export function createNativeDevice(
     generateUuid: () => uuid.v4(),
     // eslint-disable-next-line no-restricted-globals -- Hermes implements this call on both platforms
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
   };
 }

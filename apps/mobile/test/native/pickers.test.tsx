@@ -71,7 +71,7 @@ describe('documentPicker', () => {
   it('returns the picked file', async () => {
     const uri = 'content://documents/7';
     documentPickerModule.pick.mockResolvedValue([
-      { uri, name: 'a.csv', size: 9, type: 'text/csv' },
+      { uri, name: 'a.csv', size: 9, type: 'text/csv', nativeType: 'text/csv' },
     ]);
 
     expect(await documentPicker.pickCsvFile()).toEqual({

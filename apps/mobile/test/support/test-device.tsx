@@ -120,6 +120,7 @@ export function createTestDevice(
     ImageView,
     generateUuid: (): string => randomUUID(),
     getTimeZone: (): string => 'UTC',
+    setAppearance: jest.fn(),
     hideSplashScreen: jest.fn(async () => {}),
   } satisfies Device;
 }
