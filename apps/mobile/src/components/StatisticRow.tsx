@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles, SPACING, useBreakpoints, type ColorName } from '../theme';
-import { Row } from './Stack';
 import { Text } from './Text';
 
 export interface Statistic {
@@ -12,10 +11,15 @@ export interface Statistic {
   color?: ColorName;
 }
 
+/** The average width of a character of a figure, with its share of the cell's padding. */
+const CHARACTER_WIDTH = 13;
+
 /** A child of a DividedCard. Cells wrap onto further lines, so a figure is never truncated. */
 export function StatisticRow({ statistics }: { statistics: readonly Statistic[] }): ReactElement {
   const styles = useStyles();
-  const { isNarrow } = useBreakpoints();
+  const { isNarrow, contentWidth } = useBreakpoints();
+  const { length } = statistics.map(({ value, detail = '' }) => value + detail).join('');
+  const isCompact = length * CHARACTER_WIDTH > contentWidth;
   return (
     <View style={styles.row}>
       {statistics.map(({ label, value, detail, color }) => (
@@ -23,11 +27,15 @@ export function StatisticRow({ statistics }: { statistics: readonly Statistic[] 
           key={label}
           accessible
           aria-label={[`${label}: ${value}`, detail].filter(Boolean).join(', ')}
-          style={[styles.cell, isNarrow ? styles.narrowCell : null]}
+          style={[
+            styles.cell,
+            isNarrow ? styles.narrowCell : null,
+            isCompact ? styles.compactCell : null,
+          ]}
         >
           <Text variant="caption">{label}</Text>
-          <Row gap="xs" align="baseline" wrap>
-            <Text variant="subheading" color={color}>
+          <View style={isCompact ? null : styles.inlineFigures}>
+            <Text variant={isCompact ? 'figure' : 'subheading'} color={color}>
               {value}
             </Text>
             {detail ? (
@@ -35,7 +43,7 @@ export function StatisticRow({ statistics }: { statistics: readonly Statistic[] 
                 {detail}
               </Text>
             ) : null}
-          </Row>
+          </View>
         </View>
       ))}
     </View>
@@ -53,6 +61,13 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: SPACING.sm,
     paddingVertical: 10,
     backgroundColor: colors.surface,
+  },
+  compactCell: { paddingRight: SPACING.xs },
+  inlineFigures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
   },
   narrowCell: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
 }));

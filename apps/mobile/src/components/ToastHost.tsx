@@ -6,14 +6,7 @@ import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToast } from '../sync';
-import {
-  CONTROL_HEIGHT,
-  createStyles,
-  MAX_CONTENT_WIDTH,
-  MOTION_DURATION_MS,
-  RADII,
-  SPACING,
-} from '../theme';
+import { CONTROL_HEIGHT, createStyles, MOTION_DURATION_MS, RADII, SPACING } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -28,7 +21,7 @@ const TONE_ICONS = {
   error: { icon: CircleAlert, color: 'danger' },
 } as const;
 
-/** Below the header, where a toast covers neither the keyboard nor a screen's buttons. */
+/** Over the screen's title, where a toast covers no field and the keyboard cannot cover it. */
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -46,7 +39,11 @@ export function ToastHost(): ReactElement | null {
   const { id, message, tone = 'info', action } = toast;
   return (
     <View style={[styles.host, { top: insets.top }]}>
-      <Animated.View key={id} entering={FadeInUp.duration(MOTION_DURATION_MS)} style={styles.toast}>
+      <Animated.View
+        key={id}
+        entering={FadeInUp.duration(MOTION_DURATION_MS)}
+        style={[styles.toast, action ? null : styles.passive]}
+      >
         <Icon {...TONE_ICONS[tone]} />
         <Text role="alert" variant="footnoteStrong" style={styles.message}>
           {message}
@@ -72,17 +69,15 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     left: SPACING.gutter,
     right: SPACING.gutter,
-    marginTop: 60,
+    marginTop: SPACING.xs,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     borderWidth: 1,
@@ -90,5 +85,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surfaceVariant,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  passive: { pointerEvents: 'none' },
+  message: { flexShrink: 1, padding: SPACING.md },
 }));

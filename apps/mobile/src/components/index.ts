@@ -6,6 +6,7 @@ export * from './Chip';
 export * from './ConfirmSheet';
 export * from './EmptyState';
 export * from './ErrorBoundary';
+export * from './FactRow';
 export * from './form/DateField';
 export * from './form/Field';
 export * from './form/FieldRow';

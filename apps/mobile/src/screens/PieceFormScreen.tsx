@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { ErrorState, Screen } from '../components';
 import { PieceEditor, type PieceEditorProps } from '../features/pieces/form/PieceEditor';
 import { MissingPieceScreen } from '../features/pieces/MissingPieceScreen';
-import { usePiece, useSelectedCloset, useSyncNow } from '../sync';
+import { useEditedPiece } from '../features/pieces/use-edited-piece';
+import { useSelectedCloset, useSyncNow } from '../sync';
 
 type PieceFormScreenProps = StaticScreenProps<{
   /** Edits this piece; `prefill` then overlays its fields. */
@@ -14,7 +15,7 @@ type PieceFormScreenProps = StaticScreenProps<{
 
 export function PieceFormScreen({ route }: PieceFormScreenProps): ReactElement {
   const { pieceId, prefill, listedPrice } = route.params;
-  const piece = usePiece(pieceId);
+  const piece = useEditedPiece(pieceId);
   const closet = useSelectedCloset();
   const syncNow = useSyncNow();
 

@@ -3,19 +3,9 @@ import type { PieceList } from '@worthrobe/contract';
 import Camera from 'lucide-react-native/icons/camera';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, ButtonRow, EmptyState, Row } from '../../components';
+import { Button, ButtonRow, EmptyState } from '../../components';
+import { IllustrationFan } from '../pieces/IllustrationFan';
 import { PieceImage } from '../pieces/PieceImage';
-
-function IllustrationFan(): ReactElement {
-  return (
-    <Row>
-      <PieceImage piece={{ category: 'watch', name: 'green gold' }} size={68} style={styles.left} />
-      <PieceImage piece={{ category: 'sneakers', name: 'red' }} size={84} style={styles.middle} />
-      <PieceImage piece={{ category: 'bag', name: 'brown' }} size={68} style={styles.right} />
-    </Row>
-  );
-}
 
 export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
   const navigation = useNavigation();
@@ -80,9 +70,3 @@ export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  left: { marginRight: -10, transform: [{ rotate: '-10deg' }] },
-  middle: { zIndex: 1 },
-  right: { marginLeft: -10, transform: [{ rotate: '10deg' }] },
-});

@@ -32,7 +32,7 @@ function Line({ start, children }: { start: ReactNode; children: ReactNode }): R
   const { isLargeText } = useBreakpoints();
   const Container = isLargeText ? Stack : Row;
   return (
-    <Container gap={isLargeText ? 'none' : 'sm'}>
+    <Container gap={isLargeText ? 'none' : 'sm'} align={isLargeText ? 'stretch' : 'flex-start'}>
       <Stack fill={!isLargeText}>{start}</Stack>
       {children}
     </Container>
@@ -76,7 +76,6 @@ export const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }): Rea
   const paid = piece.list === 'wishlist' ? null : describePaid(piece);
   const spokenValue = value === MISSING_VALUE ? null : value;
   const spokenParts = [piece.name, facts, spokenValue, ...labels, paid, profitText];
-  const lineCount = isLargeText ? 3 : 1;
 
   const status = piece.sale ? (
     <Text variant="footnote" color="textSecondary">
@@ -96,7 +95,7 @@ export const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }): Rea
       <Stack fill style={styles.lines}>
         <Line
           start={
-            <Text variant="bodyStrong" numberOfLines={lineCount}>
+            <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
               {piece.name}
             </Text>
           }
@@ -105,7 +104,7 @@ export const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }): Rea
         </Line>
         <Line
           start={
-            <Text variant="footnote" color="textSecondary" numberOfLines={lineCount}>
+            <Text variant="footnote" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
               {facts}
             </Text>
           }
@@ -127,7 +126,15 @@ export const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }): Rea
             }
           >
             {profit ? (
-              <Text variant="mono" color={getProfitColor(profit.differenceCents)}>
+              <Text
+                variant="mono"
+                color={
+                  profitText === MISSING_VALUE
+                    ? 'textSecondary'
+                    : getProfitColor(profit.differenceCents)
+                }
+                style={styles.profit}
+              >
                 {profitText}
               </Text>
             ) : null}
@@ -142,5 +149,6 @@ export const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }): Rea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, paddingVertical: 11 },
   lines: { gap: 1 },
+  profit: { paddingTop: 3 },
   status: { marginTop: SPACING.xs },
 });

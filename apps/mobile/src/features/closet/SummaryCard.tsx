@@ -1,14 +1,8 @@
-import {
-  MISSING_VALUE,
-  UNCONFIRMED_PRICE_LABEL,
-  CONFIDENCE_LABELS,
-  type ListTotals,
-} from '@worthrobe/valuation';
+import { MISSING_VALUE, type ListTotals } from '@worthrobe/valuation';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  Badge,
   CardSection,
   DividedCard,
   Icon,
@@ -20,7 +14,7 @@ import {
   type Statistic,
 } from '../../components';
 import { SPACING, type ColorName } from '../../theme';
-import { CONFIDENCE_ICONS } from '../estimates/EvidenceBadges';
+import { WeakEvidenceBadges } from '../estimates/WeakEvidenceBadges';
 
 interface SummaryCardProps {
   caption: string;
@@ -44,15 +38,21 @@ export function SummaryCard({
   onPress,
   chart,
   statistics,
-  evidence: { limitedCount, unconfirmedCount } = { limitedCount: 0, unconfirmedCount: 0 },
+  evidence,
   note,
 }: SummaryCardProps): ReactElement {
+  const [dollars, cents] = (figure ?? MISSING_VALUE).split('.');
   const headline = (
     <>
       <Stack style={styles.figures}>
         <Text variant="caption">{caption}</Text>
         <Text variant="display" color={figure === null ? 'textSecondary' : figureColor}>
-          {figure ?? MISSING_VALUE}
+          {dollars}
+          {cents ? (
+            <Text variant="heading" color={figureColor ?? 'textSecondary'}>
+              .{cents}
+            </Text>
+          ) : null}
         </Text>
         <Row>
           <Text variant="footnote" color="textSecondary" style={styles.figures}>
@@ -61,7 +61,7 @@ export function SummaryCard({
           {onPress ? <Icon icon={ChevronRight} size={15} color="textSecondary" /> : null}
         </Row>
       </Stack>
-      {chart}
+      <View style={styles.chart}>{chart}</View>
     </>
   );
 
@@ -81,24 +81,7 @@ export function SummaryCard({
       )}
       {statistics ? <StatisticRow statistics={statistics} /> : null}
       <CardSection style={styles.footer}>
-        {limitedCount + unconfirmedCount > 0 ? (
-          <Row gap="xs" wrap>
-            {limitedCount > 0 ? (
-              <Badge
-                label={`${CONFIDENCE_LABELS.limited}: ${limitedCount}`}
-                tone="warning"
-                icon={CONFIDENCE_ICONS.limited}
-              />
-            ) : null}
-            {unconfirmedCount > 0 ? (
-              <Badge
-                label={`${UNCONFIRMED_PRICE_LABEL}: ${unconfirmedCount}`}
-                tone="warning"
-                isDashed
-              />
-            ) : null}
-          </Row>
-        ) : null}
+        {evidence ? <WeakEvidenceBadges counts={evidence} /> : null}
         <Text variant="footnote" color="textSecondary">
           {note}
         </Text>
@@ -110,13 +93,13 @@ export function SummaryCard({
 const styles = StyleSheet.create({
   headline: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  // Beside a long figure, the chart loses its oldest part.
+  chart: { flex: 1, alignItems: 'flex-end', overflow: 'hidden' },
   figures: { flexShrink: 1 },
   footer: { gap: 6, paddingVertical: 9 },
 });

@@ -15,7 +15,7 @@ function describeConversion({ status, usdValue }: UsdConversion): string {
   if (status !== 'converted' && status !== 'not_needed') return STATUS_HINTS[status];
   const rateDate = usdValue?.rateDate ? formatDate(usdValue.rateDate) : '';
   return isApproximate(usdValue)
-    ? `From the nearest rate, of ${rateDate}. Correct it if you know better.`
+    ? `From the nearest rate, of ${rateDate}. You can correct it.`
     : `At the rate of ${rateDate}.`;
 }
 

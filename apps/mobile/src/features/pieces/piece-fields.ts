@@ -27,15 +27,11 @@ export function getChangedFields(before: PieceFields, after: PieceFields): Piece
         JSON.stringify(value) !== JSON.stringify(before[name as keyof PieceFields]),
     ),
   );
-  // The server drops the owner's USD value when the amount changes, unless it is sent again.
-  const hasNewAmount = 'purchasePriceCents' in changes || 'currency' in changes;
-  if (hasNewAmount && after.paidUsdOverrideCents !== null) {
-    changes.paidUsdOverrideCents = after.paidUsdOverrideCents;
-  }
-  // An amount means nothing without its currency, whatever another phone set meanwhile.
-  if (hasNewAmount) {
-    changes.purchasePriceCents = after.purchasePriceCents;
-    changes.currency = after.currency;
+  // An amount is sent whole: the server would otherwise drop the owner's USD value, or pair the
+  // number with a currency that another phone has set.
+  if ('purchasePriceCents' in changes || 'currency' in changes) {
+    const { purchasePriceCents, currency, paidUsdOverrideCents } = after;
+    return { ...changes, purchasePriceCents, currency, paidUsdOverrideCents };
   }
   return changes;
 }

@@ -8,7 +8,7 @@ import {
   MISSING_VALUE,
 } from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
-import { DividedCard, ListRow, StatisticRow } from '../../components';
+import { DividedCard, FactRow, ListRow, StatisticRow } from '../../components';
 import { getPaidStatistic, getProfitStatistic } from '../pieces/detail/piece-statistics';
 import { APPROXIMATE_LABEL, describeUsdBasis } from '../pieces/piece-text';
 
@@ -29,13 +29,13 @@ export function SaleCard({ piece, sale }: { piece: Piece; sale: Sale }): ReactEl
           ...(profit ? [getProfitStatistic('Realized', profit)] : []),
         ]}
       />
-      <ListRow
-        title="Sale price"
-        subtitle={currency === 'USD' ? undefined : describeUsdBasis(netUsd)}
+      <FactRow
+        label="Sale price"
+        note={currency === 'USD' ? undefined : describeUsdBasis(netUsd)}
         value={formatMoney(sale.salePriceCents, currency)}
       />
-      <ListRow title="Fees" value={formatMoney(sale.feesCents, currency)} />
-      <ListRow title="Sold on" value={formatDate(sale.saleDate)} />
+      <FactRow label="Fees" value={formatMoney(sale.feesCents, currency)} />
+      <FactRow label="Sold on" value={formatDate(sale.saleDate)} />
       {piece.paidUsd === null ? (
         <ListRow
           title="Add the price paid"

@@ -2,7 +2,7 @@ import type { Piece } from '@worthrobe/contract';
 import { CATEGORY_LABELS, formatMoney } from '@worthrobe/valuation';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
-import { Card, DividedCard, Icon, ListRow, Section, Text } from '../../../components';
+import { Card, DividedCard, FactRow, Icon, ListRow, Section, Text } from '../../../components';
 import { useClosets } from '../../../sync';
 import { useOpenLink } from '../../evidence/use-open-link';
 import { describeUsdBasis } from '../piece-text';
@@ -25,13 +25,13 @@ export function PieceFacts({ piece }: { piece: Piece }): ReactElement {
     <>
       <Section title="Details" variant="caption">
         <DividedCard>
-          {Object.entries(facts).map(([title, value]) =>
-            value ? <ListRow key={title} title={title} value={value} /> : null,
+          {Object.entries(facts).map(([label, value]) =>
+            value ? <FactRow key={label} label={label} value={value} /> : null,
           )}
           {purchasePriceCents && currency !== 'USD' && piece.list !== 'wishlist' ? (
-            <ListRow
-              title="Original price"
-              subtitle={describeUsdBasis(piece.paidUsd)}
+            <FactRow
+              label="Original price"
+              note={describeUsdBasis(piece.paidUsd)}
               value={formatMoney(purchasePriceCents, currency)}
             />
           ) : null}

@@ -85,7 +85,7 @@ export function PieceHero({ piece }: { piece: Piece }): ReactElement {
         <View style={[styles.illustration, { paddingTop: insets.top }]}>
           <IllustrationBackdrop piece={piece} />
           <Gradient stops={createStops(0, 0.6, 1)} style={styles.bottomFade} />
-          <View aria-hidden>
+          <View aria-hidden style={piece.category === 'sneakers' ? styles.wideDrawing : null}>
             <CategoryIllustration piece={piece} size={ILLUSTRATION_SIZE} />
           </View>
         </View>
@@ -109,6 +109,7 @@ export function PieceHero({ piece }: { piece: Piece }): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   illustration: { alignItems: 'center', paddingBottom: TITLE_OVERLAP - SPACING.md },
+  wideDrawing: { transform: [{ translateY: 8 }, { scale: 1.12 }] },
   page: { maxHeight: MAX_PHOTO_HEIGHT, justifyContent: 'center', overflow: 'hidden' },
   photo: { borderWidth: 0, borderRadius: 0 },
   topFade: { position: 'absolute', top: 0, right: 0, left: 0 },

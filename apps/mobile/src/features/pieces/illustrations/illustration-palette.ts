@@ -8,7 +8,7 @@ export const IVORY = '#F4F1EA';
 const LEATHER_WHITE = '#EDE9E0';
 const INK = '#22222A';
 const GOLD = { base: '#E0BC68', shade: '#C9A24E' };
-const STEEL = { base: '#C9CDD4', shade: '#A4A9B3' };
+const STEEL = { base: '#B9BEC8', shade: '#9A9FAA' };
 
 export interface DrawingColors {
   main: string;
@@ -71,7 +71,7 @@ export const SWATCHES = {
   },
   black: {
     shades: ['#6B6E7A', '#2B2C33', '#202127', '#16171B'],
-    backdrop: { dark: ['#485064', '#20242E'], light: ['#E0E4EC', '#B7C0D4'] },
+    backdrop: { dark: ['#485064', '#20242E'], light: ['#EAEDF3', '#CFD6E4'] },
   },
   gray: {
     shades: ['#DDE2EA', '#8E929C', '#767A84', '#3B3D45'],
