@@ -54,7 +54,7 @@ export const PHOTO_SCRIM_OPACITY = 0.68;
 export const MATERIAL_COLORS = {
   black: '#000000',
   paper: '#FCFBF7',
-  tag: '#EFE2C6',
+  tag: '#EEDDB8',
   cord: '#CDB88E',
   brass: '#C9A24E',
   frame: '#1B1713',

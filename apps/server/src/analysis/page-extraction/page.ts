@@ -27,7 +27,7 @@ export interface Page {
   url: URL;
   language: string;
   documentTitle: string;
-  canonicalUrl: string | null;
+
   /** The first content of each meta name or property, keyed in lowercase. */
   meta: Map<string, string>;
   scripts: PageScript[];

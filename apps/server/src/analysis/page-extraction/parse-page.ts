@@ -31,8 +31,6 @@ function collectMetadata(page: Page, { tag, attributes }: PageElement): void {
   if (tag === 'meta' && attributes.content) {
     const key = (attributes.property ?? attributes.name)?.toLowerCase();
     if (key && !page.meta.has(key)) page.meta.set(key, normalizeWhitespace(attributes.content));
-  } else if (tag === 'link' && attributes.rel === 'canonical') {
-    page.canonicalUrl ??= attributes.href ?? null;
   } else if (tag === 'html') {
     page.language ||= attributes.lang ?? '';
   }
@@ -44,7 +42,7 @@ export function parsePage(html: string, url: URL): Page {
     url,
     language: '',
     documentTitle: '',
-    canonicalUrl: null,
+
     meta: new Map(),
     scripts: [],
     text: '',

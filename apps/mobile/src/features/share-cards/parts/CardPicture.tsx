@@ -26,7 +26,7 @@ export function CardPicture({ piece, isFloating = false, style }: CardPicturePro
   const finishLoading = useImageLoading(source?.uri);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[source || !isFloating ? styles.frame : null, style]}>
       {source ? (
         <ImageView
           source={source}
@@ -37,7 +37,7 @@ export function CardPicture({ piece, isFloating = false, style }: CardPicturePro
       ) : (
         <>
           {isFloating ? null : <IllustrationBackdrop piece={piece} />}
-          <View style={isFloating ? StyleSheet.absoluteFill : styles.drawing}>
+          <View style={isFloating ? styles.floatingDrawing : styles.drawing}>
             <CategoryIllustration piece={piece} size="100%" />
           </View>
         </>
@@ -48,5 +48,6 @@ export function CardPicture({ piece, isFloating = false, style }: CardPicturePro
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
+  floatingDrawing: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.16 }] },
   drawing: { position: 'absolute', top: '5%', right: '5%', bottom: '5%', left: '5%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type FlexStyle } from 'react-native';
+import { StyleSheet, View, type FlexStyle } from 'react-native';
 import { Row } from '../../../components';
 import { CONFIDENCE_ICONS } from '../../estimates/EvidenceBadges';
 import type { CardContent } from '../card-content';
@@ -24,19 +24,26 @@ export function EvidenceLabels({
     ? null
     : [styles.pill, { borderColor: ink.line, backgroundColor: ink.wash }];
   return (
-    <Row wrap justify={justify} style={isPlain ? styles.plainLabels : styles.pills}>
+    <View
+      style={[
+        styles.labels,
+        isPlain ? styles.plainLabels : styles.pills,
+        { justifyContent: justify },
+      ]}
+    >
       {content.evidenceLabels.map((label, index) => (
         <Row key={label} gap="xs" style={pillStyle}>
           {index === 0 ? <ConfidenceIcon size={10} color={ink.text} /> : null}
           <CardText size={11}>{label}</CardText>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pills: { flexShrink: 1, columnGap: 4, rowGap: 4 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap' },
+  pills: { flexShrink: 1, gap: 4 },
   plainLabels: { columnGap: 10, rowGap: 1 },
   pill: { paddingHorizontal: 8, paddingVertical: 3, borderWidth: 1, borderRadius: 12 },
 });

@@ -9,7 +9,7 @@ import { CardCaption, CardText, type CardTextProps } from './CardText';
 
 /** The average width of a character, in units of the font size. */
 const FIGURE_CHARACTER_WIDTH = 0.62;
-const TITLE_CHARACTER_WIDTH = 0.66;
+const TITLE_CHARACTER_WIDTH = 0.58;
 const MAX_TITLE_LINE_COUNT = 4;
 const MIN_TITLE_SIZE = 12;
 

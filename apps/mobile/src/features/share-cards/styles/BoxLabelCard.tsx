@@ -37,7 +37,7 @@ export function BoxLabelCard({ content }: { content: CardContent }): ReactElemen
           <TitleText
             title={content.title}
             size={18}
-            width={CONTENT_WIDTH * 0.9}
+            width={CONTENT_WIDTH * 0.8}
             style={styles.title}
           />
           <CardText size={10} font="mono" tone="soft">

@@ -23,7 +23,7 @@ export function MagazineCard({ content }: { content: CardContent }): ReactElemen
   return (
     <View style={styles.card}>
       <Stack>
-        <CardText size={56} font="display" align="center" style={styles.masthead}>
+        <CardText size={55} font="display" align="center" style={styles.masthead}>
           Worthrobe
         </CardText>
         <Rule isStrong />
@@ -60,7 +60,7 @@ export function MagazineCard({ content }: { content: CardContent }): ReactElemen
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 7, paddingHorizontal: 18, paddingTop: 6, paddingBottom: 14 },
-  masthead: { marginHorizontal: -18, textTransform: 'uppercase' },
+  masthead: { textTransform: 'uppercase' },
   dateline: { paddingTop: 4 },
   cover: { flex: 1, marginHorizontal: -18, marginBottom: 6 },
   art: { flex: 1, marginLeft: 92 },

@@ -34,7 +34,12 @@ export function SwingTagCard({ content }: { content: CardContent }): ReactElemen
       <Surface ink={DARK_INK} style={styles.tag}>
         <View style={styles.outline}>
           <Svg width={TAG.width} height={TAG.height + CORD_LENGTH}>
-            <Path d={TAG_OUTLINE} fill={MATERIAL_COLORS.tag} fillRule="evenodd" />
+            <Path
+              d={TAG_OUTLINE}
+              fill={MATERIAL_COLORS.tag}
+              fillRule="evenodd"
+              stroke={MATERIAL_COLORS.cord}
+            />
             <Circle
               cx={104}
               cy={154}

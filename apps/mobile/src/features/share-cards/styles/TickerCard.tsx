@@ -9,7 +9,6 @@ import {
   Disclaimer,
   EvidenceLabels,
   FigureText,
-  LabeledFigure,
   MosaicArt,
   Rule,
   TitleText,
@@ -73,16 +72,17 @@ export function TickerCard({ content }: { content: CardContent }): ReactElement 
           </Stack>
           <MosaicArt content={content} style={styles.art} />
         </Row>
-        <Row gap="sm" align="flex-end">
-          <LabeledFigure figure={difference} size={46} width={CONTENT_WIDTH - 32} />
-          {difference.trend ? (
-            <View style={styles.arrow}>
+        <Stack>
+          <CardCaption>{difference.label}</CardCaption>
+          <Row gap="sm">
+            <FigureText figure={difference} size={46} width={CONTENT_WIDTH - 32} />
+            {difference.trend ? (
               <Svg width={22} height={22} viewBox="0 0 24 24">
                 <Path d={TREND_ARROWS[difference.trend]} fill={trendColor} />
               </Svg>
-            </View>
-          ) : null}
-        </Row>
+            ) : null}
+          </Row>
+        </Stack>
         <Stack gap="xs" fill>
           <View style={styles.chart}>
             <View style={styles.grid}>
@@ -113,10 +113,10 @@ const styles = StyleSheet.create({
   tape: { paddingHorizontal: 22, paddingVertical: 11 },
   body: { flex: 1, gap: 9, paddingHorizontal: 22, paddingTop: 14, paddingBottom: 16 },
   art: { width: 74, height: 74, borderRadius: 12 },
-  arrow: { marginBottom: 12 },
+
   chart: { flex: 1, flexDirection: 'row' },
   grid: { position: 'absolute', inset: 0, top: 26, justifyContent: 'space-between', opacity: 0.4 },
   barColumn: { flex: 1, gap: 4, alignItems: 'center', justifyContent: 'flex-end' },
-  bar: { width: 104, minHeight: 2, borderTopLeftRadius: 6, borderTopRightRadius: 6 },
+  bar: { width: 104, borderTopLeftRadius: 6, borderTopRightRadius: 6 },
   axisLabel: { flex: 1 },
 });
