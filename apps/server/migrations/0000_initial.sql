@@ -135,6 +135,7 @@ CREATE TABLE "indexed_images" (
 	"photo_key" uuid,
 	"owner_id" uuid,
 	"signature" bit(256) NOT NULL,
+	"whole_descriptor" "bytea" NOT NULL,
 	"descriptor" "bytea" NOT NULL,
 	"fingerprint" "bytea" NOT NULL,
 	CONSTRAINT "indexed_images_listingId_unique" UNIQUE("listing_id"),
