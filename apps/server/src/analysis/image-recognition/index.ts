@@ -1,6 +1,7 @@
 // Nothing exported here loads OpenCV, Tesseract or ZXing: those run only in the workers.
 export {
   type AppearanceDescriptor,
+  isCloseResemblance,
   scoreCopyLikelihood,
   scoreResemblance,
   SIGNATURE_BIT_COUNT,

@@ -2,6 +2,7 @@ import { and, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import {
   type AppearanceDescriptor,
   type ImageDescription,
+  isCloseResemblance,
   runDuplicateVerification,
   scoreCopyLikelihood,
   scoreResemblance,
@@ -21,17 +22,25 @@ type ImageSource = PhotoJobPayload | { listingId: string; imageUrl: string };
 interface RetrievedImage {
   id: string;
   listingId: string | null;
+  wholeDescriptor: AppearanceDescriptor;
   descriptor: AppearanceDescriptor;
+}
+
+/** Two screenshots of one app are mostly the same, so copies are judged by the picture inside. */
+function getMainSubject({ whole, pictures }: ImageDescription): Subject {
+  return pictures[0] ?? whole;
 }
 
 export async function saveIndexedImage(
   executor: Executor,
   source: ImageSource,
-  { main }: ImageDescription,
+  description: ImageDescription,
 ): Promise<void> {
+  const main = getMainSubject(description);
   const values = {
     ...source,
     signature: main.signatures[0],
+    wholeDescriptor: description.whole.descriptor,
     descriptor: main.descriptor,
     fingerprint: main.fingerprint,
   };
@@ -45,12 +54,12 @@ function retrieveImages(
   subjects: readonly Subject[],
   condition: SQL | undefined,
 ): Promise<RetrievedImage[]> {
-  const { id, listingId, descriptor, signature } = indexedImages;
+  const { id, listingId, wholeDescriptor, descriptor, signature } = indexedImages;
   const distances = subjects
     .flatMap(({ signatures }) => signatures)
     .map((querySignature) => sql`bit_count(${signature} # ${querySignature}::varbit)`);
   return executor
-    .select({ id, listingId, descriptor })
+    .select({ id, listingId, wholeDescriptor, descriptor })
     .from(indexedImages)
     .where(condition)
     .orderBy(sql`least(${sql.join(distances, sql`, `)})`)
@@ -101,10 +110,11 @@ async function findDuplicates(
 export async function findImageMatches(
   dependencies: Pick<Dependencies, 'database' | 'workerPools'>,
   { ownerId, photoKey }: PhotoJobPayload,
-  { main, alternatives }: ImageDescription,
+  description: ImageDescription,
 ): Promise<ImageMatches> {
   const { database } = dependencies;
-  const subjects = [main, ...alternatives];
+  const { whole, pictures } = description;
+  const subjects = [whole, ...pictures];
   const isOtherOwnPhoto = and(
     eq(indexedImages.ownerId, ownerId),
     ne(indexedImages.photoKey, photoKey),
@@ -116,14 +126,20 @@ export async function findImageMatches(
     ...(await findDuplicates(dependencies, subjects, ownImages)),
   ];
 
-  const views = [main.descriptor, main.mirroredDescriptor];
+  const views = [whole.descriptor, whole.mirroredDescriptor];
   return {
-    colors: main.colors,
+    colors: getMainSubject(description).colors,
     duplicateListingIds: duplicates.flatMap((duplicate) => duplicate.listingId ?? []),
     duplicatePhotoKeys: duplicates.flatMap((duplicate) => duplicate.photoKey ?? []),
     similarListings: listingImages
-      .flatMap(({ listingId, descriptor }) =>
-        listingId === null ? [] : { listingId, score: scoreResemblance(views, descriptor) },
+      .flatMap(({ listingId, wholeDescriptor }) =>
+        listingId === null
+          ? []
+          : {
+              listingId,
+              score: scoreResemblance(views, wholeDescriptor),
+              isClose: isCloseResemblance(views, wholeDescriptor),
+            },
       )
       .sort((left, right) => right.score - left.score)
       .slice(0, MAX_SIMILAR_LISTING_COUNT),

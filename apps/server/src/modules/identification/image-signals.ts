@@ -11,13 +11,11 @@ import type { ImageMatches } from './tables';
 
 /** An image that more products share is a shop's placeholder or logo. */
 const MAX_PRODUCT_COUNT_PER_IMAGE = 2;
-/** Above the best score of any tuning photo against a product that it does not show. */
-const MIN_STANDALONE_RESEMBLANCE = 0.985;
 
 export interface ImageSignals {
   duplicates: KnownProduct[];
   /** The most alike first. */
-  similar: { product: CatalogProduct; score: number }[];
+  similar: { product: CatalogProduct; score: number; isClose: boolean }[];
 }
 
 export async function findImageSignals(
@@ -42,9 +40,9 @@ export async function findImageSignals(
   );
   return {
     duplicates: [...ownDuplicates, ...listedDuplicates],
-    similar: similarListings.flatMap(({ listingId, score }) => {
+    similar: similarListings.flatMap(({ listingId, ...resemblance }) => {
       const product = productsByListing.get(listingId);
-      return product ? { product, score } : [];
+      return product ? { product, ...resemblance } : [];
     }),
   };
 }
@@ -68,9 +66,7 @@ export function rankByLook(
   photoColors: readonly string[],
 ): KnownProduct[] {
   if (words === null) {
-    return similar
-      .filter(({ score }) => score >= MIN_STANDALONE_RESEMBLANCE)
-      .map(({ product }) => product);
+    return similar.filter(({ isClose }) => isClose).map(({ product }) => product);
   }
   const { brand, model, colors: printedColors } = words.product;
   if (model === null) {

@@ -18,7 +18,7 @@ export interface ImageMatches {
   /** Photos of the same user. */
   duplicatePhotoKeys: string[];
   /** The most alike first. */
-  similarListings: { listingId: string; score: number }[];
+  similarListings: { listingId: string; score: number; isClose: boolean }[];
 }
 
 export type PhotoAnalysis = PhotoReading & ImageMatches;
@@ -53,6 +53,7 @@ export const indexedImages = pgTable(
       .references(() => photos.key, { onDelete: 'cascade' }),
     ownerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     signature: bit({ dimensions: SIGNATURE_BIT_COUNT }).notNull(),
+    wholeDescriptor: serializedColumn().$type<AppearanceDescriptor>().notNull(),
     descriptor: serializedColumn().$type<AppearanceDescriptor>().notNull(),
     fingerprint: serializedColumn().$type<Fingerprint>().notNull(),
   },

@@ -15,9 +15,12 @@ export interface AppearanceDescriptor {
 type Weights = Record<keyof AppearanceDescriptor, number>;
 
 /** Contours and texture differ little between images, so they need larger weights to count. */
-const PRODUCT_WEIGHTS: Weights = { shape: 1, contours: 4, texture: 2, color: 0.2 };
+const PRODUCT_WEIGHTS: Weights = { shape: 1, contours: 5, texture: 2, color: 0.2 };
 /** A copy keeps its colors under cropping and compression, which disturb the other parts. */
 const COPY_WEIGHTS: Weights = { shape: 1, contours: 2, texture: 0, color: 2 };
+
+const MIN_CLOSE_RESEMBLANCE = 0.98;
+const MIN_CLOSE_COLOR_SIMILARITY = 0.95;
 
 export const SIGNATURE_BIT_COUNT = 256;
 
@@ -45,6 +48,18 @@ export function scoreResemblance(
   reference: AppearanceDescriptor,
 ): number {
   return Math.max(...views.map((view) => computeSimilarity(view, reference, PRODUCT_WEIGHTS)));
+}
+
+/** Close enough to name a product without any text. Shape alone would confuse colorways. */
+export function isCloseResemblance(
+  views: readonly AppearanceDescriptor[],
+  reference: AppearanceDescriptor,
+): boolean {
+  return (
+    views.every(
+      ({ color }) => computeDotProduct(color, reference.color) >= MIN_CLOSE_COLOR_SIMILARITY,
+    ) && scoreResemblance(views, reference) >= MIN_CLOSE_RESEMBLANCE
+  );
 }
 
 /** Orders references for near-duplicate verification. */

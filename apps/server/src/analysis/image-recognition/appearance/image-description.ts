@@ -32,10 +32,9 @@ export interface Subject {
 }
 
 export interface ImageDescription {
-  /** The largest picture of a screenshot, or else the whole image. */
-  main: Subject;
-  /** The other parts that may be the copy of a known image. */
-  alternatives: Subject[];
+  whole: Subject;
+  /** The main pictures inside a screenshot or a collage, the largest first. */
+  pictures: Subject[];
 }
 
 function createLabThumbnail(rgb: Mat): Uint8Array {
@@ -85,10 +84,10 @@ export async function describeImage(imageBytes: Uint8Array): Promise<ImageDescri
     const rgb = track(createMat(image));
     const surroundings = createLabThumbnail(rgb);
     const { whole, pictures } = findSubjectRegions(rgb);
-    const [main = whole, ...alternatives] = [...pictures, whole];
+
     return {
-      main: describeRegion(rgb, main, surroundings),
-      alternatives: alternatives.map((region) => describeRegion(rgb, region, surroundings)),
+      whole: describeRegion(rgb, whole, surroundings),
+      pictures: pictures.map((region) => describeRegion(rgb, region, surroundings)),
     };
   });
 }

@@ -10,8 +10,12 @@ const MAX_HAMMING_DISTANCE = 64;
 const MAX_REPROJECTION_ERROR = 0.01;
 const MIN_INLIER_COUNT = 15;
 const MIN_OVERLAP = 0.45;
-const MAX_DELTA_E = 8;
-const DELTA_E_QUANTILE = 0.9;
+/** The second limit catches a small part in another color, such as a logo. */
+const COLOR_LIMITS = [
+  { quantile: 0.9, maxDeltaE: 8 },
+  { quantile: 0.97, maxDeltaE: 16 },
+];
+const IDENTITY_TRANSFORM: AffineTransform = [1, 0, 0, 0, 1, 0];
 const COMPARISON_BLUR_SIGMA = 0.8;
 
 /** What is needed to verify that two images are copies of one picture. */
@@ -166,6 +170,15 @@ function measureColorDifferences(
 /** Keypoints alone also match another colorway in the same pose, so the aligned colors must agree. */
 export function isNearDuplicate(query: Fingerprint, reference: Fingerprint): boolean {
   const transform = estimateTransform(query, reference);
-  const differences = transform && measureColorDifferences(query, reference, transform);
-  return differences !== null && computeQuantile(differences, DELTA_E_QUANTILE) < MAX_DELTA_E;
+  if (transform === null) return false;
+  // Keypoints that cluster in one part give an imprecise transform, even for an uncropped copy.
+  return [transform, IDENTITY_TRANSFORM].some((alignment) => {
+    const differences = measureColorDifferences(query, reference, alignment);
+    return (
+      differences !== null &&
+      COLOR_LIMITS.every(
+        ({ quantile, maxDeltaE }) => computeQuantile(differences, quantile) < maxDeltaE,
+      )
+    );
+  });
 }
