@@ -35,7 +35,7 @@ export const sourceSchema = z.object({
   /** The day of the sale or ask; null for an imported price with no date. */
   priceDate: calendarDateSchema.nullable(),
   match: matchSchema,
-  /** In the user's words, such as "Another colorway". */
+  /** Why it is similar, such as "Another colorway"; under review, also why "exact" is in doubt. */
   matchReason: z.string().nullable(),
   size: z.string().nullable(),
   isOtherSize: z.boolean(),

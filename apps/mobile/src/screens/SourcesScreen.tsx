@@ -2,8 +2,15 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { describeError } from '../api';
-import { EmptyState, ErrorState, Screen, SkeletonRows, Text } from '../components';
-import { usePullToRefresh } from '../components/use-pull-to-refresh';
+import {
+  EmptyState,
+  ErrorState,
+  Screen,
+  SkeletonRows,
+  Text,
+  usePullToRefresh,
+} from '../components';
+
 import { ReadOnlyNotice } from '../features/closet/ReadOnlyNotice';
 import { EstimateSummary } from '../features/evidence/EstimateSummary';
 import { EvidenceActions } from '../features/evidence/EvidenceActions';

@@ -187,10 +187,13 @@ describe('Moderation', () => {
   });
 
   it('approves in one batch only the sources that agree with their page', async () => {
-    const api = await openModeration([{}, { priceConfirmed: false }], [{}]);
+    const api = await openModeration(
+      [{}, { priceConfirmed: false }],
+      [{ matchReason: 'A replica' }, {}],
+    );
     await pressButton('Approve these 2');
     await screen.findByText('2 sources approved.');
-    expect(listStatuses(api)).toEqual(['active', 'pending', 'active']);
+    expect(listStatuses(api)).toEqual(['active', 'pending', 'pending', 'active']);
   });
 
   it('rejects with a reason', async () => {

@@ -34,9 +34,11 @@ const OFFERS_BY_PROFILE: Record<EvidenceProfile, SampleOffer[]> = {
   sales: [createSale(1, 3), createSale(0.94, 9), createSale(1.07, 16), createAsk(1.16, 2)],
   mostlyAsks: [createSale(0.9, 20), createAsk(1, 4), createAsk(1.09, 6)],
   limited: [createSale(0.95, 13), createAsk(1.05, 5)],
-  unconfirmed: [
-    { ...createSale(0.95, 12), isBestOffer: true },
-    { ...createAsk(0.9, 7), currency: 'EUR' },
+  unconfirmed: [{ ...createSale(0.95, 12), isBestOffer: true }, createAsk(1.05, 7)],
+  // At the shipped rate, these two prices have a median in whole dollars.
+  converted: [
+    { ...createSale(1, 12), priceCents: 569_500, isBestOffer: true },
+    { ...createAsk(1, 7), priceCents: 500_000, currency: 'EUR' },
   ],
   stale: [createSale(1.02, 160), { state: 'ended', ratio: 0.98, ageDays: 210 }],
   otherSizes: [
@@ -52,9 +54,9 @@ const OFFERS_BY_PROFILE: Record<EvidenceProfile, SampleOffer[]> = {
   none: [],
 };
 
-/** Prices as sellers write them: $285, $6,150. */
+/** Prices as sellers write them: $280, $6,150. */
 function roundPrice(amount: number): number {
-  const step = amount < 1000 ? 5 : 50;
+  const step = amount < 1000 ? 10 : 50;
   return Math.round(amount / step) * step;
 }
 

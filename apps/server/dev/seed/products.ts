@@ -7,6 +7,7 @@ export type EvidenceProfile =
   | 'mostlyAsks'
   | 'limited'
   | 'unconfirmed'
+  | 'converted'
   | 'stale'
   | 'otherSizes'
   | 'newOnly'
@@ -68,7 +69,7 @@ export const SAMPLE_PRODUCTS = {
     mexico: ['Onitsuka Tiger', 'Mexico 66 Yellow', 'Yellow Black', null, 'US 9', 'like_new', 140, 'unconfirmed', '1B1B20 F2C230 2B2B31'],
   }),
   ...defineProducts('watch', {
-    speedmaster: ['Omega', 'Speedmaster Moonwatch', 'Black', '310.30.42.50.01.002', '42 mm', 'good', 6150, 'unconfirmed', '16171B C9CDD4 24262C'],
+    speedmaster: ['Omega', 'Speedmaster Moonwatch', 'Black', '310.30.42.50.01.002', '42 mm', 'good', 5800, 'converted', '16171B C9CDD4 24262C'],
     seamaster: ['Omega', 'Seamaster Diver 300M', 'Blue', '210.30.42.20.03.001', '42 mm', 'like_new', 4050, 'sales', '1C3F7A C9CDD4 16305E'],
     hulk: ['Rolex', 'Submariner Date Hulk', 'Green', '116610LV', '40 mm', 'like_new', 18_900, 'sales', '17663C C9CDD4 0F4D2C'],
     batman: ['Rolex', 'GMT-Master II Batman', 'Black', '126710BLNR', '40 mm', 'like_new', 16_400, 'mostlyAsks', '16171B C9CDD4 1F4FBF'],
@@ -103,7 +104,7 @@ export const SAMPLE_PRODUCTS = {
     millionaires: ['Louis Vuitton', '1.1 Millionaires Sunglasses', 'Black', 'Z1165W', null, 'good', 560, 'limited', '3A3F55 33333C E9C877'],
   }),
   ...defineProducts('other', {
-    trunk: ['Goyard', 'Watch Case', null, null, null, 'like_new', 3800, 'none', '2F5D50 244A3F F4F1EA'],
+    trunk: ['Goyard', 'Travel Trunk', null, null, null, 'like_new', 3800, 'none', '2F5D50 244A3F F4F1EA'],
   }),
 };
 

@@ -81,7 +81,7 @@ export async function seedSubmissions(
       const { priceCents, currency, saleDate: priceDate } = listing;
       const newSource: NewSource = isBlocked
         ? {
-            url: `${shop.origin}/members/omega-speedmaster-moonwatch-sample-${priceCents}`,
+            url: `${shop.origin}/members/omega-speedmaster-moonwatch-sample?lot=${ownerIndex + 1}`,
             ...{ priceCents, currency, priceDate, priceType: 'sold', match: 'exact' },
           }
         : { url: createSampleListingUrl(shop.origin, listing), ...typed };

@@ -194,6 +194,27 @@ describe('a listing approved for another owner', () => {
     });
   });
 
+  it("returns to the first approval's price when a second approval of the page is undone", async () => {
+    const product = buildProduct();
+    const url = `https://shop.example/items/${randomUUID()}`;
+    const [first, second] = [await createOwner(product), await createOwner(product)];
+    await addApprovedSource(first, { url, priceCents: 25_000 });
+    const { auditEntryId } = await addApprovedSource(second, { url, priceCents: 99_000 });
+
+    await moderator.call('undoDecisions', { body: { auditEntryIds: [auditEntryId!] } });
+
+    expect((await (await createOwner(product)).research()).estimate?.valueCents).toBe(25_000);
+  });
+
+  it('reaches an owner whose day is behind UTC', async () => {
+    server.setTime('2026-05-02T03:00:00Z');
+    const product = buildProduct();
+    await addApprovedSource(await createOwner(product));
+    const { owner, research } = await createOwner(product);
+    await owner.call('updateCurrentUser', { body: { timeZone: 'America/Los_Angeles' } });
+    expect((await research()).estimate?.valueCents).toBe(25_000);
+  });
+
   it("stays when the submitter's piece is deleted", async () => {
     const { submitter, research } = await createSharedListing();
     await submitter.owner.call('deletePiece', { params: submitter.params });

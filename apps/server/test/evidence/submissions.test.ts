@@ -84,6 +84,12 @@ describe('submitting a source', () => {
     });
   });
 
+  it('gives the reason when the page contradicts a claimed exact match', async () => {
+    const { createUrl, submitAndExtract } = await createFixture();
+    const url = createUrl({ title: 'Replica Nike Dunk Low' });
+    expect((await submitAndExtract({ url, match: 'exact' })).matchReason).toMatch(/replica/i);
+  });
+
   it('does not confirm an accepted best offer', async () => {
     const { createUrl, submitAndExtract } = await createFixture();
     const source = await submitAndExtract({ url: createUrl({ isBestOffer: true }) });

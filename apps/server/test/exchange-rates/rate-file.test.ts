@@ -18,6 +18,7 @@ describe('parseRateFile', () => {
     ['the history CSV', HISTORY_CSV],
     ['a byte-order mark and CRLF', `\ufeff${HISTORY_CSV.replaceAll('\n', '\r\n')}`],
     ['semicolons', HISTORY_CSV.replaceAll(',', ';')],
+    ['an exponent', HISTORY_CSV.replace('160', '1.6E+02')],
     ['a title above the header', `ECB rates\n\n${HISTORY_CSV}`],
     ['a repeated day', `${HISTORY_CSV}2025-03-04,1.2,160,N/A,\n`],
   ])('reads USD rates from %s', (_name, text) => {

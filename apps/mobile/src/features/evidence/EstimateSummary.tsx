@@ -28,8 +28,13 @@ export function EstimateSummary({ piece }: { piece: Piece }): ReactElement {
           <EvidenceBadges estimate={estimate} style={styles.badges} />
         </Row>
         <Text variant="footnote" color="textSecondary">
-          {[summary, ...caveats, improvement].filter(Boolean).join(' ')}
+          {summary} {improvement}
         </Text>
+        {caveats.length > 0 ? (
+          <Text variant="footnote" color="warning">
+            {caveats.join(' ')}
+          </Text>
+        ) : null}
       </CardSection>
       {estimate?.identityHint ? (
         <ListRow

@@ -154,7 +154,7 @@ export function SourceForm({ piece, source, actions, onSaved }: SourceFormProps)
       <SourcePriceFields
         control={control}
         pagePriceType={listing ? PRICE_TYPE_BY_LISTING_STATE[listing.state] : undefined}
-        priceHint={listing?.priceCents ? 'As on the page' : 'Optional'}
+        priceHint={listing?.priceCents ? 'As on the page' : undefined}
       />
       <InlineAlert
         message={

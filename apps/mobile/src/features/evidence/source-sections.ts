@@ -85,9 +85,9 @@ export function describeSource(source: Source, today: string): string {
   return joinFacts([source.domain, date, source.size, condition]);
 }
 
-/** "From €5,300 at $1.1794 per EUR, ECB rate of Feb 6, 2026" */
+/** "€5,300 × 1.1794 · ECB rate, Feb 6, 2026" */
 export function describeConversion({ priceCents, currency, exchangeRate }: Source): string | null {
   if (priceCents === null || exchangeRate === null) return null;
   const rate = Number(Number(exchangeRate.usdPerUnit).toPrecision(5));
-  return `From ${formatMoney(priceCents, currency)} at $${rate} per ${currency}, ECB rate of ${formatDate(exchangeRate.rateDate)}`;
+  return `${formatMoney(priceCents, currency)} × ${rate} · ECB rate, ${formatDate(exchangeRate.rateDate)}`;
 }

@@ -13,13 +13,13 @@ import {
   Row,
   Stack,
   Text,
+  usePullToRefresh,
 } from '../../components';
 import { useApiInfiniteQuery } from '../../sync';
 import { SPACING, type Tone } from '../../theme';
 import { getPagingProps } from '../discover/paging-props';
 import { ListPlaceholder } from './ListPlaceholder';
 import { useUndoDecisions } from './use-decisions';
-import { usePullToRefresh } from '../../components/use-pull-to-refresh';
 
 const ACTION_BADGES: Record<AuditAction, { label: string; tone: Tone }> = {
   approve_source: { label: 'Approved', tone: 'accent' },

@@ -23,7 +23,7 @@ import { comparePrices } from '../evidence/price-comparison';
 import { useOpenLink } from '../evidence/use-open-link';
 import { LINK_ERROR_REASONS } from '../link-import/link-error-reasons';
 import { joinFacts } from '../pieces/piece-text';
-import type { Review, ReviewDraft } from './review-drafts';
+import { agreesWithPage, type Review, type ReviewDraft } from './review-drafts';
 
 export interface ReviewActions {
   onChange: (review: Review, changes: ReviewDraft) => void;
@@ -57,10 +57,10 @@ function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactElement {
   );
 }
 
-function describeDoubt({ source, match }: Review): string | null {
+function describeDoubt({ source }: Review): string | null {
   if (source.extractionErrorCode) return LINK_ERROR_REASONS[source.extractionErrorCode];
   if (source.extracted === null) return 'The page has not been read yet.';
-  return match === 'similar' ? source.matchReason : null;
+  return source.matchReason;
 }
 
 export function ReviewRow({
@@ -100,9 +100,15 @@ export function ReviewRow({
           <Icon icon={ExternalLink} size={18} color="textSecondary" />
         </Row>
       </Touchable>
-      <DividedCard style={styles.comparison}>
-        <StatisticRow statistics={comparePrices(extracted, source.submitted, 'Submitted')} />
-      </DividedCard>
+      {agreesWithPage(review) && !source.submitted.priceCents ? (
+        <Text variant="small" color="accentText">
+          Price, type and match were read from the page.
+        </Text>
+      ) : (
+        <DividedCard style={styles.comparison}>
+          <StatisticRow statistics={comparePrices(extracted, source.submitted, 'Submitted')} />
+        </DividedCard>
+      )}
       {doubt ? (
         <Text variant="small" color="warning">
           {doubt}

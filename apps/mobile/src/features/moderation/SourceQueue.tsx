@@ -10,6 +10,7 @@ import {
   LIST_CONTENT_STYLE,
   ReasonSheet,
   Stack,
+  usePullToRefresh,
   useSheet,
 } from '../../components';
 import { useApiQuery } from '../../sync';
@@ -27,7 +28,6 @@ import {
 import { ReviewGroup } from './ReviewGroup';
 import type { ReviewActions } from './ReviewRow';
 import { useDecisions } from './use-decisions';
-import { usePullToRefresh } from '../../components/use-pull-to-refresh';
 
 const REJECTION_REASONS = [
   'A different product',
@@ -80,7 +80,7 @@ export function SourceQueue(): ReactElement {
         <InlineAlert
           tone="accent"
           icon={CheckCheck}
-          message={`${formatCount(agreeingReviews.length, 'source')} show the same price and type as their page.`}
+          message={`${formatCount(agreeingReviews.length, 'source')} agree with their page on product, price and type.`}
         >
           <Button
             label={`Approve these ${agreeingReviews.length}`}

@@ -34,11 +34,11 @@ export function createReview(source: PendingSource, draft: ReviewDraft | undefin
   return { ...values, source, isOnPage };
 }
 
-/** The page shows the same price and type, so only the match is left to judge. */
-export function agreesWithPage({ isOnPage, priceType, source: { extracted } }: Review): boolean {
-  return (
-    isOnPage && extracted !== null && PRICE_TYPE_BY_LISTING_STATE[extracted.state] === priceType
-  );
+/** The page shows the same price and type, and the matcher found it to be the same product. */
+export function agreesWithPage({ isOnPage, priceType, match, source }: Review): boolean {
+  const pagePriceType = source.extracted && PRICE_TYPE_BY_LISTING_STATE[source.extracted.state];
+  const isSameProduct = match === 'exact' && source.matchReason === null;
+  return isOnPage && priceType === pagePriceType && isSameProduct;
 }
 
 /** A source with no price cannot be approved, and is left out. */

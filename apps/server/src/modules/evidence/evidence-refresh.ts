@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Estimate, Evidence } from '@worthrobe/contract';
-import { computeEstimate } from '@worthrobe/valuation';
+import { computeEstimate, toUtcCalendarDate } from '@worthrobe/valuation';
 import { inArray } from 'drizzle-orm';
 import {
   buildSearchQuery,
@@ -82,8 +82,10 @@ async function selectSourceRows(
     await saveResearchState(write.transaction, piece.id, { productKeys });
   }
 
+  const utcToday = toUtcCalendarDate(write.now);
   const listings = await selectListings(write.transaction, product, {
-    today,
+    // An undated listing takes the UTC date, which can be the owner's tomorrow.
+    today: today > utcToday ? today : utcToday,
     similarListingIds: state?.similarListingIds,
     // An unread link must not displace the price that the index holds for the same page.
     excludedUrlHashes: ownRows.filter((row) => row.priceCents !== null).map((row) => row.urlHash),

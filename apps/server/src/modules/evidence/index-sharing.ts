@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { splitIntoBatches } from '../../infrastructure/database';
 import type { Dependencies } from '../../infrastructure/dependencies';
@@ -15,15 +15,12 @@ import { researchStates, sources, type Approval, type SourceRow } from './tables
 
 const PIECES_PER_JOB = 100;
 
-/** Adds an approved source to the market index, where it serves every owner of the product. */
-export async function shareListing(
-  write: UserWrite,
-  source: SourceRow & { approval: Approval },
-): Promise<void> {
-  const { transaction } = write;
+type ApprovedSource = SourceRow & { approval: Approval };
+
+function saveListing(write: UserWrite, source: ApprovedSource): Promise<string> {
   const { product, match, priceCents, currency } = source.approval;
   const { priceType, priceDate, priceConfirmed } = deriveSourceRow(write, source, product);
-  const listingId = await saveApprovedListing(transaction, {
+  return saveApprovedListing(write.transaction, {
     listing: {
       ...describeListing(source),
       url: source.url,
@@ -37,22 +34,34 @@ export async function shareListing(
     },
     confirmedProduct: match === 'exact' ? product : null,
   });
+}
+
+/** Adds an approved source to the market index, where it serves every owner of the product. */
+export async function shareListing(write: UserWrite, source: ApprovedSource): Promise<void> {
+  const { transaction } = write;
+  const listingId = await saveListing(write, source);
   await updateSourceRow(transaction, source.id, { listingId });
   await enqueueJob(transaction, propagateListingJob, { listingId, pieceId: source.pieceId });
 }
 
-/** Takes a source's listing out of the index, unless another approved source supports it. */
-export async function unshareListing({ transaction }: UserWrite, source: SourceRow): Promise<void> {
+/** Takes a source's listing out of the index, or restores another approval of the same page. */
+export async function unshareListing(write: UserWrite, source: SourceRow): Promise<void> {
+  const { transaction } = write;
   const { listingId, pieceId } = source;
   if (listingId === null) return;
 
   await updateSourceRow(transaction, source.id, { listingId: null });
-  const supportCount = await transaction.$count(
-    sources,
-    and(eq(sources.listingId, listingId), eq(sources.origin, 'user')),
-  );
-  if (supportCount > 0) return;
-  await removeApprovedListing(transaction, listingId);
+  const [otherSource] = await transaction
+    .select()
+    .from(sources)
+    .where(and(eq(sources.listingId, listingId), eq(sources.origin, 'user')))
+    .orderBy(desc(sources.observedAt))
+    .limit(1);
+  if (otherSource?.approval) {
+    await saveListing(write, { ...otherSource, approval: otherSource.approval });
+  } else {
+    await removeApprovedListing(transaction, listingId);
+  }
   await enqueueJob(transaction, propagateListingJob, { listingId, pieceId });
 }
 

@@ -66,11 +66,14 @@ function matchPieceLink(row: SourceRow, product: ProductDescription): MatchColum
 function matchSubmission(row: SourceRow, product: ProductDescription): MatchColumns {
   const { match, reason, isOtherSize } = matchListing(product, describeListing(row));
   const chosenMatch = row.approval?.match ?? row.submitted.match;
-  if ((chosenMatch ?? match) === 'exact') return { match: 'exact', matchReason: null, isOtherSize };
+  const pageReason = match !== 'exact' && row.extracted !== null ? reason : null;
+  if ((chosenMatch ?? match) === 'exact') {
+    // Until the decision, the moderator must see where the page contradicts the submitter.
+    return { match: 'exact', matchReason: row.approval ? null : pageReason, isOtherSize };
+  }
 
-  const hasPageReason = match !== 'exact' && row.extracted !== null;
   const fallbackReason = chosenMatch ? MARKED_SIMILAR_REASON : UNREAD_PAGE_REASON;
-  return { match: 'similar', matchReason: hasPageReason ? reason : fallbackReason, isOtherSize };
+  return { match: 'similar', matchReason: pageReason ?? fallbackReason, isOtherSize };
 }
 
 /** The moderator's match was for the earlier product, so it no longer holds. */

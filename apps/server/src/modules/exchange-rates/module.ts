@@ -10,11 +10,7 @@ import { parseRateFile } from './rate-file';
 const FEED_TIMEOUT_MS = 60_000;
 const MAX_FEED_SIZE_BYTES = 16 * 1024 * 1024;
 
-export async function importRateFeed({
-  config,
-  database,
-  httpClient,
-}: Dependencies): Promise<void> {
+async function importRateFeed({ config, database, httpClient }: Dependencies): Promise<void> {
   if (config.EXCHANGE_RATE_FEED_URL === undefined) return;
   const response = await httpClient.get(config.EXCHANGE_RATE_FEED_URL, {
     timeoutMs: FEED_TIMEOUT_MS,

@@ -6,8 +6,6 @@ import { decodeBuffer } from 'encoding-sniffer';
 import Papa from 'papaparse';
 import { convertToUsdRates, type DatedRate } from './usd-rates';
 
-export class RateFileError extends Error {}
-
 interface RawDay {
   /** Names the row or element in error messages. */
   location: string;
@@ -16,13 +14,13 @@ interface RawDay {
 }
 
 const MISSING_RATE_PATTERN = /^(N\/A)?$/i;
-const RATE_PATTERN = /^(?=.*[1-9])\d+(\.\d+)?$/;
+const RATE_PATTERN = /^(?=[\d.]*[1-9])\d+(\.\d+)?(e[+-]?\d{1,2})?$/i;
 
 function readXmlDays(text: string): RawDay[] {
   const $ = load(text, { xml: true });
   // The parser accepts a truncated document, whose last rate may have lost digits.
   if (!/<\/(\w+:)?Envelope>/.test(text)) {
-    throw new RateFileError('The XML has no closing Envelope tag; expected a complete ECB file');
+    throw new Error('The XML has no closing Envelope tag; expected a complete ECB file');
   }
   return $('Cube[time]')
     .toArray()
@@ -47,7 +45,7 @@ function readCsvDays(text: string): RawDay[] {
   const headerIndex = findHeaderRowIndex(rows, isRequiredHeader);
   const columnNames = (rows[headerIndex] ?? []).map((name) => name.toUpperCase());
   if (!columnNames.includes('DATE') || !columnNames.includes('USD')) {
-    throw new RateFileError('No header row with the columns Date and USD');
+    throw new Error('No header row with the columns Date and USD');
   }
   const columnCount = columnNames.findLastIndex((name) => name !== '') + 1;
 
@@ -55,7 +53,7 @@ function readCsvDays(text: string): RawDay[] {
     if (rowIndex <= headerIndex || isEmptyRow(row)) return [];
     const location = `row ${rowIndex + 1}`;
     if (row.length < columnCount || !isEmptyRow(row.slice(columnCount))) {
-      throw new RateFileError(`${location}: ${row.length} cells; the header has ${columnCount}`);
+      throw new Error(`${location}: ${row.length} cells; the header has ${columnCount}`);
     }
     const cells = columnNames
       .map((currency, columnIndex) => ({ currency, rateText: row[columnIndex] ?? '' }))
@@ -67,7 +65,7 @@ function readCsvDays(text: string): RawDay[] {
 function parseRateDate({ location, dateText }: RawDay): string {
   const result = parseCalendarDate(dateText);
   if (result.status === 'parsed') return result.date;
-  throw new RateFileError(`${location}: ${result.status} date "${dateText}"; expected YYYY-MM-DD`);
+  throw new Error(`${location}: ${result.status} date "${dateText}"; expected YYYY-MM-DD`);
 }
 
 function parseDay(day: RawDay): DatedRate[] {
@@ -76,18 +74,18 @@ function parseDay(day: RawDay): DatedRate[] {
   for (const { currency, rateText } of day.cells) {
     if (MISSING_RATE_PATTERN.test(rateText)) continue;
     if (!currencySchema.safeParse(currency).success || !RATE_PATTERN.test(rateText)) {
-      throw new RateFileError(
+      throw new Error(
         `${day.location}: invalid rate "${rateText}" for ${currency}; expected a positive number with a decimal point and no grouping`,
       );
     }
     if (currency in unitsPerEuro) {
-      throw new RateFileError(`${day.location}: more than one rate for ${currency}`);
+      throw new Error(`${day.location}: more than one rate for ${currency}`);
     }
     unitsPerEuro[currency] = rateText;
   }
 
   const { USD } = unitsPerEuro;
-  if (USD === undefined) throw new RateFileError(`${day.location}: no USD rate`);
+  if (USD === undefined) throw new Error(`${day.location}: no USD rate`);
   return convertToUsdRates({ rateDate, unitsPerEuro: { ...unitsPerEuro, USD } });
 }
 
@@ -100,10 +98,10 @@ export function parseRateFile(bytes: Buffer): DatedRate[] {
   for (const rate of days.flatMap(parseDay)) {
     const key = `${rate.currency} on ${rate.rateDate}`;
     if ((ratesByKey.get(key) ?? rate).usdPerUnit !== rate.usdPerUnit) {
-      throw new RateFileError(`The file has two different rates for ${key}`);
+      throw new Error(`The file has two different rates for ${key}`);
     }
     ratesByKey.set(key, rate);
   }
-  if (ratesByKey.size === 0) throw new RateFileError('The file holds no rates');
+  if (ratesByKey.size === 0) throw new Error('The file holds no rates');
   return [...ratesByKey.values()];
 }
