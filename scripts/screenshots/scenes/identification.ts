@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import { drawLabelPhoto } from '../../../apps/server/test/support/label-photo';
 import type { Scene, SceneContext } from '../scene';
 
-const LABEL_LINES = ['AIR JORDAN 1 RETRO HIGH OG', 'DZ5485 612', 'US 10'];
+const IDENTIFICATION_WAIT = { timeout: 120_000 };
+const LABEL_LINES = ['NIKE DUNK LOW RETRO', 'DD1391-100', 'US 10'];
 
 function drawPlainPhoto(background: string): Promise<Buffer> {
   return sharp({ create: { width: 600, height: 600, channels: 3, background } })
@@ -34,7 +35,7 @@ export const scenes: Scene[] = [
       await pressButton('From library');
       await capture('limits');
       await chooseFiles(page, [await drawLabelPhoto({ lines: LABEL_LINES })]);
-      await page.getByText('Identification is not authentication.').waitFor();
+      await page.getByText('Identification is not authentication.').waitFor(IDENTIFICATION_WAIT);
       await capture('candidates');
     },
   },
@@ -45,7 +46,7 @@ export const scenes: Scene[] = [
       await openAddFromPhoto(context);
       await pressButton('From library');
       await chooseFiles(page, [await drawPlainPhoto('#8a6f52')]);
-      await page.getByText('No match yet').waitFor();
+      await page.getByText('No match yet').waitFor(IDENTIFICATION_WAIT);
       await capture('no-match');
       await pressButton('Sneakers');
       await page.getByText('adidas').waitFor();
@@ -82,7 +83,7 @@ export const scenes: Scene[] = [
       await pressButton('Save and identify later');
       await page.context().setOffline(false);
       await pressButton(/^Unidentified piece/);
-      await page.getByText('Is it one of these?').waitFor();
+      await page.getByText('Style code on label').waitFor(IDENTIFICATION_WAIT);
       await capture('suggestions');
     },
   },

@@ -1,5 +1,11 @@
 import { captureRef } from 'react-native-view-shot';
-import type { Device, DocumentPicker, ImagePicker, ShareSheet } from '../../src/device';
+import type {
+  Device,
+  DocumentPicker,
+  ImagePicker,
+  ShareSheet,
+  ViewCapture,
+} from '../../src/device';
 import { createLocalMembershipService } from '../local-membership-service';
 import { createBrowserFileSystem } from './browser-file-system';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -37,6 +43,20 @@ const shareSheet: ShareSheet = {
   },
 };
 
+const viewCapture: ViewCapture = {
+  // html2canvas garbles a view under a scaled ancestor, so it is given a copy outside the app.
+  async capturePng(view, pixelSize) {
+    const copy = (view as unknown as HTMLElement).cloneNode(true) as HTMLElement;
+    Object.assign(copy.style, { position: 'fixed', top: '0', zIndex: '-1' });
+    document.body.append(copy);
+    try {
+      return await captureRef(copy, { ...pixelSize, result: 'data-uri' });
+    } finally {
+      copy.remove();
+    }
+  },
+};
+
 export async function createBrowserDevice(): Promise<Device> {
   return {
     secureStorage: {
@@ -48,9 +68,7 @@ export async function createBrowserDevice(): Promise<Device> {
     fileSystem: await createBrowserFileSystem(),
     documentPicker,
     shareSheet,
-    viewCapture: {
-      capturePng: (view, pixelSize) => captureRef(view, { ...pixelSize, result: 'data-uri' }),
-    },
+    viewCapture,
     imageCache: browserImageCache,
     clipboard: {
       getText: () => navigator.clipboard.readText(),

@@ -3,7 +3,7 @@ import type { Candidate } from '@worthrobe/contract';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
-import { Button, ButtonRow, Screen, useDiscardGuard } from '../components';
+import { Button, ButtonRow, Screen, SkeletonRows, useDiscardGuard } from '../components';
 import { IdentificationResult } from '../features/identification/IdentificationResult';
 import { IdentificationStatus } from '../features/identification/IdentificationStatus';
 import { PhotoIntroduction } from '../features/identification/PhotoIntroduction';
@@ -86,6 +86,7 @@ export function AddFromPhotoScreen(): ReactElement {
         offlineMessage="Save the piece now, and it is identified when you're back online."
         onCancelUpload={() => editor.removePhotos(unsentKeys)}
       />
+      {state.phase === 'analyzing' ? <SkeletonRows rowCount={2} /> : null}
       {result ? (
         <IdentificationResult
           result={result}

@@ -16,6 +16,10 @@ const REASON_LABELS: Record<CandidateReason, string> = {
   looks_similar: 'Looks similar',
 };
 
+export function getCandidatesHeading(candidates: readonly Candidate[]): string {
+  return candidates.length === 1 ? 'Is this it?' : 'Is it one of these?';
+}
+
 interface CandidateCardProps {
   candidate: Candidate;
   /** Set when the card is one option of a single choice; without it the card is a button. */

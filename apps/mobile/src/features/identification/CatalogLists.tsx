@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { CatalogProduct, Category } from '@worthrobe/contract';
+import { CATEGORY_LABELS } from '@worthrobe/valuation';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
@@ -136,7 +137,9 @@ export function ProductList({ filter, colors, onSelect }: ProductListProps): Rea
           isFlush
           leading={<PieceImage piece={product} size={52} />}
           title={product.name}
-          subtitle={[product.brand, product.styleCode].filter(Boolean).join(' · ')}
+          subtitle={[CATEGORY_LABELS[product.category], product.styleCode]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={() => onSelect(product)}
         />
       )}

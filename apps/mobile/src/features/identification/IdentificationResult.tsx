@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Badge, Button, Row, Section, Stack, Text, useAnnouncement } from '../../components';
 import type { PhotoEditor } from '../photos/use-photo-editor';
 import { AddLabelPhotoRow } from './AddLabelPhotoRow';
-import { CandidateCard } from './CandidateCard';
+import { CandidateCard, getCandidatesHeading } from './CandidateCard';
 import { CategoryGrid } from './CategoryGrid';
 import type { Recognized } from './piece-prefill';
 
@@ -65,7 +65,7 @@ export function IdentificationResult(props: IdentificationResultProps): ReactEle
       <>
         <ResultHeading
           title="No match yet"
-          message="Your photos are kept, whichever way you go on."
+          message="A label with a style code or a barcode works best."
         />
         <RecognizedDetails recognized={recognized} />
         <AddLabelPhotoRow editor={editor} />
@@ -85,7 +85,7 @@ export function IdentificationResult(props: IdentificationResultProps): ReactEle
   return (
     <>
       <ResultHeading
-        title={candidates.length === 1 ? 'Is this it?' : 'Is it one of these?'}
+        title={getCandidatesHeading(candidates)}
         message="You can change every detail on the next screen."
       />
       <Stack role="radiogroup" gap="sm">

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Piece } from '@worthrobe/contract';
 import type { ReactElement } from 'react';
 import { Button, ButtonRow, Section, Text } from '../../components';
-import { CandidateCard } from './CandidateCard';
+import { CandidateCard, getCandidatesHeading } from './CandidateCard';
 import { IdentificationStatus } from './IdentificationStatus';
 import { useIdentification } from './use-identification';
 import { useOpenPieceForm } from './use-open-piece-form';
@@ -16,7 +16,7 @@ function PendingPieceSuggestions({ piece }: { piece: Piece }): ReactElement {
   const hasCandidates = result !== undefined && result.candidates.length > 0;
 
   return (
-    <Section title={hasCandidates ? 'Is it one of these?' : 'Not identified yet'}>
+    <Section title={hasCandidates ? getCandidatesHeading(result.candidates) : 'Not identified yet'}>
       <IdentificationStatus
         state={state}
         offlineMessage="Suggestions appear here when you're back online."
