@@ -147,7 +147,9 @@ describe('syncing', () => {
       await pressButton(/^Discard:/);
       await pressButton(/^Discard for good:/);
 
-      await waitFor(() => expect(screen.queryByText("1 change wasn't saved")).toBeNull());
+      await waitFor(() =>
+        expect(screen.queryByText("1 change wasn't saved")).not.toBeOnTheScreen(),
+      );
     });
   });
 });

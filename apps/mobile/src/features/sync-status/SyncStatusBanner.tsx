@@ -46,9 +46,7 @@ export function SyncStatusBanner(): ReactElement {
           <Button label="Review" variant="outline" size="small" onPress={sheet.open} />
         </InlineAlert>
       )}
-      {rejectedCount > 0 || sheet.isOpen ? (
-        <RejectedChangesSheet sheet={sheet} entries={rejectedEntries} />
-      ) : null}
+      <RejectedChangesSheet sheet={sheet} entries={rejectedEntries} />
     </>
   );
 }
