@@ -214,7 +214,7 @@ CREATE TABLE "site_pages" (
 	"title" text NOT NULL,
 	"search_keys" text[] NOT NULL,
 	"listed_at" timestamp (3) with time zone NOT NULL,
-	"fetched_at" timestamp (3) with time zone
+	"next_fetch_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "sites" (
