@@ -1,4 +1,5 @@
 import { hasNickname } from './model-names';
+import { isBagSizeWord } from './sizes';
 import { areDisjoint, listMissingWords, subtract } from './word-sets';
 import type { ProductFeatures } from './product-features';
 
@@ -19,16 +20,25 @@ const findAudienceConflict: ConflictRule = (piece, listing) => {
     audiences.includes('kids') ? 'kids' : audiences[0];
   const pieceAudience = getAudience(piece);
   const listingAudience = getAudience(listing);
-  if (pieceAudience === listingAudience) return null;
-  if (pieceAudience === 'kids' && listingAudience === undefined) return 'Adult version';
-  const isConflict = listingAudience === 'kids' || pieceAudience !== undefined;
-  return isConflict ? (AUDIENCE_REASONS[listingAudience ?? ''] ?? null) : null;
+  // A sneaker that names no audience is the men's version.
+  const defaultAudience = piece.category === 'sneakers' ? 'men' : undefined;
+  const audiences = [pieceAudience ?? defaultAudience, listingAudience ?? defaultAudience];
+  if (
+    audiences[0] === audiences[1] ||
+    (audiences.includes(undefined) && !audiences.includes('kids'))
+  )
+    return null;
+  return AUDIENCE_REASONS[listingAudience ?? ''] ?? "The listing doesn't say who it is for";
 };
 
 const findNameConflict: ConflictRule = (piece, listing) => {
   const missingWords = listMissingWords(piece.nameWords, listing.words);
   const extraWords = listMissingWords(listing.nameWords, piece.words);
-  if (missingWords.length > 0 && extraWords.length > 0) return 'Another model or colorway';
+  if (missingWords.length > 0 && extraWords.length > 0) {
+    const isOtherBagSize =
+      piece.category === 'bag' && [...missingWords, ...extraWords].every(isBagSizeWord);
+    return isOtherBagSize ? 'Another size' : 'Another model or colorway';
+  }
   if (extraWords.length > 0) return 'May be another version';
   return missingWords.length > 0 ? "The listing doesn't say which version" : null;
 };

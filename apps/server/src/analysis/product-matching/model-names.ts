@@ -1,4 +1,5 @@
 import type { ProductFeatures } from './product-features';
+import { isBagSizeWord } from './sizes';
 import { BAG_SIZE_WORDS, SIZED_BAG_WORDS, SNEAKER_MODEL_WORDS } from './vocabulary';
 
 const CUT_WORDS = ['high', 'mid', 'low'];
@@ -22,12 +23,11 @@ export function listModelWords({ category, nameWords }: ProductFeatures): string
 }
 
 /** Other words follow a known sneaker model: "Dunk Low Panda". */
-export function hasNickname({ category, nameWords }: ProductFeatures): boolean {
-  const modelIndex = nameWords.findIndex(isSneakerModelWord);
+export function hasNickname({ category, nameWords, brandKeys }: ProductFeatures): boolean {
+  const words = nameWords.filter((word) => !brandKeys.includes(word));
+  const modelIndex = words.findIndex(isSneakerModelWord);
   return (
-    category === 'sneakers' &&
-    modelIndex >= 0 &&
-    !nameWords.slice(modelIndex).every(isSneakerModelWord)
+    category === 'sneakers' && modelIndex >= 0 && !words.slice(modelIndex).every(isSneakerModelWord)
   );
 }
 
@@ -48,7 +48,7 @@ function lacksSize({ category, nameWords, size }: ProductFeatures): boolean {
   return (
     category === 'bag' &&
     nameWords.some((word) => SIZED_BAG_WORDS.has(word)) &&
-    !nameWords.some((word) => BAG_SIZE_WORDS.has(word) || /^\d\d$/.test(word))
+    !nameWords.some(isBagSizeWord)
   );
 }
 

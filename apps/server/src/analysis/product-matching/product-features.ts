@@ -7,10 +7,10 @@ import { findColors } from './colors';
 import { type ExclusionKind, findExclusion } from './exclusions';
 import { parseField, parseTitle, type Term, type Zone } from './name-parsing';
 import type { ProductDescription } from './product-description';
-import { findSize, normalizeSize, removeSizes } from './sizes';
+import { findSize, isBagSizeWord, normalizeSize, removeSizes } from './sizes';
 import { findStyleCodes, normalizeStyleCode } from './style-codes';
 import { tokenizeText } from './tokens';
-import { BAG_SIZE_WORDS, VARIANT_WORDS } from './vocabulary';
+import { VARIANT_WORDS } from './vocabulary';
 
 /** A description reduced to what decides which product it is. All text is canonical. */
 export interface ProductFeatures {
@@ -84,8 +84,7 @@ function listCertainCodeKeys(
 /** A bag's size is part of its name, as in "Speedy 30". Measurements are not. */
 function listBagSizeWords(size: string): string[] {
   const tokens = tokenizeText(size.replace(/\s?cm\b/i, ''));
-  const [token = ''] = tokens;
-  return tokens.length === 1 && (BAG_SIZE_WORDS.has(token) || /^\d\d$/.test(token)) ? tokens : [];
+  return tokens.length === 1 && tokens.every(isBagSizeWord) ? tokens : [];
 }
 
 /** `defaultCategory` applies when the description neither states nor implies one. */

@@ -1,6 +1,7 @@
 import type { Category } from '@worthrobe/contract';
 import { normalizeSearchText } from '@worthrobe/valuation';
 import { createVocabularyFinder, tokenizeText } from './tokens';
+import { BAG_SIZE_WORDS } from './vocabulary';
 
 const MIN_EU_SHOE_SIZE = 30;
 
@@ -87,4 +88,9 @@ export function listNeighboringSizes(size: string, stepCount: number): string[] 
   return Array.from({ length: 2 * stepCount + 1 }, (_, index) =>
     size.replace(value, String(Number(value) + (index - stepCount) / 2)),
   );
+}
+
+/** A word such as "30" in "Speedy 30", or "MM" in "Neverfull MM". */
+export function isBagSizeWord(word: string): boolean {
+  return BAG_SIZE_WORDS.has(word) || /^\d\d$/.test(word);
 }

@@ -68,7 +68,8 @@ export const FILLER_PHRASES = `a, an, and, the, of, in, on, to, by, for, with, w
   papers, full set, complete, receipt, tags, tag, warranty, dial, case, strap, 18k, 18kt, barely,
   super clean, best offer, obo, nice, perfect, release, new arrival, new arrivals, coleccion,
   kollektion, modele, running, training, basketball, football, soccer, athletic, casual, lifestyle,
-  deportivas, wrist, 18ct, 14k, swiss, made, hardware`;
+  deportivas, wrist, 18ct, 14k, swiss,
+  made, hardware, dust bag, dustbag, laces, extra laces`;
 
 /** Words that start a shop's own text, after the product's name has ended. */
 export const SHOP_PHRASES = `sale, for sale, buy, shop, store, online, cheap, clearance, discount,

@@ -106,7 +106,8 @@ export const sitePages = pgTable(
     searchKeys: text().array().notNull(),
     /** The last time that a sitemap listed the page. */
     listedAt: timestampColumn().notNull(),
-    fetchedAt: timestampColumn(),
+    /** Null until the first fetch. */
+    nextFetchAt: timestampColumn(),
   },
   (table) => [index().using('gin', table.searchKeys), index().on(table.siteId)],
 );

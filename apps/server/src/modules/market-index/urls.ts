@@ -4,7 +4,7 @@ const TRACKING_PARAMETER_PATTERN = new RegExp(
   `^(?:utm_.*|_trk.*|mc_.*|pk_.*|pf_rd_.*|pd_rd_.*|ran(?:mid|eaid|siteid)|${[
     'gclid gclsrc gbraid wbraid gad_source gad_campaignid dclid srsltid _ga _gl',
     'fbclid igshid igsh msclkid ttclid twclid yclid epik si spm',
-    'ref ref_ referrer referer source src campaign cmp cmpid affid aff_id affiliate affiliate_id',
+    'ref_ referrer referer campaign cmp cmpid affid aff_id affiliate affiliate_id',
     'irclickid irgwc clickid cjevent awc sessionid jsessionid phpsessid',
     '_pos _sid _ss _psq _fid _v searchhash click_key click_sum',
   ]
@@ -30,6 +30,12 @@ const MARKETPLACES = [
   { host: /(?:^|\.)(etsy)\.com$/, itemId: /\/listing\/(\d+)/, variant: 'variation0' },
 ];
 
+/** Some shops put the item's own number in `ref` or `source`. */
+function isTrackingParameter(name: string, value: string): boolean {
+  const isReferrer = /^(?:ref|source|src)$/i.test(name) && !/\d{3}/.test(value);
+  return isReferrer || TRACKING_PARAMETER_PATTERN.test(name);
+}
+
 function findMarketplaceKey(url: URL): string | null {
   for (const { host, itemId, variant } of MARKETPLACES) {
     const siteName = host.exec(url.hostname)?.[1];
@@ -49,7 +55,7 @@ export function canonicalizeUrl(urlText: string): string {
   if (!URL.canParse(urlText)) return urlText;
   const url = new URL(urlText);
   const parameters = new URLSearchParams(
-    [...url.searchParams].filter(([name]) => !TRACKING_PARAMETER_PATTERN.test(name)),
+    [...url.searchParams].filter(([name, value]) => !isTrackingParameter(name, value)),
   );
   parameters.sort();
 

@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { pipeline, Readable } from 'node:stream';
@@ -71,9 +70,8 @@ async function* normalizeLineEndings(chunks: AsyncIterable<string>): AsyncGenera
 
 async function openRows(filePath: string): Promise<AsyncIterable<string[]>> {
   const sample = await readSample(filePath);
-  const wholeLines = sample.subarray(0, sample.lastIndexOf('\n') + 1 || sample.length);
   // A byte order mark overrides this default.
-  const options = { defaultEncoding: isUtf8(wholeLines) ? 'utf-8' : 'windows-1252' };
+  const options = { defaultEncoding: 'utf-8' };
   const delimiter = detectDelimiter(
     decodeBuffer(sample, options).replace(/\r\n?/g, '\n'),
     isColumn,
@@ -103,6 +101,9 @@ export async function* readListingRecords(filePath: string): AsyncGenerator<List
     if (headers === null) {
       if (rowNumber > MAX_HEADER_ROW_COUNT) break;
       headers = readHeaders(row);
+    } else if (row.at(-1)?.includes('\n') && row.length < headers.length) {
+      // The parser has put the rest of the file into one cell.
+      throw new Error(`Row ${rowNumber} has an unclosed quote.`);
     } else if (!isEmptyRow(row)) {
       yield toRecord(row, headers, rowNumber);
     }

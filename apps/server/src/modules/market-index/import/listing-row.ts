@@ -28,7 +28,7 @@ export type RowResult = { listing: ListingInput } | { error: string };
 class RowError extends Error {}
 
 const MAX_CELL_LENGTH = LIMITS.maxUrlLength;
-const cellSchema = createTextSchema(MAX_CELL_LENGTH).refine((text) => !text.includes('\ufffd'));
+const cellSchema = createTextSchema(MAX_CELL_LENGTH);
 
 function readPrice({
   price,
@@ -82,6 +82,9 @@ function readListing(
     throw new RowError(
       `${invalidColumn} has unreadable or more than ${MAX_CELL_LENGTH} characters`,
     );
+  }
+  if (Object.values(cells).some((text) => text.includes('\ufffd'))) {
+    throw new RowError('is not valid text; save the file as UTF-8');
   }
   if (cells.title === '') throw new RowError('title is empty');
   const type = priceTypeSchema.safeParse(cells.type.toLowerCase());

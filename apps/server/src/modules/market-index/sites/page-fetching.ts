@@ -1,4 +1,4 @@
-import type { ExtractedListing, PriceType } from '@worthrobe/contract';
+import type { ExtractedListing, LinkErrorCode, PriceType } from '@worthrobe/contract';
 import { toUtcCalendarDate } from '@worthrobe/valuation';
 import { eq } from 'drizzle-orm';
 import {
@@ -18,7 +18,7 @@ import { createCrawlPolicy, postponeRequests, reserveRequest } from './crawl-pol
 
 export type FetchedListing =
   | { status: 'extracted'; listing: ExtractedListing; finalUrl: string }
-  | { status: 'failed'; retryAfterSeconds: number | null };
+  | { status: 'failed'; errorCode: LinkErrorCode; retryAfterSeconds: number | null };
 
 export interface PageFetchDependencies extends Pick<Dependencies, 'database' | 'clock'> {
   fetchListing: (url: string) => Promise<FetchedListing>;
@@ -32,6 +32,8 @@ interface SitePage {
 const MAX_PAGE_COUNT_PER_PIECE = 8;
 /** Under a day, so that each daily refresh reads a page again. */
 const MAX_PAGE_AGE_MS = 20 * 60 * 60 * 1000;
+const RETRY_DELAY_MS = 10 * 60 * 1000;
+const TRANSIENT_ERROR_CODES: readonly LinkErrorCode[] = ['link_timeout', 'link_unreachable'];
 
 const PRICE_TYPES: Record<ExtractedListing['state'], PriceType> = {
   ask: 'ask',
@@ -69,10 +71,7 @@ async function listDuePages(
     )
     .slice(0, MAX_PAGE_COUNT_PER_PIECE)
     .map(({ page }) => page)
-    .filter(
-      ({ fetchedAt }) =>
-        fetchedAt === null || now.getTime() - fetchedAt.getTime() > MAX_PAGE_AGE_MS,
-    );
+    .filter(({ nextFetchAt }) => nextFetchAt === null || nextFetchAt <= now);
   if (pages.length === 0) return [];
 
   const siteRows = await executor.select().from(sites);
@@ -131,9 +130,12 @@ async function fetchPage(
   if (result.status === 'extracted' && createCrawlPolicy(site).isAllowed(result.finalUrl)) {
     await storeListing(dependencies, sitePage, result.listing);
   }
+  const isTransient =
+    result.status === 'failed' && TRANSIENT_ERROR_CODES.includes(result.errorCode);
+  const delayMs = isTransient ? RETRY_DELAY_MS : MAX_PAGE_AGE_MS;
   await database
     .update(sitePages)
-    .set({ fetchedAt: clock.now() })
+    .set({ nextFetchAt: new Date(clock.now().getTime() + delayMs) })
     .where(eq(sitePages.urlHash, page.urlHash));
   return null;
 }
