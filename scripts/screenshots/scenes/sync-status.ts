@@ -14,6 +14,7 @@ export const scenes: Scene[] = [
       await pressButton('Save');
       await page.getByText('Mark sold').waitFor();
       await pressButton('Back');
+      await page.getByText('Offline').evaluate((title) => title.scrollIntoView({ block: 'end' }));
       await capture('offline');
 
       const { pieces } = await account.call('listPieces', {

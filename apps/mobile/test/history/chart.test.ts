@@ -112,7 +112,7 @@ describe('chart axes', () => {
     ['2025-07-08', ['Jul', 'Sep', 'Nov', 'Jan']],
     ['2016-01-07', ['Jan ’16', 'May ’19', 'Sep ’22', 'Jan ’26']],
   ])('labels the dates from %s', (startDate, expected) => {
-    expect(computeDateLabels(startDate, '2026-01-07')).toEqual(expected);
+    expect(computeDateLabels(startDate, '2026-01-07', 4)).toEqual(expected);
   });
 });
 

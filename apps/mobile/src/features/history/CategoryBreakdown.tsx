@@ -14,7 +14,7 @@ export function CategoryBreakdown({ closetId }: { closetId: string }): ReactElem
 
   const caption = (
     <Text variant="footnote" color="textSecondary">
-      Now, against paid
+      Current estimates
     </Text>
   );
   return (

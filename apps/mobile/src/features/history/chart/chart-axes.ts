@@ -8,7 +8,6 @@ import {
 import type { ValueDomain } from './chart-geometry';
 
 const MAX_VALUE_INTERVAL_COUNT = 3;
-const MAX_DATE_LABEL_COUNT = 4;
 const COMPACT_UNITS = [
   { cents: 1e11, suffix: 'B' },
   { cents: 1e8, suffix: 'M' },
@@ -51,12 +50,16 @@ function formatTickDate(date: string, spanDayCount: number): string {
 }
 
 /** Evenly spaced dates from the first to the last. */
-export function computeDateLabels(startDate: string, endDate: string): string[] {
+export function computeDateLabels(
+  startDate: string,
+  endDate: string,
+  maxLabelCount: number,
+): string[] {
   const spanDayCount = countDaysBetween(startDate, endDate);
   if (spanDayCount === 0) return [formatMonthAndDay(startDate)];
 
   // In a short span, labels between the ends would not fall on whole days.
-  const intervalCount = spanDayCount < 12 ? 1 : MAX_DATE_LABEL_COUNT - 1;
+  const intervalCount = spanDayCount < 12 ? 1 : maxLabelCount - 1;
   return Array.from({ length: intervalCount + 1 }, (_, index) => {
     const dayCount = Math.round((spanDayCount * index) / intervalCount);
     return formatTickDate(addDays(startDate, dayCount), spanDayCount);

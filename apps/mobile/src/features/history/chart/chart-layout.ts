@@ -12,6 +12,8 @@ import { summarizeChart } from './chart-summary';
 export const PLOT_INSET = 5;
 /** The top value label sits above its grid line. */
 const TOP_LABEL_HEIGHT = 18;
+/** Four of the longest date labels, with room between them. */
+const FOUR_DATE_LABELS_LENGTH = 36;
 
 export interface ChartLayout {
   plotArea: PlotArea;
@@ -37,12 +39,14 @@ export function computeChartLayout(points: readonly ChartPoint[], size: ChartSiz
     top: TOP_LABEL_HEIGHT,
     bottom: size.height - PLOT_INSET,
   };
+  const plotLength = (plotArea.right - plotArea.left) / size.labelCharacterWidth;
+  const dateLabelCount = plotLength >= FOUR_DATE_LABELS_LENGTH ? 4 : 3;
   const geometry = computeChartGeometry(points, valueAxis, plotArea);
   return {
     plotArea,
     geometry,
     valueTicks: valueAxis.ticks.map(({ cents, label }) => ({ y: geometry.getY(cents), label })),
-    dateLabels: computeDateLabels(points[0]?.date ?? '', points.at(-1)?.date ?? ''),
+    dateLabels: computeDateLabels(points[0]?.date ?? '', points.at(-1)?.date ?? '', dateLabelCount),
     summary: summarizeChart(points),
   };
 }
