@@ -24,6 +24,7 @@ describe('exact matches', () => {
   it.each([
     [CODED_SNEAKER, 'Nike AJ1 Lost & Found dz5485 612', 'Same style code'],
     [CODED_SNEAKER, 'Jordan 1 DZ5485-612 with box and extra laces', 'Same style code'],
+    [CODED_SNEAKER, 'Jordan 1 DZ5485-612 size 10 2 pairs of laces', 'Same style code'],
     [CODED_SNEAKER, 'Jordan 1 DZ5485-612 no box, not a replica', 'Same style code'],
     [
       NAMED_SNEAKER,
@@ -36,6 +37,15 @@ describe('exact matches', () => {
     [RING, 'Cartier 18k yellow gold LOVE ring size 52', 'Same brand, model and colorway'],
   ])('accepts %#: %j and %s', (piece, title, reason) => {
     expect(matchListing(piece, { title })).toMatchObject({ match: 'exact', reason });
+  });
+
+  it.each([
+    [{ title: 'Nike Dunk Low Panda' }, 'Nike Dunk Low Panda - White/Black | Sole Corner'],
+    [{ title: 'My first pair', model: 'Dunk Low', colorway: 'Panda' }, 'Nike Dunk Low Panda'],
+    [{ title: 'Jordan 4 Bred' }, 'Air Jordan 4 Bred with extra laces'],
+    [{ title: 'Louis Vuitton Neverfull MM Monogram' }, 'LV Monogram Neverfull MM tote'],
+  ])('matches the name of %j in %s', (piece, title) => {
+    expect(matchListing(piece, { title }).match).toBe('exact');
   });
 
   it('matches a UPC with the EAN of the same number', () => {

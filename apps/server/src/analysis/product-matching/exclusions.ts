@@ -36,6 +36,7 @@ const INCLUDED_ITEMS_PATTERN = new RegExp(
   joinAlternatives(
     String.raw`(?:\b(?:(?<!compatible )with|without|no|missing|incl|includes?|including|plus|in|on|extra|comes|mit|avec|con)\b|\bw/o?)(?:[^|()]{0,25}?\b(?:${PACKAGING}|${ACCESSORY})\b)+(?: only\b)?`,
     String.raw`\bbox(?:\W+|\W+and\W+)pap+ers\b(?! only)`,
+    String.raw`\b(?:pairs?|sets?) of (?:shoe ?)?laces\b(?! (?:for|only))`,
     String.raw`[+&] ?(?:\w+ ){0,2}(?:${PACKAGING}|${ACCESSORY})\b(?! only)`,
     String.raw`\b(?:${PACKAGING}|${ACCESSORY}) included\b`,
     String.raw`\b(?:not|no|never) (?:a )?(?:replica|fake|reps)\b`,

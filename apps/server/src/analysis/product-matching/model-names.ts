@@ -1,6 +1,6 @@
 import type { ProductFeatures } from './product-features';
 import { isBagSizeWord } from './sizes';
-import { BAG_SIZE_WORDS, SIZED_BAG_WORDS, SNEAKER_MODEL_WORDS } from './vocabulary';
+import { BAG_SIZE_WORDS, PATTERN_WORDS, SIZED_BAG_WORDS, SNEAKER_MODEL_WORDS } from './vocabulary';
 
 const CUT_WORDS = ['high', 'mid', 'low'];
 const MAX_MODEL_WORD_COUNT = 2;
@@ -34,7 +34,14 @@ export function hasNickname({ category, nameWords, brandKeys }: ProductFeatures)
 function hasColorway(piece: ProductFeatures): boolean {
   const hasMetal =
     piece.category === 'jewelry' && piece.materials.some((material) => material !== 'diamond');
-  return piece.hasColorwayField || piece.colors.length > 0 || hasMetal || hasNickname(piece);
+  const hasPattern = piece.nameWords.some((word) => PATTERN_WORDS.has(word));
+  return (
+    piece.hasColorwayField ||
+    piece.colors.length > 0 ||
+    hasMetal ||
+    hasPattern ||
+    hasNickname(piece)
+  );
 }
 
 function lacksCut({ category, nameWords }: ProductFeatures): boolean {

@@ -110,9 +110,17 @@ export function parseField(text: string): Term[] {
   return terms.map((term) => ({ ...term, zone: isColorList(text, terms) ? 'color_list' : 'head' }));
 }
 
-function getSegmentZone(segment: string, terms: readonly VocabularyTerm[]): Zone {
+function getSegmentZone(
+  segment: string,
+  terms: readonly VocabularyTerm[],
+  followsLastBar: boolean,
+): Zone {
   if (isColorList(segment, terms)) return 'color_list';
-  return /\.(?:com|net|co)\b/i.test(segment) ? 'shop' : 'name';
+  // A page's title ends in "| Name of the Shop".
+  const isShopName =
+    followsLastBar &&
+    terms.every(({ kind, value }) => ['word', 'filler'].includes(kind) && !/\d/.test(value));
+  return isShopName || /\.(?:com|net|co)\b/i.test(segment) ? 'shop' : 'name';
 }
 
 /** The head ends at a separator, or at a category word if `endsAtCategoryWord`. */
@@ -123,7 +131,8 @@ export function parseTitle(title: string, endsAtCategoryWord: boolean): Term[] {
 
   for (const segment of title.split(SEGMENT_SEPARATOR_PATTERN)) {
     const segmentTerms = listTerms(segment);
-    if (hasNameWord && zone !== 'shop') zone = getSegmentZone(segment, segmentTerms);
+    if (hasNameWord && zone !== 'shop')
+      zone = getSegmentZone(segment, segmentTerms, title.endsWith(`|${segment}`));
     for (const term of segmentTerms) {
       const endsHead = term.kind === 'category' && endsAtCategoryWord && zone === 'head';
       if (hasNameWord && endsHead) zone = 'name';

@@ -11,6 +11,7 @@ import { findSize, isBagSizeWord, normalizeSize, removeSizes } from './sizes';
 import { findStyleCodes, normalizeStyleCode } from './style-codes';
 import { tokenizeText } from './tokens';
 import { VARIANT_WORDS } from './vocabulary';
+import { areDisjoint } from './word-sets';
 
 /** A description reduced to what decides which product it is. All text is canonical. */
 export interface ProductFeatures {
@@ -109,11 +110,17 @@ export function extractFeatures(
   // An unknown brand's words are not the name; a known sub-brand such as Jordan is.
   const unknownBrandWords = findBrand(brand ?? '') === null ? listValues(brandTerms, 'word') : [];
   const modelText = findCodeMentions(description.model ?? '', brand, category).remainingText;
+  const modelTerms = parseField(modelText);
+  const titleTerms = parseTitle(removeSizes(mentions.remainingText, sizeCategory), !hasNounInName);
+  // Beside a model and a colorway, a title that does not name the model is the owner's nickname.
+  const isNickname =
+    Boolean(description.colorway) &&
+    areDisjoint(listValues(modelTerms, 'word'), listValues(titleTerms, 'word'));
   const terms = [
     ...brandTerms,
-    ...parseField(modelText),
+    ...modelTerms,
     ...parseField(description.colorway ?? ''),
-    ...parseTitle(removeSizes(mentions.remainingText, sizeCategory), !hasNounInName),
+    ...(isNickname ? titleTerms.filter(({ kind }) => kind !== 'word') : titleTerms),
   ].filter((term) => !unknownBrandWords.includes(term.value));
 
   const wordKinds: Term['kind'][] = hasNounInName ? ['word', 'category'] : ['word'];

@@ -109,6 +109,7 @@ export const SYNONYM_PHRASES: Record<string, string> = {
   jordan: 'jordans',
   yeezy: 'yzy, yeezys',
   'force+1': 'af1, force one',
+  boxlogo: 'box logo, bogo',
   woc: 'wallet on chain',
   beltbag: 'belt bag, bum bag, bumbag',
   fg: 'firm ground',
@@ -147,4 +148,9 @@ export const SIZED_BAG_WORDS: ReadonlySet<string> = new Set(
 
 export const BAG_SIZE_WORDS: ReadonlySet<string> = new Set(
   'nano micro mini small medium large jumbo maxi bb tpm pm mm gm'.split(' '),
+);
+
+/** Printed patterns, which take the place of a color. */
+export const PATTERN_WORDS: ReadonlySet<string> = new Set(
+  'monogram damier oblique zucca visetos goyardine'.split(' '),
 );
