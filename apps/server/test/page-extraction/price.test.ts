@@ -36,6 +36,12 @@ describe('the visible price', () => {
     '<p>Get $20 off your first order</p>',
     '<p>Estimate $600 - $1,600</p>',
     '<p>Retail price: $5,900</p>',
+    '<p>Estimate</p><p class="price">8,000 - 12,000 USD</p>',
+    '<p class="price">$12k</p>',
+    '<p class="price">$1.2 million</p>',
+    '<p class="price">$1,2345</p>',
+    '<p class="price">12万8000円</p>',
+    '<script id="__NEXT_DATA__">{"slug":"diver","name":"Diver","price":18000,"currency":"USD"}</script>',
     '<p class="price">$0.00</p>',
     '<p class="price" style="display: none">$45</p>',
     '<div class="related-products"><p class="price">$45</p></div>',
@@ -62,6 +68,17 @@ describe('the visible price', () => {
     ['https://shop.example.de/products/diver', '$45', 'USD'],
   ])('on %s reads %s as %s', (url, text, currency) => {
     expect(extractProduct({ url, body: renderPrice(text) }).currency).toBe(currency);
+  });
+});
+
+describe('an amount that is not in a price element', () => {
+  it('is no price inside the title', () => {
+    expect(extractProduct({ heading: 'Diver, new for $9,000, full set' }).priceCents).toBeNull();
+  });
+
+  it('is confirmed as the last bid of an auction that sold', () => {
+    const body = '<p>This lot has sold</p><p>$300</p><p>14 bids</p>';
+    expect(extractProduct({ body })).toMatchObject({ state: 'sold', priceConfirmed: true });
   });
 });
 
@@ -150,6 +167,11 @@ describe('the price in markup', () => {
     [
       'the markup has the price before a discount',
       { head: renderOffer(240), body: renderPrice('<s>$240</s> $180') },
+    ],
+    ['it starts a range with one symbol', { body: renderPrice('$180 - 260') }],
+    [
+      'a sold listing invited offers',
+      { body: `<p>This item has sold</p>${renderPrice('$180')}<p>or Best Offer</p>` },
     ],
     ['it starts a range', { body: renderPrice('$180 – $260') }],
     ['it is a "from" price', { head: renderOffer(180), body: renderPrice('From $180') }],

@@ -167,6 +167,12 @@ describe('a page that is no product', () => {
     expect(extractPage(fixture)).toEqual({ status: 'failed', errorCode });
   });
 
+  it('is not assumed of an auction lot that has only an estimate', () => {
+    expect(extractPage({ url, body: '<p>Estimate</p><p>8,000 - 12,000 USD</p>' }).status).toBe(
+      'extracted',
+    );
+  });
+
   it('is not assumed of a product named "Lost and Not Found"', () => {
     expect(extractPage({ heading: 'Lost and Not Found hoodie', body: PRICE }).status).toBe(
       'extracted',

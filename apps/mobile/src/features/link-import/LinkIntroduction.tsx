@@ -11,17 +11,17 @@ export function LinkIntroduction(): ReactElement {
         <ListRow
           icon={Copy}
           title="Copy the product's link"
-          subtitle="From a shop, a marketplace or an auction house"
+          subtitle="From a shop, marketplace or auction"
         />
         <ListRow
           icon={ScanText}
           title="We fill in the details"
-          subtitle="Name, brand, photo and style code, for you to check"
+          subtitle="Name, brand, photo and style code"
         />
         <ListRow
           icon={Tag}
           title="The page becomes a source"
-          subtitle="Its price is the first evidence of the piece's value"
+          subtitle="Its price is your first evidence"
         />
       </DividedCard>
     </Section>

@@ -37,6 +37,8 @@ const BIDDING_PATTERN = compileLinePattern(
   '(?:place|submit) (?:a |your )?bid, bid now, \\d+ (?:bids?|gebote?)\\b, bieten$, enchérir, 入札する',
 );
 const BEST_OFFER_PATTERN = /(?:best )?offer accepted|preisvorschlag (?:angenommen|akzeptiert)/;
+/** A sold listing that invited offers keeps showing its ask, whatever the buyer paid. */
+const OPEN_TO_OFFERS_PATTERN = /\bor best offer|oder preisvorschlag|ou offre directe/;
 const DATE_LABEL_PATTERN = compileLinePattern('ended, bidding ended, closed, sale date, 終了日時');
 
 const WINDOW_BEFORE_LENGTH = 700;
@@ -94,10 +96,11 @@ export function detectListingState(
   if (isSold && price !== undefined && !hasLine(UNSOLD_PATTERN)) {
     const saleDate =
       findDate(lines, today) ?? findSaleDate(getMarkupValue(markup, 'saleDate') ?? '', today);
-    return { state: 'sold', saleDate, isPriceProvisional: hasLine(BEST_OFFER_PATTERN) };
+    const isPriceProvisional = hasLine(BEST_OFFER_PATTERN) || hasLine(OPEN_TO_OFFERS_PATTERN);
+    return { state: 'sold', saleDate, isPriceProvisional };
   }
   // A dealer's "Sold" badge stands beside the last ask, which need not be what the buyer paid.
   const state = isSold || hasSoldBadge || hasLine(ENDED_PATTERN) ? 'ended' : 'ask';
-  const isPriceProvisional = hasLine(BIDDING_PATTERN) || hasLine(BEST_OFFER_PATTERN);
-  return { state, saleDate: null, isPriceProvisional };
+  const isBid = price?.role === 'bid' || hasLine(BIDDING_PATTERN);
+  return { state, saleDate: null, isPriceProvisional: isBid || hasLine(BEST_OFFER_PATTERN) };
 }

@@ -26,7 +26,7 @@ const BUY_BUTTON_PATTERN =
   /^(?:add to (?:shopping )?(?:cart|bag|basket)|buy (?:it )?now|place bid|in den warenkorb|ajouter au panier|aggiungi al carrello|añadir a)/i;
 
 const ITEM_NUMBER_PATTERN =
-  /^\W*(?:sku|(?:item|product|article|stock|lot) (?:code|number|no|id)|artikelnummer|商品(?:編號|番号|コード))/i;
+  /^\W*(?:sku|estimate\b|lot \d|(?:item|product|article|stock|lot) (?:code|number|no|id)|artikelnummer|商品(?:編號|番号|コード))/i;
 
 function findInterstitialError({ page, heading }: PageContext): PageErrorCode | undefined {
   const titles = `${page.documentTitle}\n${heading ? getElementText(page, heading) : ''}`;

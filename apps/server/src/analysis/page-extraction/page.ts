@@ -3,6 +3,9 @@ export const BLOCK_BREAK = '\n';
 /** Separates adjacent inline text nodes in `Page.text`: U+2063, the invisible separator. */
 export const INLINE_BREAK = '\u2063';
 
+/** Deeper than real layouts, and a bound on the work for a page of unclosed tags. */
+const MAX_ANCESTOR_COUNT = 128;
+
 export interface PageElement {
   tag: string;
   attributes: Record<string, string | undefined>;
@@ -106,7 +109,7 @@ export function listVisibleLines(
 }
 
 /** The element itself, then its ancestors, the nearest first. */
-export function listAncestors(element: PageElement, maxCount = Infinity): PageElement[] {
+export function listAncestors(element: PageElement, maxCount = MAX_ANCESTOR_COUNT): PageElement[] {
   const ancestors: PageElement[] = [];
   let current: PageElement | null = element;
   while (current && ancestors.length < maxCount) {

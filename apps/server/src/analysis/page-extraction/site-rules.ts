@@ -13,6 +13,8 @@ export interface SiteRule {
   isPeerToPeer?: boolean;
   /** On a peer-to-peer site, the markup's availability that only a purchase causes. */
   soldAvailability?: RegExp;
+  /** The site's embedded data gives prices in dollars, not cents. */
+  hasMajorUnitData?: boolean;
 }
 
 /** By registrable domain without its suffix, so that one rule covers every country's site. */
@@ -55,7 +57,7 @@ const SITE_RULES: Record<string, SiteRule> = {
     isPeerToPeer: true,
     soldAvailability: /SoldOut/,
   },
-  grailed: { listingPath: /^\/listings\/\d+/, isPeerToPeer: true },
+  grailed: { listingPath: /^\/listings\/\d+/, isPeerToPeer: true, hasMajorUnitData: true },
   poshmark: { listingPath: /^\/listing\//, isPeerToPeer: true },
   depop: { listingPath: /\/products\//, isPeerToPeer: true },
   vestiairecollective: { listingPath: /-\d+\.shtml/, isPeerToPeer: true },

@@ -1,5 +1,6 @@
 import { formatPlainAmount } from '@worthrobe/valuation';
 import type { Page } from '../page';
+import { findSiteRule } from '../site-rules';
 import {
   isJsonObject,
   parseJson,
@@ -56,11 +57,14 @@ function readChristiesLot(page: Page): MarkupProduct | undefined {
   };
 }
 
-function readStateRecord(record: JsonObject): MarkupProduct {
+function readStateRecord(record: JsonObject, page: Page): MarkupProduct {
   const soldPrice = record.sold === true ? (record.soldPrice ?? record.sold_price) : undefined;
   const price = soldPrice ?? record.price;
   const money = isJsonObject(price) ? price : { amount: price };
-  const amount = toText(money.amount);
+  // Shops store whole numbers in minor units as often as in major units.
+  const isUnitKnown =
+    findSiteRule(page.url)?.hasMajorUnitData ?? !/^\d+$/.test(toText(money.amount) ?? '');
+  const amount = isUnitKnown ? toText(money.amount) : undefined;
   const currency = toText(
     money.currencyCode ?? money.currency_code ?? money.currency ?? record.currency,
   );
@@ -89,7 +93,7 @@ function readNextDataProduct(page: Page): MarkupProduct | undefined {
     if (isListing && (isInUrl(node.id) || isInUrl(node.slug))) record ??= node;
     return record === undefined;
   });
-  return record && readStateRecord(record);
+  return record && readStateRecord(record, page);
 }
 
 /** Data that a page embeds for its own scripts. */

@@ -20,6 +20,7 @@ const WEIGHTS = {
   aboveNeighbor: -1.5,
   noCurrencyMarker: -2,
   inProse: -2.5,
+  inTitle: -3,
   variantOption: -3,
   repeatedLayout: -4,
   peripheral: -5,
@@ -94,6 +95,12 @@ function isAboveNeighbor(candidate: PriceCandidate, candidates: PriceCandidate[]
   );
 }
 
+/** Sellers write retail prices into titles. */
+function isPartOfTitle({ heading }: PageContext, { start, element }: PriceMention): boolean {
+  const isInHeading = heading !== undefined && start >= heading.start && start < heading.end;
+  return isInHeading && !isNamedPrice(element, 1);
+}
+
 function isVariantOption(element: PageElement): boolean {
   return (
     element.tag === 'label' || /\b(?:swatch\w*|radio|checkbox)\b/.test(getElementNames(element))
@@ -144,6 +151,7 @@ function scoreMentions(
       ROLE_WEIGHTS[role],
       repeatedLayoutKeys.has(getLayoutKey(mention)) ? WEIGHTS.repeatedLayout : 0,
       isPeripheral ? WEIGHTS.peripheral : 0,
+      isPartOfTitle(context, mention) ? WEIGHTS.inTitle : 0,
       ...listWeights(mention, ancestors),
     ].reduce((sum, weight) => sum + weight, baseScore);
     return { ...mention, role, isInMarkup, isPeripheral, score };

@@ -87,6 +87,9 @@ const FOLLOWING_PATTERNS: [PriceRole, RegExp][] = [
 ];
 
 const RANGE_GAP_PATTERN = /^\s*(?:[-–—~〜]|to|bis|à)\s*$/;
+/** A range can carry one currency marker for both bounds: "180 – 260 €", "$180 - 260". */
+const UNMARKED_LOWER_BOUND_PATTERN = /(?:^|:|estimate) *\d[\d., ']*(?:[-–—~〜]|to|bis) *$/;
+const UNMARKED_UPPER_BOUND_PATTERN = /^ *[-–—~〜] *\d[\d.,']*(?![\d.,']* ?%)/;
 const STRUCK_TAGS = new Set(['del', 's', 'strike']);
 const FORMER_NAME_PATTERN =
   /\b(?:strike\w*|line through|crossed|slashed|barred|(?:old|was|before|previous|original|list|retail|initial|full) price|price ?(?:old|was|before|previous|original|compare)|oldprice|compare at|rrp|msrp)\b/;
@@ -150,11 +153,13 @@ export function findPriceRole(
 
   const markupRole = findMarkupRole(ancestors, mention, isInMarkup);
   if (markupRole === 'former') return markupRole;
-  if (previous && previous.cents < mention.cents && RANGE_GAP_PATTERN.test(label)) return 'other';
+  const isUpperBound = previous && previous.cents < mention.cents && RANGE_GAP_PATTERN.test(label);
+  if (isUpperBound || UNMARKED_LOWER_BOUND_PATTERN.test(label)) return 'other';
 
   const labelRole = LABEL_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
   if (labelRole !== undefined && labelRole !== 'labeled') return labelRole;
-  if (next && next.cents > mention.cents && RANGE_GAP_PATTERN.test(following)) return 'range';
+  const isLowerBound = next && next.cents > mention.cents && RANGE_GAP_PATTERN.test(following);
+  if (isLowerBound || UNMARKED_UPPER_BOUND_PATTERN.test(following)) return 'range';
   const followingRole = FOLLOWING_PATTERNS.find(([, pattern]) => pattern.test(following))?.[0];
   return markupRole ?? followingRole ?? labelRole ?? 'plain';
 }

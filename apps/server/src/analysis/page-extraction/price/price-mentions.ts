@@ -57,12 +57,23 @@ function findDetachedCents(page: Page, offset: number): RegExpExecArray | null {
   return isCentsElement || match[1] === INLINE_BREAK ? match : null;
 }
 
+/** "$12k", "$1.2 million", "12万8000円" and "$1,2345" are not the amounts that their parts spell. */
+function isPartOfLargerNumber(text: string, start: number, end: number): boolean {
+  return (
+    /^(?:[.,]\d|[kKM](?![a-zA-Zč])| ?(?:million|mio\b|lakh|万|萬|만))/.test(
+      text.slice(end, end + 9),
+    ) || /\d[.,万萬만]$/.test(text.slice(Math.max(0, start - 2), start))
+  );
+}
+
 function readMention(
   page: Page,
   match: RegExpExecArray,
   pageCurrencies: readonly string[],
 ): PriceMention | undefined {
   const numberEnd = match.index + match[0].length;
+  if (isPartOfLargerNumber(page.text, match.index, numberEnd)) return undefined;
+
   const detachedCents = match[1] === undefined ? findDetachedCents(page, numberEnd) : null;
   const end = numberEnd + (detachedCents?.[0].length ?? 0);
   const prefix = findPrefixMarker(page.text, match.index, pageCurrencies);

@@ -19,7 +19,7 @@ const MIN_SCORE_AGAINST_MARKUP = 5.5;
 const MIN_SCORE_TO_CONFIRM_ALONE = 5.5;
 const MIN_MARGIN_TO_CONFIRM = 1.25;
 
-const CONFIRMABLE_ROLES: readonly PriceRole[] = ['plain', 'labeled', 'sale_result'];
+const CONFIRMABLE_ROLES: readonly PriceRole[] = ['plain', 'labeled', 'sale_result', 'bid'];
 
 function parseOffer({ amount, currency }: MarkupOffer, pageCurrency: string | undefined): Money[] {
   const defaultCurrency = normalizeCurrency(currency) ?? pageCurrency;
