@@ -10,13 +10,17 @@ const buildNumberedPiece = (serial: number) =>
   });
 
 it.each<SortOrder>(['recent', 'value', 'gain', 'name'])(
-  'gives the order of a full sort by %s after additions and removals',
+  'gives the order of a full sort by %s after an edit, a deletion and additions',
   (sortOrder) => {
     const pieces = Array.from({ length: 150 }, (_, serial) => buildNumberedPiece(serial));
     const sortIncrementally = createPieceSorter(sortOrder);
     sortIncrementally(pieces.slice(0, 130));
 
-    const nextPieces = pieces.slice(10);
+    const nextPieces = [
+      buildNumberedPiece(500),
+      ...pieces.slice(1, 126),
+      ...pieces.slice(127, 134),
+    ];
     expect(sortIncrementally(nextPieces)).toEqual(sortPieces(nextPieces, sortOrder));
   },
 );

@@ -1,8 +1,8 @@
 import type { Piece } from '@worthrobe/contract';
 import { sortPieces, type SortOrder } from './piece-list';
 
-/** With more changed pieces than this, a full sort is faster than inserting each one. */
-const MAX_INSERTION_COUNT = 100;
+/** With more changed pieces than this, a full sort is faster than moving each one. */
+const MAX_CHANGE_COUNT = 20;
 
 export type PieceSorter = (pieces: readonly Piece[]) => Piece[];
 
@@ -17,18 +17,26 @@ function findInsertionIndex(sorted: readonly Piece[], piece: Piece, sortOrder: S
   return low;
 }
 
-/** Gives the result of `sortPieces`, and reuses the previous order for the unchanged pieces. */
+/**
+ * Gives the result of `sortPieces`. An edit or addition leaves the other pieces at their indexes
+ * in the input, so their previous order is reused.
+ */
 export function createPieceSorter(sortOrder: SortOrder): PieceSorter {
+  let previousPieces: readonly Piece[] = [];
   let sorted: Piece[] = [];
   return (pieces) => {
-    const changedPieces = new Set(pieces);
-    sorted = sorted.filter((piece) => changedPieces.delete(piece));
-    if (changedPieces.size > MAX_INSERTION_COUNT) {
+    const addedPieces = pieces.filter((piece, index) => piece !== previousPieces[index]);
+    const removedPieces = previousPieces.filter((piece, index) => piece !== pieces[index]);
+    previousPieces = pieces;
+
+    if (addedPieces.length + removedPieces.length > MAX_CHANGE_COUNT) {
       sorted = sortPieces(pieces, sortOrder);
-    } else {
-      changedPieces.forEach((piece) => {
-        sorted.splice(findInsertionIndex(sorted, piece, sortOrder), 0, piece);
-      });
+      return sorted;
+    }
+    sorted = sorted.slice();
+    for (const piece of removedPieces) sorted.splice(sorted.indexOf(piece), 1);
+    for (const piece of addedPieces) {
+      sorted.splice(findInsertionIndex(sorted, piece, sortOrder), 0, piece);
     }
     return sorted;
   };
