@@ -13,13 +13,26 @@ function formatLocalDate(date: Date): string {
   return utcDate.toISOString().slice(0, 10);
 }
 
-function getSharedOptions({ value, minimumDate, maximumDate, onChange }: DatePickerProps) {
+interface SharedOptions {
+  mode: 'date';
+  value: Date;
+  minimumDate: Date | undefined;
+  maximumDate: Date | undefined;
+  onValueChange: (event: unknown, date: Date) => void;
+}
+
+function getSharedOptions({
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: DatePickerProps): SharedOptions {
   return {
-    mode: 'date' as const,
+    mode: 'date',
     value: parseLocalDate(value),
     minimumDate: minimumDate === undefined ? undefined : parseLocalDate(minimumDate),
     maximumDate: maximumDate === undefined ? undefined : parseLocalDate(maximumDate),
-    onValueChange: (_event: unknown, date: Date) => onChange(formatLocalDate(date)),
+    onValueChange: (_event, date) => onChange(formatLocalDate(date)),
   };
 }
 
