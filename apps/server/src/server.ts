@@ -1,12 +1,17 @@
 import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
-import { serve, type ServerType } from '@hono/node-server';
+import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
 import { migrateDatabase } from './infrastructure/database';
 import { closeDependencies, type Dependencies } from './infrastructure/dependencies';
 import { startJobWorker } from './infrastructure/job-worker';
 import { jobHandlers, serverModules } from './module-registry';
+
+/** Longer than a proxy's usual 60 s, so that no peer reuses a connection as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+const IDLE_SWEEP_INTERVAL_MS = 100;
 
 export interface RunningServer {
   /** Null when the process only runs jobs. */
@@ -24,9 +29,13 @@ export async function prepareDatabase(dependencies: Dependencies): Promise<void>
   await initializeModules(dependencies);
 }
 
-async function startHttpServer(dependencies: Dependencies): Promise<ServerType> {
-  const { HOST: hostname, PORT: port } = dependencies.config;
-  const httpServer = serve({ fetch: createApp(dependencies).fetch, hostname, port });
+async function startHttpServer(dependencies: Dependencies): Promise<Server> {
+  const { HOST, PORT } = dependencies.config;
+  const listener = getRequestListener(createApp(dependencies).fetch, {
+    overrideGlobalObjects: false,
+  });
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  httpServer.listen(PORT, HOST);
   await once(httpServer, 'listening');
   return httpServer;
 }
@@ -42,15 +51,22 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
   return {
     port,
     async stop() {
+      // `close` waits for every connection, and closes only those that are idle when it is called.
+      const idleSweep = setInterval(
+        () => httpServer?.closeIdleConnections(),
+        IDLE_SWEEP_INTERVAL_MS,
+      );
       await Promise.all([
         httpServer && promisify(httpServer.close.bind(httpServer))(),
         jobWorker?.stop(),
       ]);
+      clearInterval(idleSweep);
       await closeDependencies(dependencies);
     },
   };
 }
 
+/** The listeners stay, because under npm one Ctrl+C arrives twice. */
 export function waitForShutdownSignal(): Promise<unknown> {
-  return Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }

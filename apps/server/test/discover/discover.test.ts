@@ -35,10 +35,10 @@ async function listFeed(
   return cursor === null ? pieces : [...pieces, ...(await listFeed({ ...query, cursor }, account))];
 }
 
-async function importPieces(pieceCount: number): Promise<void> {
-  const input = { ...closetParams, name: 'Imported', category: 'bag', condition: 'new' } as const;
+async function importPieces(pieceCount: number, { closetId, user } = owner): Promise<void> {
+  const input = { closetId, name: 'Imported', category: 'bag', condition: 'new' } as const;
   const inputs = Array.from({ length: pieceCount }, () => input);
-  await runUserWrite(server.dependencies, owner.user.id, (write) => createPieces(write, inputs));
+  await runUserWrite(server.dependencies, user.id, (write) => createPieces(write, inputs));
 }
 
 function savePiece(piece: Piece): Promise<Piece> {
@@ -67,6 +67,14 @@ describe('the feed', () => {
       ...Array(MAX_FEED_PIECES_PER_CLOSET_PER_DAY).fill('Imported'),
       'Earlier',
     ]);
+  });
+
+  it('keeps the daily limit across pages', async () => {
+    for (let closetCount = 0; closetCount < 9; closetCount++) {
+      await importPieces(30, await createPublicAccount(server));
+    }
+
+    expect(await listFeed()).toHaveLength(9 * MAX_FEED_PIECES_PER_CLOSET_PER_DAY);
   });
 
   it.each([{ search: 'tank' }, { category: 'watch' as const }])(

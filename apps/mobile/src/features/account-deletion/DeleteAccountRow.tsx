@@ -16,6 +16,9 @@ import {
   useUser,
 } from '../../sync';
 
+/** Deleting a large account can take longer than an ordinary request. */
+const DELETION_TIMEOUT_MS = 60_000;
+
 function Consequences(): ReactElement {
   const { email, membership } = useUser();
   const closetCount = formatCount(useClosets().length, 'closet');
@@ -62,6 +65,7 @@ export function DeleteAccountRow(): ReactElement {
   const signOut = useSignOut();
   const showToast = useShowToast();
   const deletion = useApiMutation('deleteAccount', {
+    timeoutMs: DELETION_TIMEOUT_MS,
     onSuccess: async () => {
       sheet.close();
       await signOut();

@@ -63,7 +63,7 @@ export function ClosetSafetyMenu({ closet }: { closet: PublicCloset }): ReactEle
         sheet={reportSheet}
         title="What's wrong here?"
         commonReasons={REPORT_REASONS}
-        hint="Neither the collector nor the moderator sees who reported it."
+        hint="Your report is anonymous."
         confirmLabel="Send report"
         isPending={report.isPending}
         errorMessage={report.error ? describeError(report.error) : undefined}

@@ -88,7 +88,8 @@ export function Feed({ query, onClearFilters }: FeedProps): ReactElement {
       placeholder={renderPlaceholder()}
       renderCard={(piece) => (
         <PublicPieceCard
-          piece={piece}
+          // P&L appears on the closet's page, beside the note that it is not realized.
+          piece={{ ...piece, paid: null }}
           subtitle={joinFacts([piece.ownerDisplayName, formatAge(piece.createdAt, now)])}
           saver={saver}
           onPress={() => navigation.navigate('PublicCloset', { closetId: piece.closetId })}

@@ -1,85 +1,116 @@
 import type { EndpointResponse, Endpoints, User, ValidatedRequest } from '@worthrobe/contract';
 import { toPublicPiece } from '@worthrobe/valuation';
-import { and, eq, getTableColumns, notExists, sql, type SQL } from 'drizzle-orm';
-import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { and, count, eq, getTableColumns, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database';
 import { closets } from '../closets/tables';
-import { isAfterCursor, NEWEST_FIRST, toPage } from '../pieces/pagination';
+import {
+  isOlderThan,
+  NEWEST_FIRST,
+  parsePosition,
+  toPage,
+  type Position,
+} from '../pieces/pagination';
 import { toPiece } from '../pieces/queries';
 import { splitSearchWords } from '../pieces/search-words';
-import { pieces } from '../pieces/tables';
+import { pieces, type PieceRow } from '../pieces/tables';
 import { users } from '../users/tables';
-import { isClosetVisibleTo, isPieceListed } from './visibility';
+import { IS_PIECE_LISTED, isClosetVisibleTo } from './visibility';
 
-export const FEED_PAGE_SIZE = 24;
+const PAGE_SIZE = 24;
 /** Keeps a bulk import from flooding the feed. The closet's own page lists every piece. */
 export const MAX_FEED_PIECES_PER_CLOSET_PER_DAY = 6;
 
-type FeedQuery = ValidatedRequest<Endpoints['listFeedPieces']>['query'];
+type FeedEndpoint = Endpoints['listFeedPieces'];
+type FeedQuery = ValidatedRequest<FeedEndpoint>['query'];
+type FeedRow = PieceRow & { groupKey: string; showPnlPublic: boolean; ownerDisplayName: string };
+
+/** A group is the pieces that one closet gained in one UTC day. */
+const GROUP_KEY = sql<string>`${pieces.closetId}::text || (${pieces.createdAt} at time zone 'UTC')::date`;
 
 /** Every search word must begin a word of the piece. */
-function matchesQuery(
-  table: Record<'list' | 'status' | 'category' | 'searchWords', AnyPgColumn>,
-  { search = '', category }: FeedQuery,
-): SQL | undefined {
-  const prefixQuery = splitSearchWords(search)
-    .map((word) => `'${word}':*`)
-    .join(' & ');
-  return and(
-    isPieceListed(table),
-    category === undefined ? undefined : eq(table.category, category),
-    search === ''
-      ? undefined
-      : sql`array_to_tsvector(${table.searchWords}) @@ ${prefixQuery}::tsquery`,
-  );
+function matchesSearch(search: string): SQL {
+  const prefixes = splitSearchWords(search).map((word) => `'${word}':*`);
+  return sql`array_to_tsvector(${pieces.searchWords}) @@ ${prefixes.join(' & ')}::tsquery`;
 }
 
-/** True for the closet's newest matching pieces of each UTC day. */
-function isWithinDailyLimit(executor: Executor, query: FeedQuery): SQL {
-  const newer = alias(pieces, 'newer');
-  return notExists(
-    executor
-      .select({ id: newer.id })
-      .from(newer)
-      .where(
-        and(
-          eq(newer.closetId, pieces.closetId),
-          sql`(${newer.createdAt}, ${newer.id}) > (${pieces.createdAt}, ${pieces.id})`,
-          sql`${newer.createdAt} < date_trunc('day', ${pieces.createdAt}, 'UTC') + interval '24 hours'`,
-          matchesQuery(newer, query),
-        ),
-      )
-      .orderBy(newer.createdAt, newer.id)
-      .offset(MAX_FEED_PIECES_PER_CLOSET_PER_DAY - 1),
-  );
-}
-
-export async function listFeedPieces(
+/** For the groups of the position's day, how many pieces the earlier pages covered. */
+async function countCoveredPieces(
   executor: Executor,
-  viewer: User,
-  query: FeedQuery,
-): Promise<EndpointResponse<Endpoints['listFeedPieces']>> {
-  const rows = await executor
+  filter: SQL | undefined,
+  position: Position | undefined,
+): Promise<Map<string, number>> {
+  if (position === undefined) return new Map();
+  const endOfDay = new Date(new Date(position.createdAt).setUTCHours(24, 0, 0, 0));
+  const groups = await executor
+    .select({ groupKey: GROUP_KEY, pieceCount: count() })
+    .from(pieces)
+    .innerJoin(closets, eq(closets.id, pieces.closetId))
+    .where(and(filter, not(isOlderThan(position)), lt(pieces.createdAt, endOfDay)))
+    .groupBy(GROUP_KEY);
+  return new Map(groups.map((group) => [group.groupKey, group.pieceCount]));
+}
+
+function selectNewestRows(executor: Executor, filter: SQL | undefined): Promise<FeedRow[]> {
+  return executor
     .select({
       ...getTableColumns(pieces),
+      groupKey: GROUP_KEY,
       showPnlPublic: closets.showPnlPublic,
       ownerDisplayName: users.displayName,
     })
     .from(pieces)
     .innerJoin(closets, eq(closets.id, pieces.closetId))
     .innerJoin(users, eq(users.id, pieces.ownerId))
-    .where(
-      and(
-        isClosetVisibleTo(viewer),
-        matchesQuery(pieces, query),
-        isAfterCursor(query.cursor),
-        isWithinDailyLimit(executor, query),
-      ),
-    )
+    .where(filter)
     .orderBy(...NEWEST_FIRST)
-    .limit(FEED_PAGE_SIZE + 1);
+    .limit(PAGE_SIZE + 1);
+}
 
-  const page = toPage(rows, FEED_PAGE_SIZE);
+/**
+ * Reads batches, and leaves a group out of the next batch once it is full. Ranking in SQL would
+ * need a subquery for each row, which is quadratic in the size of an import.
+ */
+async function collectRows(
+  executor: Executor,
+  filter: SQL | undefined,
+  start: Position | undefined,
+): Promise<FeedRow[]> {
+  const pieceCountsByGroup = await countCoveredPieces(executor, filter, start);
+  const rows: FeedRow[] = [];
+  let position = start;
+  let batch: FeedRow[];
+  do {
+    const fullGroupKeys = [...pieceCountsByGroup]
+      .filter(([, pieceCount]) => pieceCount >= MAX_FEED_PIECES_PER_CLOSET_PER_DAY)
+      .map(([groupKey]) => groupKey);
+    const isGroupOpen = sql`${GROUP_KEY} <> all(${sql.param(fullGroupKeys)}::text[])`;
+    batch = await selectNewestRows(
+      executor,
+      and(filter, position && isOlderThan(position), isGroupOpen),
+    );
+
+    for (const row of batch) {
+      const pieceCount = (pieceCountsByGroup.get(row.groupKey) ?? 0) + 1;
+      pieceCountsByGroup.set(row.groupKey, pieceCount);
+      if (pieceCount <= MAX_FEED_PIECES_PER_CLOSET_PER_DAY) rows.push(row);
+    }
+    position = batch.at(-1);
+  } while (batch.length > PAGE_SIZE && rows.length <= PAGE_SIZE);
+  return rows;
+}
+
+export async function listFeedPieces(
+  executor: Executor,
+  viewer: User,
+  { search, category, cursor }: FeedQuery,
+): Promise<EndpointResponse<FeedEndpoint>> {
+  const filter = and(
+    isClosetVisibleTo(viewer),
+    IS_PIECE_LISTED,
+    category ? eq(pieces.category, category) : undefined,
+    search ? matchesSearch(search) : undefined,
+  );
+  const page = toPage(await collectRows(executor, filter, parsePosition(cursor)), PAGE_SIZE);
   return {
     pieces: page.rows.map((row) => ({
       ...toPublicPiece(toPiece(row), row.showPnlPublic),

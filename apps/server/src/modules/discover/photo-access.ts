@@ -6,7 +6,7 @@ import { closets } from '../closets/tables';
 import { findPhoto } from '../media/queries';
 import type { PhotoRow } from '../media/tables';
 import { pieces } from '../pieces/tables';
-import { isClosetVisibleTo, isPieceListed } from './visibility';
+import { isClosetVisibleTo, IS_PIECE_LISTED } from './visibility';
 
 /** Only a piece of the photo's owner counts: a saved copy names the key too. */
 async function isOnVisiblePiece(
@@ -22,7 +22,7 @@ async function isOnVisiblePiece(
       and(
         arrayContains(pieces.photoKeys, [photo.key]),
         eq(pieces.ownerId, photo.ownerId),
-        isPieceListed(pieces),
+        IS_PIECE_LISTED,
         isClosetVisibleTo(viewer),
       ),
     );

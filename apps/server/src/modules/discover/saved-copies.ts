@@ -8,7 +8,7 @@ import { createPiece } from '../pieces/creation';
 import { createPieceNotFoundError, toPiece } from '../pieces/queries';
 import { pieces, type PieceRow } from '../pieces/tables';
 import type { UserWrite } from '../users/user-write';
-import { isClosetVisibleTo, isPieceListed } from './visibility';
+import { isClosetVisibleTo, IS_PIECE_LISTED } from './visibility';
 
 /** The lock keeps the original from being deleted before the copy refers to it. */
 async function lockVisiblePiece(
@@ -19,7 +19,7 @@ async function lockVisiblePiece(
     .select({ piece: pieces })
     .from(pieces)
     .innerJoin(closets, eq(closets.id, pieces.closetId))
-    .where(and(eq(pieces.id, pieceId), isPieceListed(pieces), isClosetVisibleTo(user)))
+    .where(and(eq(pieces.id, pieceId), IS_PIECE_LISTED, isClosetVisibleTo(user)))
     .for('key share', { of: pieces });
   if (!row) throw createPieceNotFoundError(pieceId);
   return row.piece;

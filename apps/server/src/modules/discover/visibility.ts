@@ -1,9 +1,9 @@
 import type { User } from '@worthrobe/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../infrastructure/database';
 import { createClosetNotFoundError } from '../closets/queries';
 import { closets, type ClosetRow } from '../closets/tables';
+import { pieces } from '../pieces/tables';
 import { users } from '../users/tables';
 import { blocks } from './tables';
 
@@ -20,9 +20,7 @@ export function isClosetVisibleTo(viewer: User): SQL {
 }
 
 /** The SQL form of `isListedPublicly`. */
-export function isPieceListed(table: Record<'list' | 'status', AnyPgColumn>): SQL {
-  return sql`${table.list} = 'owned' and ${table.status} <> 'pending_identification'`;
-}
+export const IS_PIECE_LISTED = sql`${pieces.list} = 'owned' and ${pieces.status} <> 'pending_identification'`;
 
 /** A private, hidden or blocked closet is `not_found`, like one that does not exist. */
 export async function getVisibleCloset(

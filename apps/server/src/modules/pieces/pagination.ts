@@ -6,7 +6,7 @@ import type { Executor } from '../../infrastructure/database';
 import { toPiece } from './queries';
 import { pieces, type PieceRow } from './tables';
 
-type Position = Pick<PieceRow, 'createdAt' | 'id'>;
+export type Position = Pick<PieceRow, 'createdAt' | 'id'>;
 
 const cursorSchema = z.object({
   cursor: z.tuple([timestampSchema.regex(/^[12]/), idSchema]),
@@ -14,14 +14,23 @@ const cursorSchema = z.object({
 
 export const NEWEST_FIRST = [desc(pieces.createdAt), desc(pieces.id)];
 
-/** The filter for the rows after `cursor`, in the order NEWEST_FIRST. */
-export function isAfterCursor(cursor: string | undefined): SQL | undefined {
+export function parsePosition(cursor: string | undefined): Position | undefined {
   if (cursor === undefined) return undefined;
   const [createdAt, id] = parseRequestPart(cursorSchema, { cursor: cursor.split('_') }).cursor;
-  return sql`(${pieces.createdAt}, ${pieces.id}) < (${createdAt}::timestamptz, ${id}::uuid)`;
+  return { createdAt: new Date(createdAt), id };
 }
 
-/** `rows` comes from a query with the limit `pageSize + 1`. */
+/** The rows after the position, in the order NEWEST_FIRST. */
+export function isOlderThan({ createdAt, id }: Position): SQL {
+  return sql`(${pieces.createdAt}, ${pieces.id}) < (${createdAt.toISOString()}::timestamptz, ${id}::uuid)`;
+}
+
+export function isAfterCursor(cursor: string | undefined): SQL | undefined {
+  const position = parsePosition(cursor);
+  return position && isOlderThan(position);
+}
+
+/** `rows` has more than `pageSize` items if another page follows. */
 export function toPage<Row extends Position>(
   rows: Row[],
   pageSize: number,

@@ -1,6 +1,5 @@
 import type { SyncPage } from '@worthrobe/contract';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
 import type { Database, Transaction } from '../../infrastructure/database';
 import { listClosets } from '../closets/queries';
@@ -13,35 +12,25 @@ import { formatCursor, LAST_PIECE_ID, parseCursor, type SyncCursor } from './cur
 
 export const SYNC_PAGE_SIZE = 200;
 
-interface Change {
-  changeCounter: number;
-  pieceId: string;
-  isDeleted: boolean;
-}
+type Change = { changeCounter: number; pieceId: string; isDeleted: boolean };
 
-function listChanges(
+/** Each branch has its own limit, so that it reads only one page of its index. */
+async function listChanges(
   transaction: Transaction,
   ownerId: string,
   cursor: SyncCursor,
 ): Promise<Change[]> {
   const position = sql`(${cursor.changeCounter}::bigint, ${cursor.pieceId}::uuid)`;
-  const [updates, deletions] = [
-    { table: pieces, pieceId: pieces.id, isDeleted: sql<boolean>`false` },
-    { table: pieceTombstones, pieceId: pieceTombstones.pieceId, isDeleted: sql<boolean>`true` },
-  ] as const;
-  const selectChanges = ({ table, pieceId, isDeleted }: typeof updates | typeof deletions) =>
-    transaction
-      .select({ changeCounter: table.changeCounter, pieceId, isDeleted })
-      .from(table)
-      .where(
-        and(eq(table.ownerId, ownerId), sql`(${table.changeCounter}, ${pieceId}) > ${position}`),
-      )
-      .orderBy(table.changeCounter, pieceId)
-      .limit(SYNC_PAGE_SIZE + 1);
-
-  return unionAll(selectChanges(updates), selectChanges(deletions))
-    .orderBy(sql`1, 2`)
-    .limit(SYNC_PAGE_SIZE + 1);
+  const firstPage = sql`order by 1, 2 limit ${SYNC_PAGE_SIZE + 1}`;
+  const { rows } = await transaction.execute<Change>(sql`
+    (select change_counter as "changeCounter", id as "pieceId", false as "isDeleted" from ${pieces}
+      where owner_id = ${ownerId} and (change_counter, id) > ${position} ${firstPage})
+    union all
+    (select change_counter, piece_id, true from ${pieceTombstones}
+      where owner_id = ${ownerId} and (change_counter, piece_id) > ${position} ${firstPage})
+    ${firstPage}`);
+  // pg returns a bigint as a string.
+  return rows.map((row) => ({ ...row, changeCounter: Number(row.changeCounter) }));
 }
 
 async function readChangedPieces(
