@@ -1,3 +1,5 @@
+import type { Raster } from './raster';
+
 /** A rectangle around its center `x`, `y`. */
 export interface RotatedBox {
   x: number;
@@ -33,4 +35,15 @@ export function measureCoverage(box: RotatedBox, other: RotatedBox): number {
   const start = Math.max(along - box.width / 2, -other.width / 2);
   const end = Math.min(along + box.width / 2, other.width / 2);
   return Math.max(0, end - start) / box.width;
+}
+
+/** The gray value nearest to an offset from the center of `box`. */
+export function getBoxPixel(image: Raster, box: RotatedBox, along: number, across: number): number {
+  const cos = Math.cos(box.angle);
+  const sin = Math.sin(box.angle);
+  const x = Math.round(box.x + along * cos - across * sin);
+  const y = Math.round(box.y + along * sin + across * cos);
+  const column = Math.min(image.width - 1, Math.max(0, x));
+  const row = Math.min(image.height - 1, Math.max(0, y));
+  return image.pixels[row * image.width + column] ?? 0;
 }

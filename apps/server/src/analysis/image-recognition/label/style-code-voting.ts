@@ -9,11 +9,15 @@ const DIGIT_BY_LETTER: Readonly<Record<string, string>> = {
   L: '1',
   S: '5',
   B: '8',
+  Z: '2',
 };
 const LETTER_BY_DIGIT: Readonly<Record<string, string>> = { 0: 'O', 1: 'I', 5: 'S', 8: 'B' };
 const MAX_LETTER_PREFIX_LENGTH = 2;
 const CODE_CAPTION_PATTERN = /\b(?:REF|REFERENCE|MODEL|STYLE|SKU|ART)\b/i;
 const MAX_RIVAL_EDIT_COUNT = 2;
+const MIN_CONFIDENCE = 60;
+const MIN_VERBATIM_COUNT = 3;
+const VOTES_PER_DISSENT = 1.5;
 
 export interface StyleCodeTally {
   styleCode: string;
@@ -25,14 +29,18 @@ export interface StyleCodeTally {
   maxConfidence: number;
   /** Votes for codes that differ from it by a character or two. */
   rivalCount: number;
-  /** Set for a bare number with no caption or brand beside it, which may be a serial number. */
+  /** Readings of nearly the same characters that are no vote for it, whether or not they fit a format. */
+  dissentCount: number;
+  /** Set for damaged print, and for a bare number, which may be a serial number. */
   needsCatalog: boolean;
 }
 
 type Vote = Pick<StyleCodeTally, 'styleCode' | 'brand' | 'needsCatalog'> & { isVerbatim: boolean };
 
 export function hasCodeLikeText({ readings }: Pick<TextLine, 'readings'>): boolean {
-  return readings.some(({ text }) => /\d{3}|[A-Z]\w?\d\w?\d/i.test(text));
+  return readings.some(({ text }) =>
+    /\d{4}|[A-Z]\w?\d\w?\d\w|^\W*\d{3}\W*$|\d[ -]\d{3}/.test(text),
+  );
 }
 
 function replaceCharacters(text: string, replacements: Readonly<Record<string, string>>): string {
@@ -42,14 +50,17 @@ function replaceCharacters(text: string, replacements: Readonly<Record<string, s
 /** Codes are letters followed by digits, so each split of a word gives one corrected spelling. */
 function listCorrections(text: string): string[] {
   return Array.from({ length: MAX_LETTER_PREFIX_LENGTH + 1 }, (_, prefixLength) =>
-    text.toUpperCase().replace(/[A-Z\d]+/g, (word) => {
-      if (!/^[A-Z]{0,2}[\dOILSB]+$/.test(word) || !/\d/.test(word)) return word;
-      const splitIndex = word.length < 6 ? 0 : prefixLength;
-      return (
-        replaceCharacters(word.slice(0, splitIndex), LETTER_BY_DIGIT) +
-        replaceCharacters(word.slice(splitIndex), DIGIT_BY_LETTER)
-      );
-    }),
+    text
+      .toUpperCase()
+      .replace(/\((?=[A-Z]\d)/g, 'C')
+      .replace(/[A-Z\d]+/g, (word) => {
+        if (!/^[A-Z]{0,2}[\dOILSBZ]+$/.test(word) || !/\d/.test(word)) return word;
+        const splitIndex = word.length < 6 ? 0 : prefixLength;
+        return (
+          replaceCharacters(word.slice(0, splitIndex), LETTER_BY_DIGIT) +
+          replaceCharacters(word.slice(splitIndex), DIGIT_BY_LETTER)
+        );
+      }),
   );
 }
 
@@ -68,6 +79,29 @@ function findVotes({ text }: Reading, brandName: string | null): Vote[] {
   );
 }
 
+function removeSeparators(text: string): string {
+  return text.toUpperCase().replace(/[\s.-]/g, '');
+}
+
+/** A scratched digit reads as another digit in some passes and as a symbol in others. */
+function containsNearMiss(text: string, styleCode: string): boolean {
+  const characters = removeSeparators(text);
+  const code = removeSeparators(styleCode);
+  return Array.from({ length: characters.length }, (_, start) =>
+    characters.slice(start, start + code.length),
+  ).some((window) => !characters.includes(code) && distance(window, code) <= MAX_RIVAL_EDIT_COUNT);
+}
+
+/** Every pass misreads a damaged character alike, so each part must also be in a line as detected. */
+function isCleanlyPrinted(styleCode: string, readings: readonly Reading[]): boolean {
+  const texts = readings
+    .filter(({ isExtended }) => !isExtended)
+    .map(({ text }) => removeSeparators(text));
+  return styleCode
+    .split(/[.-]/)
+    .every((part) => texts.some((text) => text.includes(part.replace(/^[A-Z]+0*/, ''))));
+}
+
 /** Counts, over every pass and photo, the codes that fit the formats of `brandName`. */
 export function tallyStyleCodes(
   lines: readonly Pick<TextLine, 'readings'>[],
@@ -75,7 +109,7 @@ export function tallyStyleCodes(
 ): StyleCodeTally[] {
   const ballots = lines
     .flatMap(({ readings }) => readings)
-    .map((reading) => ({ confidence: reading.confidence, votes: findVotes(reading, brandName) }));
+    .map((reading) => ({ ...reading, votes: findVotes(reading, brandName) }));
   const brandByCode = new Map(
     ballots.flatMap(({ votes }) => votes.map(({ styleCode, brand }) => [styleCode, brand])),
   );
@@ -96,7 +130,11 @@ export function tallyStyleCodes(
       verbatimCount: computeSum(votesFor.map(({ isVerbatim }) => Number(isVerbatim))),
       maxConfidence: Math.max(...supporting.map(({ confidence }) => confidence)),
       rivalCount: rivals.length,
-      needsCatalog: votesFor.every(({ needsCatalog }) => needsCatalog),
+      dissentCount: ballots.filter(
+        (ballot) => !supporting.includes(ballot) && containsNearMiss(ballot.text, styleCode),
+      ).length,
+      needsCatalog:
+        votesFor.every(({ needsCatalog }) => needsCatalog) || !isCleanlyPrinted(styleCode, ballots),
     };
   });
 }
@@ -104,9 +142,8 @@ export function tallyStyleCodes(
 function isCertain(tally: StyleCodeTally): boolean {
   return (
     !tally.needsCatalog &&
-    tally.verbatimCount >= 3 &&
-    tally.maxConfidence >= 70 &&
-    tally.verbatimCount >= 3 * tally.rivalCount
+    tally.maxConfidence >= MIN_CONFIDENCE &&
+    tally.verbatimCount >= MIN_VERBATIM_COUNT + VOTES_PER_DISSENT * tally.dissentCount
   );
 }
 

@@ -12,13 +12,13 @@ import { computeQuantile } from '../statistics';
 import type { DetectedLine } from './line-scoring';
 
 const GLYPH_HEIGHT = 30;
+const SIDE_MARGIN = 0.6;
 const BORDER_WIDTH = 6;
 
 export interface CropOptions {
   /** Stretches condensed type, or narrows wide type. */
   widthScale: number;
-  /** Margins are fractions of the line height. */
-  sideMargin: number;
+  /** A fraction of the line height. */
   verticalMargin: number;
   /** The strength of an unsharp mask, for small type that was enlarged. */
   sharpening: number;
@@ -58,7 +58,7 @@ function addWhiteBorder(crop: Raster): Raster {
 /** Renders a line deskewed, dark on light and at the glyph height that Tesseract reads best. */
 export function cropLine(image: Raster, line: DetectedLine, options: CropOptions): Raster {
   const crop = withAllocations((track) => {
-    const width = line.width + 2 * options.sideMargin * line.height;
+    const width = line.width + 2 * SIDE_MARGIN * line.height;
     const height = line.height * (1 + 2 * options.verticalMargin);
     const deskewed = track(cropRotated(track(createMat(image)), { ...line, width, height }));
     const scale = GLYPH_HEIGHT / line.height;

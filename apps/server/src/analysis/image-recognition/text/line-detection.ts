@@ -5,6 +5,7 @@ import { detectGlyphs } from './glyph-detection';
 import { measureCoverage } from '../rotated-box';
 import { type DetectedLine, scoreChain } from './line-scoring';
 
+const MIN_SCORE = 1.3;
 const MAX_COVERAGE = 0.7;
 
 /** The radius of the local mean, and the differences from it that count as ink. */
@@ -41,7 +42,7 @@ export function detectLines(image: Raster, maxLineCount: number): DetectedLine[]
   const candidates = detectAtEveryThreshold(image).sort((left, right) => right.score - left.score);
   const lines: DetectedLine[] = [];
   for (const candidate of candidates) {
-    if (lines.length === maxLineCount) break;
+    if (lines.length === maxLineCount || candidate.score < MIN_SCORE) break;
     const isCovered = lines.some(
       (line) =>
         line.isLightText === candidate.isLightText &&

@@ -2,7 +2,7 @@ import type { Raster } from '../raster';
 import { clampToUnit, computeMean, computeQuantile, computeSum } from '../statistics';
 import { measureExtent } from './glyph-chaining';
 import type { Glyph } from './glyph-detection';
-import type { RotatedBox } from '../rotated-box';
+import { getBoxPixel, type RotatedBox } from '../rotated-box';
 
 const MIN_LINE_HEIGHT = 8;
 const MIN_ASPECT_RATIO = 1.8;
@@ -24,17 +24,10 @@ function fitAngle(chain: readonly Glyph[]): number {
 
 /** Gray values along the line, `across` line heights below its center. */
 function sampleRow(image: Raster, box: RotatedBox, across: number): number[] {
-  const cos = Math.cos(box.angle);
-  const sin = Math.sin(box.angle);
-  const offset = across * box.height;
   const step = Math.max(box.height / 8, box.width / 96);
   const values: number[] = [];
   for (let along = -box.width / 2; along <= box.width / 2; along += step) {
-    const x = Math.round(box.x + along * cos - offset * sin);
-    const y = Math.round(box.y + along * sin + offset * cos);
-    const column = Math.min(image.width - 1, Math.max(0, x));
-    const row = Math.min(image.height - 1, Math.max(0, y));
-    values.push(image.pixels[row * image.width + column] ?? 0);
+    values.push(getBoxPixel(image, box, along, across * box.height));
   }
   return values;
 }

@@ -5,6 +5,8 @@ export interface Reading {
   text: string;
   /** From 0 to 100. */
   confidence: number;
+  /** Read from a box that was widened over ink in which detection found no clean characters. */
+  isExtended?: boolean;
 }
 
 /** One line of a photo, with the result of each OCR pass over it. */

@@ -1,156 +1,79 @@
-import { PSM } from 'tesseract.js';
 import { detectBrand } from '../label/brand-detection';
 import { hasCodeLikeText, selectStyleCode, tallyStyleCodes } from '../label/style-code-voting';
 import { openCvInitialization } from '../opencv';
-import { decodeGrayscale, type Raster } from '../raster';
-import { type CropOptions, cropLine } from './line-cropping';
+import { decodeGrayscale } from '../raster';
 import { detectLines } from './line-detection';
-import type { DetectedLine } from './line-scoring';
+import { createReadingAdder, type ReadLine } from './line-reading';
+import { CODE_PASSES, type OcrPass, WORD_PASSES } from './ocr-passes';
+import { readInBestDirection } from './reading-direction';
 import type { LineReader } from './tesseract';
-import { getBestReading, type Reading, scoreReading, type TextLine } from './text-line';
+import { getBestReading, type TextLine } from './text-line';
 
 const WORKING_SIDE_LENGTH = 1600;
 const MAX_ENLARGEMENT = 4;
 const MAX_LINE_COUNT = 28;
-const ORIENTATION_LINE_COUNT = 6;
-const CLEAR_READING_SCORE = 5;
-const BRAND_RETRY_LINE_COUNT = 8;
-const CODE_RETRY_LINE_COUNT = 5;
+const SETTLED_CONFIDENCE = 85;
+const WORD_RETRY_LINE_COUNT = 8;
+const CODE_RETRY_LINE_COUNT = 4;
 const SIZE_PATTERN = /\b(?:US|UK|EUR?|size) ?\d/i;
-/** Bounds one photo's OCR time, which grows with the width of a crop: about 2 s on one core. */
-const MAX_TOTAL_CROP_WIDTH = 26_000;
+/** In pixels of crop width, of which one core reads about 10,000 a second. */
+const BUDGETS = { firstPass: 9000, words: 6000, codes: 6000 };
 
-interface Pass extends CropOptions {
-  segmentationMode: PSM;
+function isUnsettled(line: ReadLine): boolean {
+  return getBestReading(line).confidence < SETTLED_CONFIDENCE;
 }
 
-const FIRST_PASS: Pass = {
-  segmentationMode: PSM.SINGLE_LINE,
-  widthScale: 1,
-  sideMargin: 0.6,
-  verticalMargin: 0.15,
-  sharpening: 0,
-};
-
-/** Each pass renders a line differently, so that their errors differ and can be outvoted. */
-const RETRY_PASSES: Pass[] = [
-  {
-    segmentationMode: PSM.RAW_LINE,
-    widthScale: 1,
-    sideMargin: 1.5,
-    verticalMargin: 0.28,
-    sharpening: 0,
-  },
-  { ...FIRST_PASS, widthScale: 1.4, sharpening: 1 },
-  { ...FIRST_PASS, widthScale: 0.7, sideMargin: 5, verticalMargin: 0.22 },
-  {
-    segmentationMode: PSM.RAW_LINE,
-    widthScale: 1.25,
-    sideMargin: 0.4,
-    verticalMargin: 0.1,
-    sharpening: 0.5,
-  },
-  { ...FIRST_PASS, widthScale: 1.1, sideMargin: 5.5, verticalMargin: 0.3, sharpening: 0.5 },
-  {
-    segmentationMode: PSM.RAW_LINE,
-    widthScale: 0.85,
-    sideMargin: 0.8,
-    verticalMargin: 0.2,
-    sharpening: 1.5,
-  },
-  {
-    segmentationMode: PSM.RAW_LINE,
-    widthScale: 1.15,
-    sideMargin: 6,
-    verticalMargin: 0.18,
-    sharpening: 0,
-  },
-];
-
-type ReadLine = DetectedLine & TextLine;
-type AddReading = (line: ReadLine, pass: Pass) => Promise<ReadLine>;
-
-function createReadingAdder(image: Raster, reader: LineReader): AddReading {
-  let totalCropWidth = 0;
-  return async (line, pass) => {
-    if (totalCropWidth > MAX_TOTAL_CROP_WIDTH) return line;
-    const crop = cropLine(image, line, pass);
-    totalCropWidth += crop.width;
-    const reading: Reading = await reader.readLine(crop, pass.segmentationMode);
-    return { ...line, readings: [...line.readings, reading] };
-  };
+/** None once the code is certain. */
+function selectCodeLines(lines: readonly ReadLine[], brandName: string | null): ReadLine[] {
+  const isCertain = selectStyleCode(tallyStyleCodes(lines, brandName), []) !== null;
+  if (isCertain) return [];
+  const hasCode = (line: ReadLine): number => Number(tallyStyleCodes([line], brandName).length > 0);
+  return lines
+    .filter(hasCodeLikeText)
+    .sort((left, right) => hasCode(right) - hasCode(left))
+    .slice(0, CODE_RETRY_LINE_COUNT);
 }
 
-function scoreLine(line: ReadLine): number {
-  return scoreReading(getBestReading(line));
+/** With the brand certain, one more pass may still settle a model or a size. */
+function selectWordLines(
+  lines: readonly ReadLine[],
+  pass: OcrPass,
+  isBrandCertain: boolean,
+): ReadLine[] {
+  if (!WORD_PASSES.slice(0, isBrandCertain ? 1 : undefined).includes(pass)) return [];
+  return lines.filter(
+    (line, index) =>
+      isUnsettled(line) &&
+      (index < WORD_RETRY_LINE_COUNT || SIZE_PATTERN.test(getBestReading(line).text)),
+  );
 }
 
-/**
- * Detection gives a line's axis but not its direction. Lines are read both ways until one reads
- * clearly; the others follow it, unless they are nearly perpendicular to it.
- */
-async function readInBestDirection(
-  detectedLines: readonly DetectedLine[],
-  addReading: AddReading,
-): Promise<ReadLine[]> {
-  const lines: ReadLine[] = [];
-  let clearest = { angle: 0, score: 2 };
-
-  for (const [index, detectedLine] of detectedLines.entries()) {
-    const alignment = Math.cos(detectedLine.angle - clearest.angle);
-    const angle = detectedLine.angle + (alignment < 0 ? Math.PI : 0);
-    let line = await addReading({ ...detectedLine, angle, readings: [] }, FIRST_PASS);
-
-    const isDirectionUnknown =
-      index < ORIENTATION_LINE_COUNT && clearest.score < CLEAR_READING_SCORE;
-    if (
-      scoreLine(line) < CLEAR_READING_SCORE &&
-      (isDirectionUnknown || Math.abs(alignment) < 0.5)
-    ) {
-      const flipped = await addReading(
-        { ...line, angle: angle + Math.PI, readings: [] },
-        FIRST_PASS,
-      );
-      if (scoreLine(flipped) > scoreLine(line) + (Math.abs(alignment) < 0.5 ? 0 : 1))
-        line = flipped;
-    }
-    if (scoreLine(line) > clearest.score) clearest = { angle: line.angle, score: scoreLine(line) };
-    lines.push(line);
-  }
-  return lines;
+function toTextLine({ x, y, width, height, angle, readings }: ReadLine): TextLine {
+  return { x, y, width, height, angle, readings: readings.filter(({ text }) => text !== '') };
 }
 
-/** The lines that another pass could still settle; none once the brand and the code are certain. */
-function selectRetryLines(lines: readonly ReadLine[]): Set<ReadLine> {
-  const brand = detectBrand(lines);
-  const isCodeCertain = selectStyleCode(tallyStyleCodes(lines, brand?.name ?? null), []) !== null;
-  return new Set([
-    ...(isCodeCertain ? [] : lines.filter(hasCodeLikeText).slice(0, CODE_RETRY_LINE_COUNT)),
-    ...lines.filter(
-      ({ readings }) => readings.length === 1 && SIZE_PATTERN.test(readings[0]?.text ?? ''),
-    ),
-    ...(brand?.isCertain ? [] : lines.slice(0, BRAND_RETRY_LINE_COUNT)),
-  ]);
-}
-
+/** Reads every detected line once, and then again those that the result still depends on. */
 export async function recognizeText(
   imageBytes: Uint8Array,
   reader: LineReader,
 ): Promise<TextLine[]> {
   await openCvInitialization;
   const image = await decodeGrayscale(imageBytes, WORKING_SIDE_LENGTH, MAX_ENLARGEMENT);
-  const addReading = createReadingAdder(image, reader);
-  const lines = await readInBestDirection(detectLines(image, MAX_LINE_COUNT), addReading);
+  const lines = await readInBestDirection(
+    detectLines(image, MAX_LINE_COUNT),
+    createReadingAdder(image, reader, BUDGETS.firstPass),
+  );
 
-  for (const pass of RETRY_PASSES) {
-    for (const line of selectRetryLines(lines)) {
+  const addWordReading = createReadingAdder(image, reader, BUDGETS.words);
+  const addCodeReading = createReadingAdder(image, reader, BUDGETS.codes);
+  for (const pass of [...WORD_PASSES, ...CODE_PASSES]) {
+    const brand = detectBrand(lines);
+    const codeLines = pass.isFlipped ? [] : selectCodeLines(lines, brand?.name ?? null);
+    const wordLines = selectWordLines(lines, pass, brand?.isCertain ?? false);
+    for (const line of new Set([...codeLines, ...wordLines])) {
+      const addReading = codeLines.includes(line) ? addCodeReading : addWordReading;
       lines[lines.indexOf(line)] = await addReading(line, pass);
     }
   }
-  return lines
-    .map(({ x, y, width, height, angle, readings }) => ({
-      ...{ x, y, width, height, angle },
-      readings: readings.filter(({ text }) => text !== ''),
-    }))
-    .filter(({ readings }) => readings.length > 0);
+  return lines.map(toTextLine).filter(({ readings }) => readings.length > 0);
 }
