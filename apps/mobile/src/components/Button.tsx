@@ -22,6 +22,9 @@ const VARIANT_COLORS = {
   plain: { text: 'accentText', background: 'transparent', border: 'transparent' },
 } satisfies Record<string, Record<string, ColorName>>;
 
+/** Not dimmed: a disabled label often says why, as in "Needs a connection". */
+const DISABLED_COLORS = { text: 'textSecondary', background: 'surface', border: 'border' } as const;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -46,7 +49,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { text, background, border } = VARIANT_COLORS[variant];
+  const { text, background, border } = disabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -95,6 +98,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderWidth: 1,
+    opacity: 1,
   },
   regular: {
     minHeight: CONTROL_HEIGHT,

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, MAX_CONTENT_WIDTH, SPACING, useTheme } from '../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useRevealFocusedInput } from './use-reveal-focused-input';
 
 /** Clears the add button, which rises above the tab bar. */
 export const LIST_CONTENT_STYLE = { paddingHorizontal: SPACING.gutter, paddingBottom: 36 };
@@ -38,7 +39,7 @@ interface ScreenProps extends ScreenHeaderProps {
   isScrollable?: boolean;
   onRefresh?: () => void;
   isRefreshing?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export function Screen({
@@ -53,6 +54,8 @@ export function Screen({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollProps = useRevealFocusedInput(scrollRef ?? ownScrollRef);
   const paddingBottom = footer || headerProps.isTab ? 0 : insets.bottom;
   const refreshControl = onRefresh ? (
     <RefreshControl
@@ -68,7 +71,8 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scrollRef ?? ownScrollRef}
+            {...scrollProps}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             refreshControl={refreshControl}

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   createStyles,
   MAX_CONTENT_WIDTH,
@@ -32,6 +32,7 @@ interface SheetProps {
 export function Sheet({ sheet, title, children, footer }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
   const { dragHandlers, dragOffset } = useDragToClose(sheet.close);
   // On iOS, onModalHide fires while the modal is still presented; onDismiss exists only there.
@@ -49,6 +50,8 @@ export function Sheet({ sheet, title, children, footer }: SheetProps): ReactElem
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={MOTION_DURATION_MS}
       animationOutTiming={MOTION_DURATION_MS}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
       backdropOpacity={0.6}
       backdropTransitionInTiming={MOTION_DURATION_MS}
       backdropTransitionOutTiming={MOTION_DURATION_MS}

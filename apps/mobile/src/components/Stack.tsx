@@ -11,14 +11,14 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({
-  gap = 'none',
+  gap,
   align,
   justify,
   fill = false,
   style,
   ...viewProps
 }: StackProps): ReactElement {
-  const layout = { gap: SPACING[gap], alignItems: align, justifyContent: justify };
+  const layout = { gap: gap && SPACING[gap], alignItems: align, justifyContent: justify };
   return <View style={[layout, fill ? styles.fill : null, style]} {...viewProps} />;
 }
 

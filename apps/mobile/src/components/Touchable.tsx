@@ -20,9 +20,9 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
       role="button"
       style={({ pressed }) => [
         styles.target,
+        pressableProps.disabled ? styles.disabled : null,
         style,
         pressed ? styles.pressed : null,
-        pressableProps.disabled ? styles.disabled : null,
       ]}
       {...pressableProps}
     />

@@ -1,12 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import type { Piece, Source } from '@worthrobe/contract';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Image, Platform } from 'react-native';
+import type { ImageViewProps } from '../../src/device';
 import { buildCloset, createFakeApi, type FakeApi } from '../fake-api';
 import {
   enterText,
+  pressBackButton,
   pressButton,
   renderApp,
   selectOption,
+  setAppState,
   setOnline,
   waitForSheetsToClose,
 } from '../support';
@@ -118,6 +122,27 @@ describe('the piece form', () => {
     expect(await screen.findByText('Add your first piece')).toBeOnTheScreen();
   });
 
+  if (Platform.OS === 'android') {
+    it('asks before the back button discards input', async () => {
+      await launchNewPieceForm();
+      await enterText('Name', 'Dunk');
+      pressBackButton();
+
+      expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    });
+  }
+
+  it('keeps the input when another phone deletes the piece', async () => {
+    await launchEditForm();
+    await enterText('Notes', 'Boxed');
+    api.state.pieces.length = 0;
+    setAppState('background');
+    setAppState('active');
+    await screen.findByText('This piece was deleted', { includeHiddenElements: true });
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Boxed');
+  });
+
   it('sends only the edited field', async () => {
     await launchEditForm({ purchaseDate: '2022-02-14' });
     await enterText('Notes', 'Boxed');
@@ -196,6 +221,22 @@ describe('piece detail', () => {
     await screen.findByText(/^Based on 1 sale/);
 
     expect(screen.queryByText(/^Range/)).toBeNull();
+  });
+
+  it('shows the thumbnail when the full photo cannot be loaded', async () => {
+    const ImageView = ({ source: { uri }, onError }: ImageViewProps) => (
+      <Image testID={uri.split('/').at(-1)} source={{ uri }} onError={onError} />
+    );
+    api.addPiece({ name: 'Dunk', photoKeys: [randomUUID()] });
+    await renderApp(api, { ImageView });
+    await pressButton(/^Dunk, /);
+    const photo = within(await screen.findByLabelText('Photo 1 of 1'));
+
+    fireEvent(photo.getByTestId('full', { includeHiddenElements: true }), 'error');
+
+    expect(
+      await photo.findByTestId('thumbnail', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   it('duplicates a piece without its serial number', async () => {

@@ -27,6 +27,11 @@ function hasAccessibleAncestor({ parent }: HostNode): boolean {
   return (isHost(parent) && parent.props.accessible === true) || hasAccessibleAncestor(parent);
 }
 
+/** Text that is drawn into a labelled picture, such as a share card, keeps the picture's scale. */
+function isInsideImage({ parent }: HostNode): boolean {
+  return parent !== null && (parent.props.role === 'img' || isInsideImage(parent));
+}
+
 /** Jest computes no layout, so the target's size is the one that its style guarantees. */
 function isLargeEnough({ props }: HostNode): boolean {
   const style = StyleSheet.flatten(props.style) ?? {};
@@ -46,7 +51,7 @@ function listDefects(node: HostNode): string[] {
     'has no name': isInteractive && getName(node) === '',
     'is inside another accessible element': isInteractive && hasAccessibleAncestor(node),
     'is smaller than 44 points': isInteractive && !isLargeEnough(node),
-    'ignores the font scale': props.allowFontScaling === false,
+    'ignores the font scale': props.allowFontScaling === false && !isInsideImage(node),
   };
   return Object.entries(defects).flatMap(([defect, isPresent]) =>
     isPresent ? [`${String(node.type)} "${getName(node)}" ${defect}`] : [],

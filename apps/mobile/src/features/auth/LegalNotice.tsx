@@ -8,7 +8,7 @@ export function LegalNotice(): ReactElement {
     <Stack align="center">
       <Text variant="footnote" color="textSecondary" align="center">
         {hasLinks
-          ? 'We e-mail you a code. By signing in you accept the'
+          ? 'We e-mail you a code.\nBy signing in you accept our'
           : 'We e-mail you a code. No password needed.'}
       </Text>
       <LegalLinks />

@@ -26,7 +26,12 @@ interface SummaryProps {
 }
 
 /** With no piece counted, a zero would read as a real total. */
-function hideValuesUnless(hasValues: boolean, statistics: Statistic[]): Statistic[] {
+function selectStatistics(
+  pieceCount: number,
+  hasValues: boolean,
+  statistics: Statistic[],
+): Statistic[] | undefined {
+  if (pieceCount === 0) return undefined;
   if (hasValues) return statistics;
   return statistics.map(({ label }) => ({ label, value: MISSING_VALUE, color: 'textSecondary' }));
 }
@@ -42,7 +47,7 @@ function OwnedSummary({ closetId, pieces }: SummaryProps): ReactElement {
       coverage={describeValuedCount(totals)}
       onPress={totals.pieceCount > 0 ? () => navigation.navigate('NeedsAttention') : undefined}
       chart={<ClosetSparkline closetId={closetId} />}
-      statistics={hideValuesUnless(hasValues, listProfitStatistics(totals))}
+      statistics={selectStatistics(totals.pieceCount, hasValues, listProfitStatistics(totals))}
       evidence={totals}
       note="These are estimates, not realized profit."
     />
@@ -60,7 +65,7 @@ function SoldSummary({ pieces }: SummaryProps): ReactElement {
       figure={hasValues ? formatSignedMoney(totals.differenceCents) : null}
       figureColor={color}
       coverage={`${totals.countedCount} of ${formatCount(totals.pieceCount, 'sale')} counted`}
-      statistics={hideValuesUnless(hasValues, [
+      statistics={selectStatistics(totals.pieceCount, hasValues, [
         { label: 'Paid', value: formatMoney(totals.totalPaidCents) },
         { label: 'After fees', value: formatMoney(totals.totalNetCents) },
         { label: 'Change', value: formatPercent(totals.percent), color },

@@ -9,6 +9,7 @@ import {
   formatPercent,
   formatSignedMoney,
   getEvidenceLabels,
+  isApproximate,
   MISSING_VALUE,
   type Profit,
 } from '@worthrobe/valuation';
@@ -21,7 +22,12 @@ import { useIsPiecePending } from '../../sync';
 import { SPACING, useBreakpoints } from '../../theme';
 import { EvidenceBadges } from '../estimates/EvidenceBadges';
 import { getProfitColor } from '../estimates/ProfitText';
-import { describePaid, formatEstimateValue, joinFacts } from '../pieces/piece-text';
+import {
+  APPROXIMATE_LABEL,
+  describePaid,
+  formatEstimateValue,
+  joinFacts,
+} from '../pieces/piece-text';
 import { PieceImage } from '../pieces/PieceImage';
 
 const PENDING_LABEL = 'Not synced yet';
@@ -58,11 +64,12 @@ function describeFigures(piece: Piece): RowFigures {
     };
   }
   const profit = computeRealizedProfit(piece);
+  const qualifier = isApproximate(sale.netUsd) ? APPROXIMATE_LABEL : 'realized';
   return {
     value: formatMoney(sale.salePriceCents, sale.currency),
     labels: [`Sold ${formatDate(sale.saleDate)}`],
     profit,
-    profitText: profit ? `${formatSignedMoney(profit.differenceCents)} realized` : null,
+    profitText: profit ? `${formatSignedMoney(profit.differenceCents)} ${qualifier}` : null,
   };
 }
 

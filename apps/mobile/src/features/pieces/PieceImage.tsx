@@ -1,12 +1,12 @@
 import type { PhotoVariant } from '@worthrobe/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../../device';
-import { usePhotoSource } from '../../sync';
 import { createStyles, RADII } from '../../theme';
 import { CategoryIllustration } from './illustrations/CategoryIllustration';
 import type { IllustrationSubject } from './illustrations/illustration-colors';
 import { IllustrationBackdrop } from './illustrations/IllustrationBackdrop';
+import { usePhotoFallback } from './use-photo-fallback';
 
 interface PieceImageProps {
   piece: IllustrationSubject & { photoKeys?: readonly string[] };
@@ -25,17 +25,12 @@ export function PieceImage({
 }: PieceImageProps): ReactElement {
   const styles = useStyles();
   const { ImageView } = useDevice();
-  const source = usePhotoSource(piece.photoKeys?.[0], variant);
-  const [failedSource, setFailedSource] = useState<typeof source>(null);
+  const { source, handleError } = usePhotoFallback(piece.photoKeys?.[0], variant);
 
   return (
     <View aria-hidden style={[styles.frame, { width: size ?? '100%' }, style]}>
-      {source && source !== failedSource ? (
-        <ImageView
-          source={source}
-          style={StyleSheet.absoluteFill}
-          onError={() => setFailedSource(source)}
-        />
+      {source ? (
+        <ImageView source={source} style={StyleSheet.absoluteFill} onError={handleError} />
       ) : (
         <>
           <IllustrationBackdrop piece={piece} />

@@ -46,11 +46,13 @@ function RealizedResult({
   netUsd,
 }: Record<'paidUsd' | 'netUsd', UsdValue | null>): ReactElement {
   const profit = paidUsd && netUsd ? computeProfit(paidUsd.cents, netUsd.cents) : null;
-  const isEstimated = isApproximate(paidUsd) || isApproximate(netUsd);
+  const hasApproximateValue = isApproximate(paidUsd) || isApproximate(netUsd);
   return (
     <Row gap="md" justify="space-between" wrap accessible>
       <Stack>
-        <Text variant="caption">{isEstimated ? `Realized, ${APPROXIMATE_LABEL}` : 'Realized'}</Text>
+        <Text variant="caption">
+          {hasApproximateValue ? `Realized, ${APPROXIMATE_LABEL}` : 'Realized'}
+        </Text>
         <Text variant="footnote" color="textSecondary">
           {paidUsd ? 'Sale price − fees − paid' : 'Needs the price paid'}
         </Text>
@@ -112,7 +114,7 @@ export function SaleEditor({ piece }: { piece: Piece }): ReactElement {
       <RealizedResult paidUsd={piece.paidUsd} netUsd={netUsd} />
       <Button
         label="Save sale"
-        disabled={form.formState.isSubmitting}
+        isLoading={form.formState.isSubmitting}
         onPress={form.handleSubmit(saveSale)}
       />
     </Stack>

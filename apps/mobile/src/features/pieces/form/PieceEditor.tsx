@@ -112,7 +112,8 @@ export function PieceEditor({
       <Button
         style={styles.saveButton}
         label="Save"
-        disabled={!isWritable || isSubmitting}
+        disabled={!isWritable}
+        isLoading={isSubmitting}
         onPress={form.handleSubmit(savePiece, revealErrors)}
       />
     </Row>
