@@ -1,16 +1,8 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  CONTROL_HEIGHT,
-  MIN_TOUCH_SIZE,
-  RADII,
-  SPACING,
-  useBreakpoints,
-  useTheme,
-  type ColorName,
-} from '../theme';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACING, useTheme, type ColorName } from '../theme';
+import { EqualColumns } from './EqualColumns';
 import { Icon, type IconComponent } from './Icon';
-import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -79,15 +71,8 @@ export function Button({
   );
 }
 
-/** Buttons of equal width, stacked when the text is large. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  const { isLargeText } = useBreakpoints();
-  if (isLargeText) return <Stack gap="sm">{children}</Stack>;
-  return (
-    <Row gap="md" align="stretch">
-      {Children.map(children, (child) => (child ? <Stack fill>{child}</Stack> : null))}
-    </Row>
-  );
+  return <EqualColumns stackedGap="sm">{children}</EqualColumns>;
 }
 
 const styles = StyleSheet.create({

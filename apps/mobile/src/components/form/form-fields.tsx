@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { DateField, type DateFieldProps } from './DateField';
 import { SelectField, type SelectFieldProps } from './SelectField';
-import { SwitchField, type SwitchFieldProps } from './SwitchField';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** Connects a field to react-hook-form, which supplies its value and its error. */
@@ -73,13 +72,4 @@ export function FormDateField<Values extends FieldValues, Output>({
       {...fieldProps}
     />
   );
-}
-
-export function FormSwitchField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...fieldProps
-}: BoundProps<SwitchFieldProps, Values, Output>): ReactElement {
-  const { field } = useController({ control, name });
-  return <SwitchField value={field.value} onChange={field.onChange} {...fieldProps} />;
 }

@@ -1,7 +1,7 @@
 import type { Piece } from '@worthrobe/contract';
 
 /** In the order in which they are listed. The first three keep a piece out of the totals. */
-export const ATTENTION_REASONS = ['no_price', 'no_usd_value', 'no_evidence', 'limited'] as const;
+const ATTENTION_REASONS = ['no_price', 'no_usd_value', 'no_evidence', 'limited'] as const;
 export type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
 export type AttentionItem =

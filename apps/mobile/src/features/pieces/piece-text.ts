@@ -13,7 +13,7 @@ export function joinFacts(facts: readonly (string | null | undefined)[]): string
   return facts.filter(Boolean).join(' · ');
 }
 
-export function formatUsdValue(usdValue: UsdValue): string {
+function formatUsdValue(usdValue: UsdValue): string {
   const amount = formatMoney(usdValue.cents);
   return isApproximate(usdValue) ? `${APPROXIMATE_LABEL} ${amount}` : amount;
 }
