@@ -8,9 +8,12 @@ const fontUrlsByPath = import.meta.glob<string>('../../assets/fonts/*.ttf', {
 
 /** Registers each font under its file name, as iOS and Android do. */
 export async function loadFonts(): Promise<void> {
-  const fontFaces = Object.entries(fontUrlsByPath).map(
-    ([path, url]) => new FontFace(path.replace(/^.*\/|\.ttf$/g, ''), `url(${url})`),
-  );
-  fontFaces.forEach((fontFace) => document.fonts.add(fontFace));
-  await Promise.all(fontFaces.map((fontFace) => fontFace.load()));
+  // A style element, because html2canvas does not see fonts added through `document.fonts`.
+  const style = document.head.appendChild(document.createElement('style'));
+  const fontFamilies = Object.entries(fontUrlsByPath).map(([path, url]) => {
+    const fontFamily = path.replace(/^.*\/|\.ttf$/g, '');
+    style.append(`@font-face { font-family: ${fontFamily}; src: url(${url}); }`);
+    return fontFamily;
+  });
+  await Promise.all(fontFamilies.map((fontFamily) => document.fonts.load(`1em ${fontFamily}`)));
 }

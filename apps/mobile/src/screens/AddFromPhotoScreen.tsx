@@ -1,15 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Candidate } from '@worthrobe/contract';
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
-import { Button, ButtonRow, Screen, SkeletonRows, useDiscardGuard } from '../components';
+import { Button, Screen, SkeletonRows, useDiscardGuard } from '../components';
 import { IdentificationResult } from '../features/identification/IdentificationResult';
 import { IdentificationStatus } from '../features/identification/IdentificationStatus';
 import { PhotoIntroduction } from '../features/identification/PhotoIntroduction';
 import { SaveForLaterButton } from '../features/identification/SaveForLaterButton';
 import { useIdentification } from '../features/identification/use-identification';
 import { useOpenPieceForm } from '../features/identification/use-open-piece-form';
+import { PhotoSourceButtons } from '../features/photos/PhotoSourceButtons';
 import { PhotoSlots } from '../features/photos/PhotoStrip';
 import { usePhotoEditor } from '../features/photos/use-photo-editor';
 import { useOutboxEntries } from '../sync';
@@ -38,20 +37,7 @@ export function AddFromPhotoScreen(): ReactElement {
 
   function renderPrimaryAction(): ReactElement | null {
     if (state.phase === 'no_photos') {
-      return editor.canAddPhoto ? (
-        <ButtonRow>
-          <Button
-            label="Take photo"
-            icon={Camera}
-            onPress={() => editor.picker.openPicker('camera')}
-          />
-          <Button
-            label="From library"
-            icon={Images}
-            onPress={() => editor.picker.openPicker('library')}
-          />
-        </ButtonRow>
-      ) : null;
+      return editor.canAddPhoto ? <PhotoSourceButtons picker={editor.picker} /> : null;
     }
     if (['offline', 'failed', 'cancelled'].includes(state.phase)) {
       return <SaveForLaterButton photoKeys={photoKeys} onSaved={guard.allowLeaving} />;
