@@ -13,7 +13,7 @@ export const scenes: Scene[] = [
     name: 'sources',
     account: { email: SEED_ACCOUNTS.free.email },
     async run(context) {
-      const { page, capture } = context;
+      const { page, pressButton, capture } = context;
       await page.getByText(/pieces valued/).waitFor();
       await capture('closet');
       await openSources(context, /^Speedmaster Moonwatch,/);
@@ -25,6 +25,10 @@ export const scenes: Scene[] = [
         .first()
         .click();
       await capture('source-actions');
+      await pressButton('Copy link');
+      await page.context().setOffline(true);
+      await page.getByText('Needs a connection').last().scrollIntoViewIfNeeded();
+      await capture('sources-offline');
     },
   },
   {
@@ -40,7 +44,7 @@ export const scenes: Scene[] = [
       await capture('no-sources');
       await pressButton('Find listings');
       await capture('find-listings');
-      await pressButton('Close');
+      await page.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 10 } });
       await pressButton('Submit a source');
       await capture('submit');
       await page.getByLabel('Link', { exact: true }).fill(`${urls.shopUrl}/members/air-max-1`);

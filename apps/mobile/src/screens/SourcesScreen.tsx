@@ -1,10 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { describeError } from '../api';
+import { describeError, NEEDS_CONNECTION_MESSAGE } from '../api';
 import {
   EmptyState,
   ErrorState,
+  InlineAlert,
   Screen,
   SkeletonRows,
   Text,
@@ -17,12 +19,13 @@ import { EvidenceActions } from '../features/evidence/EvidenceActions';
 import { RefreshButton } from '../features/evidence/RefreshButton';
 import { SourceList } from '../features/evidence/SourceList';
 import { MissingPieceScreen } from '../features/pieces/MissingPieceScreen';
-import { usePiece, usePieceSources, useSyncNow } from '../sync';
+import { useIsOnline, usePiece, usePieceSources, useSyncNow } from '../sync';
 
 export function SourcesScreen({ route }: StaticScreenProps<{ pieceId: string }>): ReactElement {
   const { pieceId } = route.params;
   const piece = usePiece(pieceId);
   const { data: sources, error, refetch } = usePieceSources(pieceId);
+  const isOnline = useIsOnline();
   const { refreshing, onRefresh } = usePullToRefresh(useSyncNow());
 
   if (!piece) return <MissingPieceScreen />;
@@ -30,11 +33,18 @@ export function SourcesScreen({ route }: StaticScreenProps<{ pieceId: string }>)
   return (
     <Screen
       title="Sources"
-      actions={<RefreshButton pieceId={pieceId} />}
+      actions={<RefreshButton pieceId={pieceId} isCompact />}
       footer={<EvidenceActions piece={piece} />}
       onRefresh={onRefresh}
       isRefreshing={refreshing}
     >
+      {isOnline ? null : (
+        <InlineAlert
+          icon={WifiOff}
+          title={NEEDS_CONNECTION_MESSAGE}
+          message="These are the sources from your last sync. Reconnect to refresh or submit one."
+        />
+      )}
       <ReadOnlyNotice closetId={piece.closetId} />
       <EstimateSummary piece={piece} />
       {error ? <ErrorState message={describeError(error)} onRetry={refetch} /> : null}

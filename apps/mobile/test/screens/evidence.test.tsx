@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import type { ExtractedListing, Source } from '@worthrobe/contract';
 import { Linking } from 'react-native';
 import { createFakeApi, type FakeApi } from '../fake-api';
@@ -12,26 +12,31 @@ const PAGE_LISTING: ExtractedListing = {
 };
 const PENDING: Partial<Source> = { origin: 'user', status: 'pending' };
 
+/** For the navigation that every test repeats: a query by label costs far less than one by role. */
+async function pressLabel(label: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByLabelText(label));
+}
+
 async function openSources(sources: Partial<Source>[], api = createFakeApi()): Promise<FakeApi> {
   api.addPiece({ name: 'Dunk Low', brand: 'Nike', styleCode: 'DD1391-100' }, sources);
   api.handlers.extractLink = () => ({ status: 'extracted', listing: PAGE_LISTING, photoKey: null });
   await renderApp(api);
-  await pressButton(/^Dunk Low,/);
-  await pressButton(/^Sources,/);
+  await pressLabel(/^Dunk Low,/);
+  await pressLabel(/^Sources,/);
   await screen.findByText(/^An estimate is not an appraisal/);
   return api;
 }
 
 async function openSourceForm(sources: Partial<Source>[] = [], api?: FakeApi): Promise<FakeApi> {
   const openedApi = await openSources(sources, api);
-  await pressButton('Submit a source');
+  await pressLabel('Submit a source');
   return openedApi;
 }
 
 async function openSettingsRow(api: FakeApi, name: RegExp): Promise<void> {
   await renderApp(api);
-  await pressControl('tab', 'Settings');
-  await pressButton(name);
+  await pressLabel('Settings');
+  await pressLabel(name);
 }
 
 async function openModeration(...pieceSources: Partial<Source>[][]): Promise<FakeApi> {
@@ -176,7 +181,7 @@ describe('Moderation', () => {
     await pressButton('Edit');
     await enterText('Price', '199');
     await pressControl('radio', 'Ask');
-    await pressButton('Use these values');
+    await pressButton('Apply');
     await pressControl('checkbox', 'Exact match');
     await pressControl('checkbox', 'I saw this price');
     await pressButton('Approve $199 · Ask');

@@ -5,11 +5,17 @@ import { NEEDS_CONNECTION_MESSAGE } from '../../api';
 import { Button } from '../../components';
 import { useResearch } from './use-research';
 
-export function RefreshButton({ pieceId }: { pieceId: string }): ReactElement {
+interface RefreshButtonProps {
+  pieceId: string;
+  /** Keeps its short label while offline, for a header; the screen then gives the reason. */
+  isCompact?: boolean;
+}
+
+export function RefreshButton({ pieceId, isCompact = false }: RefreshButtonProps): ReactElement {
   const { refresh, isRefreshing, isOnline } = useResearch(pieceId);
   return (
     <Button
-      label={isOnline ? 'Refresh' : NEEDS_CONNECTION_MESSAGE}
+      label={isOnline || isCompact ? 'Refresh' : NEEDS_CONNECTION_MESSAGE}
       accessibilityLabel={isOnline ? 'Refresh' : `Refresh, ${NEEDS_CONNECTION_MESSAGE}`}
       icon={isOnline ? RefreshCw : WifiOff}
       variant="outline"

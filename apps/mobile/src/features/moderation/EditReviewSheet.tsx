@@ -28,7 +28,7 @@ export function EditReviewSheet({ sheet, review, onSave }: EditReviewSheetProps)
   const footer = (
     <ButtonRow>
       <Button label="Cancel" variant="secondary" onPress={sheet.close} />
-      <Button label="Use these values" onPress={saveChanges} />
+      <Button label="Apply" onPress={saveChanges} />
     </ButtonRow>
   );
   return (
