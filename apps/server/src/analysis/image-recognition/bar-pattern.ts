@@ -5,8 +5,11 @@ const SEARCH_SIDE_LENGTH = 512;
 const WINDOW_SIDE_LENGTH = 35;
 const HALF_WEIGHT_GRADIENT = 8;
 const MIN_COHERENCE = 0.5;
-const MIN_CROP_LENGTH = 720;
-const CROP_ASPECT_RATIO = 2;
+const MIN_CROP_WIDTH = 720;
+const MIN_CROP_HEIGHT = 400;
+const CROP_ASPECT_RATIO = 3;
+const QUARTER_TURN = Math.PI / 2;
+const MAX_UNCORRECTED_TILT = 0.15;
 
 /** Each gradient as a vector of at most unit length at twice its angle, so both edges of a bar add up. */
 function computeDoubledGradients({ width, pixels }: Raster): Float32Array {
@@ -44,13 +47,15 @@ export function cropBarPattern(image: Raster): Raster | null {
     if (peak.coherence < MIN_COHERENCE) return null;
 
     // The peak can lie at either end of the barcode.
-    const width = Math.min(longerSide * 1.5, Math.max(MIN_CROP_LENGTH, longerSide * 0.6));
+    const width = Math.min(longerSide * 1.5, Math.max(MIN_CROP_WIDTH, longerSide * 0.6));
+    const squareAngle = Math.round(peak.angle / QUARTER_TURN) * QUARTER_TURN;
     const box = {
       x: (peak.index % small.width) / scale,
       y: Math.floor(peak.index / small.width) / scale,
       width,
-      height: width / CROP_ASPECT_RATIO,
-      angle: peak.angle,
+      height: Math.max(MIN_CROP_HEIGHT, width / CROP_ASPECT_RATIO),
+      // Resampling blurs thin bars, and ZXing reads a slight tilt as it is.
+      angle: Math.abs(peak.angle - squareAngle) < MAX_UNCORRECTED_TILT ? squareAngle : peak.angle,
     };
     return copyToRaster(track(cropRotated(source, box)));
   });

@@ -14,11 +14,15 @@ import {
 import { decodeGrayscale, encodePgm, type Raster } from './raster';
 
 const MAX_SIDE_LENGTH = 2048;
-const MAX_RETRY_SIDE_LENGTH = 1600;
+/** A wider crop is reduced to this width before a retry's scale applies. */
+const RETRY_BASE_WIDTH = 720;
+/** GS1 leaves these prefixes unassigned or to a shop's own use, so they name no product. */
+const LOCAL_NUMBER_PATTERN = /^0(?:0[24]|1[4-9]|2)/;
 const ACCEPTING_VOTE_COUNT = 2;
 
 interface Retry {
   scale: number;
+
   /** An unsharp mask, for a barcode that is out of focus. */
   sharpening?: { sigma: number; amount: number };
 }
@@ -38,10 +42,11 @@ prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(readFileSync(wasmPa
 
 function enhanceImage(image: Raster, { scale, sharpening }: Retry): Raster {
   return withAllocations((track) => {
-    const factor = Math.min(scale, MAX_RETRY_SIDE_LENGTH / Math.max(image.width, image.height));
+    const factor = scale * Math.min(1, RETRY_BASE_WIDTH / image.width);
     const mat = track(
       resizeMat(track(createMat(image)), image.width * factor, image.height * factor),
     );
+
     if (sharpening) sharpenMat(mat, sharpening.sigma, sharpening.amount);
     return copyToRaster(mat);
   });
@@ -54,7 +59,9 @@ async function scanImage(image: Raster): Promise<string[]> {
     minLineCount: 3,
     tryInvert: false,
   });
-  return [...new Set(results.flatMap(({ text }) => normalizeBarcode(text) ?? []))];
+  return [...new Set(results.flatMap(({ text }) => normalizeBarcode(text) ?? []))].filter(
+    (gtin) => !LOCAL_NUMBER_PATTERN.test(gtin),
+  );
 }
 
 /** Returns GTIN-14s. An enhanced image can misread with a valid check digit, so retries vote. */

@@ -65,8 +65,8 @@ export function cropRotated(source: Mat, box: RotatedBox): Mat {
     const size = new cv.Size(Math.round(box.width), Math.round(box.height));
     const cos = Math.cos(box.angle);
     const sin = Math.sin(box.angle);
-    const originX = box.x - (cos * (size.width - 1) - sin * (size.height - 1)) / 2;
-    const originY = box.y - (sin * (size.width - 1) + cos * (size.height - 1)) / 2;
+    const originX = Math.round(box.x - (cos * (size.width - 1) - sin * (size.height - 1)) / 2);
+    const originY = Math.round(box.y - (sin * (size.width - 1) + cos * (size.height - 1)) / 2);
     const transform = track(
       cv.matFromArray(2, 3, cv.CV_64F, [cos, -sin, originX, sin, cos, originY]),
     );

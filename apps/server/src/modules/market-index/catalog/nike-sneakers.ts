@@ -5,7 +5,7 @@ export const NIKE_SNEAKERS: CatalogSection = {
     'Dunk Low': [
       ['Panda', 'white black', 'DD1391-100'],
       ['Grey Fog', 'white gray', 'DD1391-103'],
-      ['UNC', 'white blue'],
+      ['UNC', 'white blue', 'DD1391-102'],
       ['Kentucky', 'white blue'],
       ['Syracuse', 'white orange'],
       ['Michigan', 'yellow blue'],
@@ -27,7 +27,7 @@ export const NIKE_SNEAKERS: CatalogSection = {
     ],
     'SB Dunk Low': [
       ['Chunky Dunky', 'white green blue'],
-      ['Travis Scott', 'beige black blue'],
+      ['Travis Scott', 'beige black blue', 'CT5053-001'],
       ['Pigeon', 'gray white orange'],
       ['Jarritos', 'white green'],
       ['StrangeLove', 'pink red white'],
@@ -60,7 +60,7 @@ export const NIKE_SNEAKERS: CatalogSection = {
       ['Off-White Desert Ore', 'beige'],
     ],
     'Air Max 95': [
-      ['Neon', 'gray black yellow'],
+      ['Neon', 'gray black yellow', 'CT1689-001'],
       ['Triple Black', 'black'],
     ],
     'Air Max 97': [
