@@ -5,8 +5,8 @@ import { describeError, isConnectionError } from '../../api';
 import {
   Button,
   DividedCard,
+  FactRow,
   InlineAlert,
-  ListRow,
   Section,
   Text,
   useAnnouncement,
@@ -33,7 +33,7 @@ function SuggestedProduct({ suggestion }: { suggestion: UrlSuggestion }): ReactE
     <Section title="Suggested from the link" variant="caption">
       <DividedCard>
         <ProductHeading name={name} brand={brand} category={category} />
-        {styleCode === null ? null : <ListRow title="Style code" value={styleCode} />}
+        {styleCode === null ? null : <FactRow label="Style code" value={styleCode} />}
       </DividedCard>
     </Section>
   );

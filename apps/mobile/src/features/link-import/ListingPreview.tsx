@@ -6,7 +6,7 @@ import {
   Badge,
   CardSection,
   DividedCard,
-  ListRow,
+  FactRow,
   Row,
   Skeleton,
   Stack,
@@ -120,7 +120,7 @@ export function ListingPreview({ listing, photoKey }: ListingPreviewProps): Reac
         <ListingPrice listing={listing} />
       </CardSection>
       {details.map(([label, value]) =>
-        value ? <ListRow key={label} title={label} value={value} /> : null,
+        value ? <FactRow key={label} label={label} value={value} /> : null,
       )}
     </DividedCard>
   );

@@ -1,10 +1,10 @@
 import { findBrand, resolveBrand } from '../product-matching';
+import { isSiteName } from './declared-titles';
 import { getMarkupValue } from './markup/page-markup';
 import { getElementNames, getElementText, listVisibleLines } from './page';
 import type { PageContext } from './page-context';
 import { findNamedElements, getSiteName } from './site-rules';
 import { toComparisonKey } from './text-similarity';
-import { isSiteName } from './title';
 
 const MAX_BRAND_LENGTH = 40;
 const PLACEHOLDER_PATTERN =

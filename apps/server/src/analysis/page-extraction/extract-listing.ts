@@ -1,5 +1,6 @@
 import { LIMITS, type ExtractedListing } from '@worthrobe/contract';
 import { decodeBuffer } from 'encoding-sniffer';
+import { findHeading } from './heading';
 import { detectListingState } from './listing-state';
 import { readPageMarkup } from './markup/page-markup';
 import { findPageError, type PageErrorCode } from './page-kind';
@@ -7,7 +8,7 @@ import { parsePage } from './parse-page';
 import { selectPrice } from './price/select-price';
 import { extractAttributes } from './product-attributes';
 import { findSiteRule } from './site-rules';
-import { findHeading, selectTitle } from './title';
+import { selectTitle } from './title';
 
 export interface PageInput {
   bytes: Uint8Array;
@@ -43,7 +44,7 @@ export function extractListing({ bytes, url, charset, today }: PageInput): PageE
 
   const price = selectPrice(context);
   const errorCode = findPageError(context, price);
-  const title = selectTitle(page, markup, context.heading).slice(0, LIMITS.maxSourceTitleLength);
+  const title = selectTitle(context).slice(0, LIMITS.maxSourceTitleLength);
   if (errorCode !== undefined || title === '') {
     return { status: 'failed', errorCode: errorCode ?? 'link_not_a_product' };
   }

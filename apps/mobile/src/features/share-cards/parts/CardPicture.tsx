@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../../../device';
-import { usePhotoSource } from '../../../sync';
+
 import { CategoryIllustration } from '../../pieces/illustrations/CategoryIllustration';
 import type { IllustrationSubject } from '../../pieces/illustrations/illustration-colors';
 import { IllustrationBackdrop } from '../../pieces/illustrations/IllustrationBackdrop';
+import { usePhotoFallback } from '../../pieces/use-photo-fallback';
 import { useImageLoading } from '../image-loading';
 
 export type PicturedPiece = IllustrationSubject & { id: string; photoKeys: readonly string[] };
@@ -19,10 +20,7 @@ interface CardPictureProps {
 /** The full photo; offline, the cached thumbnail; failing both, the category's illustration. */
 export function CardPicture({ piece, isFloating = false, style }: CardPictureProps): ReactElement {
   const { ImageView } = useDevice();
-  const [photoKey] = piece.photoKeys;
-  const sources = [usePhotoSource(photoKey, 'full'), usePhotoSource(photoKey, 'thumbnail')];
-  const [failedUris, setFailedUris] = useState<string[]>([]);
-  const source = sources.find((candidate) => candidate && !failedUris.includes(candidate.uri));
+  const { source, handleError } = usePhotoFallback(piece.photoKeys[0], 'full');
   const finishLoading = useImageLoading(source?.uri);
 
   return (
@@ -32,7 +30,7 @@ export function CardPicture({ piece, isFloating = false, style }: CardPicturePro
           source={source}
           style={StyleSheet.absoluteFill}
           onLoad={finishLoading}
-          onError={() => setFailedUris([...failedUris, source.uri])}
+          onError={handleError}
         />
       ) : (
         <>
