@@ -28,43 +28,53 @@ export interface SoldTotals extends Profit {
 
 type EstimatedPiece = Pick<Piece, 'list' | 'estimate'>;
 
-function hasEstimate(piece: EstimatedPiece): boolean {
-  return typeof piece.estimate?.valueCents === 'number';
-}
-
 export function sumCents<Item>(items: readonly Item[], getCents: (item: Item) => number): number {
   return items.reduce((totalCents, item) => totalCents + getCents(item), 0);
 }
 
-function sumEstimates(pieceCount: number, valued: readonly EstimatedPiece[]): ListTotals {
+function createListTotals(): ListTotals {
   return {
-    pieceCount,
-    valuedCount: valued.length,
-    totalEstimateCents: sumCents(valued, (piece) => piece.estimate?.valueCents ?? 0),
-    limitedCount: valued.filter((piece) => piece.estimate?.confidence === 'limited').length,
-    unconfirmedCount: valued.filter((piece) => hasUnconfirmedPrice(piece.estimate)).length,
+    pieceCount: 0,
+    valuedCount: 0,
+    totalEstimateCents: 0,
+    limitedCount: 0,
+    unconfirmedCount: 0,
   };
 }
 
-/** Covers the owned pieces that have both a price paid and an estimate. */
+/** Returns whether the piece has a value and was therefore added. */
+function addEstimate(totals: ListTotals, { estimate }: EstimatedPiece): boolean {
+  if (typeof estimate?.valueCents !== 'number') return false;
+  totals.valuedCount += 1;
+  totals.totalEstimateCents += estimate.valueCents;
+  if (estimate.confidence === 'limited') totals.limitedCount += 1;
+  if (hasUnconfirmedPrice(estimate)) totals.unconfirmedCount += 1;
+  return true;
+}
+
+/**
+ * Covers the owned pieces that have both a price paid and an estimate.
+ * It makes one pass, because a phone runs it over the whole closet after every edit.
+ */
 export function computeClosetTotals(
   pieces: readonly Pick<Piece, 'list' | 'estimate' | 'paidUsd'>[],
 ): ClosetTotals {
-  const owned = pieces.filter((piece) => piece.list === 'owned');
-  const valued = owned.filter((piece) => piece.paidUsd !== null && hasEstimate(piece));
-  const estimateTotals = sumEstimates(owned.length, valued);
-  const totalPaidCents = sumCents(valued, (piece) => piece.paidUsd?.cents ?? 0);
-  return {
-    ...estimateTotals,
-    ...computeProfit(totalPaidCents, estimateTotals.totalEstimateCents),
-    totalPaidCents,
-    isPaidApproximate: valued.some((piece) => isApproximate(piece.paidUsd)),
-  };
+  const totals = { ...createListTotals(), totalPaidCents: 0, isPaidApproximate: false };
+  pieces.forEach((piece) => {
+    if (piece.list !== 'owned') return;
+    totals.pieceCount += 1;
+    if (piece.paidUsd === null || !addEstimate(totals, piece)) return;
+    totals.totalPaidCents += piece.paidUsd.cents;
+    totals.isPaidApproximate ||= isApproximate(piece.paidUsd);
+  });
+  return { ...totals, ...computeProfit(totals.totalPaidCents, totals.totalEstimateCents) };
 }
 
 /** Estimates alone, for the wishlist and for views that hide what was paid. */
 export function computeEstimateTotals(pieces: readonly EstimatedPiece[]): ListTotals {
-  return sumEstimates(pieces.length, pieces.filter(hasEstimate));
+  const totals = { ...createListTotals(), pieceCount: pieces.length };
+  pieces.forEach((piece) => addEstimate(totals, piece));
+  return totals;
 }
 
 export function computeSoldTotals(
