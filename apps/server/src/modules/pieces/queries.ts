@@ -1,5 +1,5 @@
 import type { Piece } from '@worthrobe/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
 import { getFirstRow, type Executor } from '../../infrastructure/database';
 import { assertClosetWritable } from '../closets/queries';
@@ -74,12 +74,4 @@ export async function updatePieceRow(
     .where(and(eq(pieces.id, pieceId), eq(pieces.ownerId, write.user.id)))
     .returning();
   return getFirstRow(rows);
-}
-
-/** Marks pieces for the owner's next sync, as after a change to their sources. */
-export async function stampPieces(write: UserWrite, pieceIds: string[]): Promise<void> {
-  await write.transaction
-    .update(pieces)
-    .set({ changeCounter: write.changeCounter })
-    .where(and(inArray(pieces.id, pieceIds), eq(pieces.ownerId, write.user.id)));
 }
