@@ -94,9 +94,24 @@ describe('a style code', () => {
     ['a serial number', ['NIKE', repeatReading('#126127338')]],
     ["another brand's format", ['ROLEX', repeatReading('FZ4167-001')]],
     ['two different codes', ['NIKE', repeatReading('FZ4167-001'), repeatReading('HM8965-400')]],
+    [
+      'passes that read a symbol for a digit',
+      ['NIKE', [...repeatReading('134064 102'), '13§064 102']],
+    ],
     ['words alone', ['Nike Dunk Low Panda']],
   ])('is not filled in from %s', async (_, lines) => {
     expect((await combine(createAnalysis(lines))).candidates[0]?.styleCode).toBeNull();
+  });
+
+  it('is not filled in from characters that only a widened crop read', async () => {
+    const analysis = createAnalysis(['NIKE', '102']);
+    const readings = repeatReading('134064 102').map((text) => ({
+      text,
+      confidence: 90,
+      isExtended: true,
+    }));
+    analysis.lines[1]?.readings.push(...readings);
+    expect((await combine(analysis)).recognized.styleCode).toBeNull();
   });
 
   it('combines with the brand on another photo', async () => {
@@ -145,6 +160,7 @@ describe('words', () => {
       ['Loewe Squeeze Small Bag', '$3,900'],
       { brand: 'Loewe', model: 'Squeeze Small Bag', category: 'bag' },
     ],
+    [['NIKE and the SWOOSH design'], { model: null }],
     [['PRADA', 'MADE IN ITALY'], { name: 'Prada', model: null }],
     [['Cartier', 'SWISS MADE'], { model: null, category: 'watch' }],
   ])('%j give %j', async (lines, expected) => {

@@ -55,6 +55,11 @@ describe('reading a photo', { timeout: 120_000 }, () => {
     });
   });
 
+  it("ignores a shop's internal barcode", async () => {
+    const photo = await drawLabelPhoto({ lines: [], barcode: '2001234567893' });
+    expect((await identify(owner, [photo])).recognized.barcode).toBeNull();
+  });
+
   it('names a product that the server has never seen from a screenshot', async () => {
     const lines = ['Salomon Speedcross Orbit', '$140.00', 'Size 9.5'];
     const screenshot = await drawScreenshot(plainPhoto, lines, SCREENSHOT_LAYOUTS.darkCard);

@@ -3,6 +3,7 @@ import { runImageDescription } from '../../analysis/image-recognition';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { getListingImage } from '../market-index';
 import { downloadImage } from '../media/image-download';
+import { normalizeImage, WEB_FORMATS } from '../media/image-normalization';
 import { saveIndexedImage } from './image-index';
 import { indexedImages } from './tables';
 
@@ -11,7 +12,7 @@ export async function indexListingImage(
   dependencies: Dependencies,
   { listingId }: { listingId: string },
 ): Promise<void> {
-  const { database, workerPools } = dependencies;
+  const { database, httpClient, workerPools } = dependencies;
   const listing = await getListingImage(database, listingId);
   const isOfListing = eq(indexedImages.listingId, listingId);
   const [indexed] = await database
@@ -20,7 +21,9 @@ export async function indexListingImage(
     .where(isOfListing);
   if (listing === null || indexed?.imageUrl === listing.imageUrl) return;
 
-  const variants = await downloadImage(dependencies, listing.imageUrl);
+  const variants = await downloadImage(httpClient, listing, (bytes) =>
+    normalizeImage(workerPools, () => bytes, WEB_FORMATS),
+  );
   if (variants === null) {
     await database.delete(indexedImages).where(isOfListing);
     return;

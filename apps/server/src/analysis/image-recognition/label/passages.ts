@@ -21,12 +21,19 @@ function trimPunctuation({ text }: Reading): string {
   return text.replace(/^[^\p{L}\d$€£¥]+|[^\p{L}\d'’"”)€]+$/gu, '').replace(/\s+/g, ' ');
 }
 
+/** Passes differ in case and spacing even on clear print. */
+function toComparisonKey(reading: Reading): string {
+  return trimPunctuation(reading).toLowerCase().replaceAll(' ', '');
+}
+
 /** Text that is safe to copy into a form: read with high confidence, or alike by two passes. */
 export function getTrustedText(line: TextLine | null): string | null {
   if (line === null) return null;
   const best = getBestReading(line);
   const text = trimPunctuation(best);
-  const agreeingCount = line.readings.filter((reading) => trimPunctuation(reading) === text).length;
+  const agreeingCount = line.readings.filter(
+    (reading) => toComparisonKey(reading) === toComparisonKey(best),
+  ).length;
   const minConfidence = agreeingCount > 1 ? MIN_AGREEING_CONFIDENCE : MIN_SINGLE_CONFIDENCE;
   return best.confidence >= minConfidence && text !== '' ? text : null;
 }

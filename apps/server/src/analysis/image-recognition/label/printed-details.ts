@@ -14,7 +14,7 @@ import { getTrustedText, type Passage } from './passages';
 
 /** Wording of labels, dials and shops that is no product name. */
 const BOILERPLATE_PATTERN =
-  /[$€£¥%@©®]|\.com|www|\b(?:made|swiss|since|est|paris|london|milano|roma|geneve|gen[eè]ve|new york|italy|france|inc|ltd|spa|trademarks?|chronometer|certified|automatic|quartz|authenticity|shop|store|follow|search|view|more|all|home|by|from|the brand|size|collection)\b/i;
+  /[$€£¥%@©®]|\.com|www|\b(?:made|swiss|since|est|paris|london|milano|roma|gen[eè]ve|new york|italy|france|inc|ltd|spa|trademarks?|chronometer|certified|automatic|quartz|authenticity|shop|store|follow|search|view|more|all|home|by|from|the brand|size|collection|module|model|serial|stainless|water|product)\b/i;
 const TITLE_END_PATTERN = /\s+(?:[|(–—]|-\s|(?:size|sz|us|uk|eu|ref|new with|pre-owned)\b).*$/i;
 const EDITION_WORD_PATTERN = /^(?:retro|og|sp|se|prm|qs|wmns|(?:wo)?men['’]?s|shoes?|sneakers?)$/i;
 const COLOR_LINE_PATTERN = /^(?:colou?r(?:way)?:? )?([\p{L} ]{3,}(?:[/-] ?[\p{L} ]{3,})+)$/iu;
@@ -77,7 +77,8 @@ export function findPrintedModel(passages: readonly Passage[], brandName: string
     const hasOwnWords = tokenizeText(words.join(' '))
       .slice(mention.endIndex)
       .some((token) => /^(?:[a-z]{3,}|\d{1,2})$/.test(token));
-    return hasOwnWords && !BOILERPLATE_PATTERN.test(model) ? [toTitleCase(model)] : [];
+    const isName = /^[\p{Lu}\d]/u.test(model) && !BOILERPLATE_PATTERN.test(model);
+    return hasOwnWords && isName ? [toTitleCase(model)] : [];
   });
   return models[0] ?? null;
 }
