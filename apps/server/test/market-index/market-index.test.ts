@@ -260,6 +260,17 @@ describe('a watch listed without its reference number', () => {
   });
 });
 
+describe('a reference number that names a family', () => {
+  it('gets no exact match', async () => {
+    const title = 'Vacheron Constantin Overseas';
+    const codes = ['49150', '49150/B01A-9097', '49150/000R-9454'];
+    await importRows(...codes.map((code) => ({ title, code, category: 'watch' })));
+    expect(await selectPrices('exact', { title, styleCode: '49150', category: 'watch' })).toEqual(
+      [],
+    );
+  });
+});
+
 describe('approved listings', () => {
   const confirmedProduct = {
     ...PIECE,

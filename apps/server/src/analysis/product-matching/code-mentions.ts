@@ -66,7 +66,9 @@ export function findCodeMentions(
   brandName: string | null,
   category: Category | null,
 ): CodeMentions {
-  const codeText = toStyleCodeText(text).replace(LABEL_PREFIX_PATTERN, ' ');
+  const codeText = toStyleCodeText(text)
+    .replace(LABEL_PREFIX_PATTERN, ' ')
+    .replace(/(?<=\b\d\dMM)(?=[A-Z]{2})/g, ' ');
   const formatted = findStyleCodes(codeText, brandName);
   const unformattedText = formatted.reduce(
     (rest, { startIndex, endIndex }) =>

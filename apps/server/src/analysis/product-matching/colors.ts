@@ -40,7 +40,7 @@ export const SHADE_PHRASES: Partial<Record<ColorName, string>> = {
   pink: 'fuchsia',
 };
 
-export const COLOR_NAMES = Object.keys(COLOR_PHRASES) as ColorName[];
+const COLOR_NAMES = Object.keys(COLOR_PHRASES) as ColorName[];
 
 const findColorPhrases = createVocabularyFinder<ColorName>(
   Object.fromEntries(

@@ -10,7 +10,7 @@ export {
   resolveBrand,
 } from './brands';
 export { inferCategory } from './categories';
-export { COLOR_NAMES, type ColorName, findColors } from './colors';
+export { type ColorName, findColors } from './colors';
 export { findSize, listNeighboringSizes, normalizeSize } from './sizes';
 export { findStyleCodes, normalizeStyleCode, type StyleCodeMatch } from './style-codes';
 export { tokenizeText } from './tokens';

@@ -27,6 +27,8 @@ export type Wear = 'new' | 'used' | 'unknown';
 
 type Verdict = Pick<ProductMatch, 'match' | 'reason'>;
 
+const MIN_EXACT_NAME_SCORE = 0.5;
+
 function hasSameModel(piece: ProductFeatures, listing: ProductFeatures): boolean {
   const modelWords = listModelWords(piece);
   const isOtherCategory = areDisjoint(
@@ -50,7 +52,7 @@ function hasOtherDial(piece: ProductFeatures, listing: ProductFeatures): boolean
 function judgeProduct(
   piece: ProductFeatures,
   listing: ProductFeatures,
-  { decidedBy, isSameProduct }: ProductComparison,
+  { decidedBy, isSameProduct, nameScore }: ProductComparison,
 ): Verdict {
   const codeLabel = getCodeLabel(piece.category);
   if (listing.exclusion !== null && listing.exclusion !== piece.exclusion) {
@@ -81,11 +83,12 @@ function judgeProduct(
         : `The listing doesn't give your ${codeLabel}`;
     return { match: 'similar', reason };
   }
-  const conflict = findAttributeConflict(piece, listing);
-  if (conflict === null && isSameProduct) {
-    return { match: 'exact', reason: 'Same brand, model and colorway' };
-  }
-  return { match: 'similar', reason: conflict ?? 'May be another version' };
+  const conflict =
+    findAttributeConflict(piece, listing) ??
+    (nameScore < MIN_EXACT_NAME_SCORE ? 'May be another version' : null);
+  return conflict === null
+    ? { match: 'exact', reason: 'Same brand, model and colorway' }
+    : { match: 'similar', reason: conflict };
 }
 
 /** Exact needs a shared identifier, or a full name with nothing in doubt. Condition is left aside. */

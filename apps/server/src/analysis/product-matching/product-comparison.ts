@@ -10,7 +10,7 @@ export interface ProductComparison {
   nameScore: number;
 }
 
-const MIN_SAME_PRODUCT_SCORE = 0.6;
+const MIN_SAME_PRODUCT_SCORE = 0.7;
 
 /** Whether two descriptions probably mean one product. Identifiers decide before names do. */
 export function compareProducts(left: ProductFeatures, right: ProductFeatures): ProductComparison {

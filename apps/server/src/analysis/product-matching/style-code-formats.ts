@@ -57,6 +57,7 @@ export const STYLE_CODE_FORMATS: readonly StyleCodeFormat[] = [
     paddedLength: 5,
     isDistinctive: true,
   },
+  { brand: 'Panerai', pattern: String.raw`(0[0-2]\d{3})`, prefix: 'PAM' },
   {
     brand: 'IWC',
     pattern: String.raw`IW[- ]?(\d{4})[-. ]?(\d{2})`,

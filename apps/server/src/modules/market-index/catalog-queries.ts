@@ -113,27 +113,6 @@ export async function searchProducts(
     .map(toCatalogProduct);
 }
 
-/** The catalog products whose model's words are all among `words`, the longest model first. */
-export async function findProductsByWords(
-  executor: Executor,
-  query: { words: readonly string[]; brand?: string | null; limit?: number },
-): Promise<CatalogProduct[]> {
-  const words = new Set(tokenizeText(query.words.join(' ')));
-  const countFoundWords = (text: string | null): number => {
-    const tokens = tokenizeText(text ?? '');
-    return tokens.every((token) => words.has(token)) ? tokens.length : 0;
-  };
-  return (await listCatalogRows(executor, { brand: query.brand }))
-    .filter(({ model }) => countFoundWords(model) > 0)
-    .sort(
-      (left, right) =>
-        countFoundWords(right.model) - countFoundWords(left.model) ||
-        countFoundWords(right.colorway) - countFoundWords(left.colorway),
-    )
-    .slice(0, query.limit ?? DEFAULT_RESULT_COUNT)
-    .map(toCatalogProduct);
-}
-
 function hasSearchWords(text: string, search: string | undefined): boolean {
   const words = tokenizeText(text);
   return tokenizeText(search ?? '').every((prefix) =>

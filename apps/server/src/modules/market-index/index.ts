@@ -1,7 +1,6 @@
 export {
   findProductsByBarcode,
   findProductsByStyleCode,
-  findProductsByWords,
   getProductsByIds,
   searchProducts,
 } from './catalog-queries';
@@ -16,5 +15,5 @@ export { getCurrentPriceType } from './listing-choice';
 export { NOT_MY_PIECE_REASON, type SelectedListing, selectListings } from './selection';
 export { fetchSitePages, hasSitePagesToFetch } from './sites/page-fetching';
 export { listings, products } from './tables';
-export { canonicalizeUrl, hashUrl } from './urls';
+export { hashUrl } from './urls';
 export { addSite } from './sites/site-list';

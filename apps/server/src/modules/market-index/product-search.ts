@@ -15,6 +15,8 @@ import { type Candidate, findCandidates, MAX_LISTING_COUNT } from './product-can
 
 export type MatchedProduct = Candidate & ProductMatch;
 
+const MAX_FAMILY_CODE_LENGTH = 5;
+
 function listDistinct(values: readonly (string | null | undefined)[]): string[] {
   return [...new Set(values.flatMap((value) => value ?? []))];
 }
@@ -38,6 +40,18 @@ function findAmbiguity(piece: ProductFeatures, candidates: readonly Candidate[])
     return `Several versions have this name; only the ${getCodeLabel(piece.category)} tells them apart`;
   }
   return hasVariants((features) => features.colors[0]) ? 'Several colorways have this name' : null;
+}
+
+/** A short code that the index's longer codes contain, as 49150/B01A-9097 does 49150, names a family. */
+function isFamilyCode(
+  { styleCodeKey }: ProductFeatures,
+  candidates: readonly Candidate[],
+): boolean {
+  if (styleCodeKey === null || styleCodeKey.length > MAX_FAMILY_CODE_LENGTH) return false;
+  const memberKeys = listDistinct(candidates.map(({ features }) => features.styleCodeKey)).filter(
+    (key) => key.includes(styleCodeKey) && key.length >= 2 * styleCodeKey.length,
+  );
+  return memberKeys.length > 1;
 }
 
 /** A piece with a full name but no code also matches the listings that share only that name's code. */
@@ -86,7 +100,11 @@ async function matchByWatchDescription(
       const isUnanimous = numbered.every(({ features }) => features.styleCodeKey === styleCodeKey);
       return isUnanimous && listingCount >= MAX_LISTING_COUNT ? alike : [];
     })
-    .filter(({ features }) => features.codeKeys.length === 0)
+    .filter(
+      ({ features }) =>
+        features.styleCodeKey === null &&
+        features.codeKeys.every((key) => styleCodeKey.includes(key)),
+    )
     .map((candidate) => ({
       ...candidate,
       ...matchProduct(piece, replaceCode(candidate.features, styleCodeKey)),
@@ -96,6 +114,28 @@ async function matchByWatchDescription(
       ...product,
       reason: 'Described like the listings of your reference number',
     }));
+}
+
+function demoteProducts(products: readonly MatchedProduct[], reason: string): MatchedProduct[] {
+  return products.map((product) => ({ ...product, match: 'similar', reason }));
+}
+
+/** The matches that change once all candidates are seen together. */
+async function reviseMatches(
+  executor: Executor,
+  piece: ProductFeatures,
+  matched: readonly MatchedProduct[],
+): Promise<MatchedProduct[]> {
+  const exact = matched.filter(({ match }) => match === 'exact');
+  if (isFamilyCode(piece, matched)) {
+    return demoteProducts(exact, `Add your full ${getCodeLabel(piece.category)} to compare`);
+  }
+  const namesakes = exact.filter(({ comparison }) => comparison.decidedBy === 'name');
+  const ambiguity = namesakes.length > 0 ? findAmbiguity(piece, matched) : null;
+  if (ambiguity !== null) return demoteProducts(namesakes, ambiguity);
+  return piece.category === 'watch'
+    ? matchByWatchDescription(executor, piece, matched)
+    : matchByInferredCode(executor, piece, namesakes);
 }
 
 /** The exact and similar products that have listings, the closest first. */
@@ -108,19 +148,7 @@ export async function findMatchingProducts(
     ...matchProduct(piece, candidate.features),
   }));
 
-  const namesakes = matched.filter(
-    ({ match, comparison }) => match === 'exact' && comparison.decidedBy === 'name',
-  );
-  const ambiguity = namesakes.length > 0 ? findAmbiguity(piece, matched) : null;
-  const revised: MatchedProduct[] = [];
-  if (ambiguity !== null) {
-    revised.push(
-      ...namesakes.map((product) => ({ ...product, match: 'similar' as const, reason: ambiguity })),
-    );
-  } else if (piece.category !== 'watch') {
-    revised.push(...(await matchByInferredCode(executor, piece, namesakes)));
-  }
-  revised.push(...(await matchByWatchDescription(executor, piece, matched)));
+  const revised = await reviseMatches(executor, piece, matched);
 
   return [
     ...new Map([...matched, ...revised].map((product) => [product.productId, product])).values(),

@@ -33,11 +33,7 @@ function hashIdentity(features: ProductFeatures, keepsName: boolean): string {
 }
 
 /** "Nike" and "Dunk Low" give "Nike Dunk Low"; "Jordan" and "Air Jordan 1" give "Air Jordan 1". */
-export function composeProductName({
-  brand,
-  model,
-  colorway,
-}: Omit<ProductDescription, 'title'>): string {
+function composeProductName({ brand, model, colorway }: Omit<ProductDescription, 'title'>): string {
   const modelWords = tokenizeText(model ?? '');
   const isBrandInModel = tokenizeText(brand ?? '').every((word) => modelWords.includes(word));
   return [isBrandInModel ? null : brand, model, colorway].filter(Boolean).join(' ');

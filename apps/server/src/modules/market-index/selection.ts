@@ -51,8 +51,10 @@ async function loadListings(
 ): Promise<ListingRow[]> {
   const listIds = (matched: readonly MatchedProduct[]): string[] =>
     matched.map(({ productId }) => productId);
-  const sameProducts = products.filter(({ comparison }) => comparison.isSameProduct);
-  const otherProducts = products.filter(({ comparison }) => !comparison.isSameProduct);
+  const sameProducts = products.filter(
+    ({ match, comparison }) => match === 'exact' || comparison.isSameProduct,
+  );
+  const otherProducts = products.filter((product) => !sameProducts.includes(product));
   return listNewestListings(executor, {
     latestDate: today,
     deepProductIds: listIds(sameProducts),

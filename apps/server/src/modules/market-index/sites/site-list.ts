@@ -1,7 +1,8 @@
 import { httpUrlSchema } from '@worthrobe/contract';
 import { asc, count, eq } from 'drizzle-orm';
 import { type Executor, getFirstRow } from '../../../infrastructure/database';
-import { sitePages, sites } from '../tables';
+import { deleteProductIfUnused } from '../product-storage';
+import { listings, sitePages, sites } from '../tables';
 import { fetchRobotsText } from './crawl-policy';
 import { refreshSitePages, type SiteDependencies, waitForRequest } from './sitemap-refresh';
 
@@ -72,7 +73,15 @@ export function listSites(executor: Executor): Promise<(SiteSummary & { id: stri
 /** Also removes the site's pages and the listings read from them. */
 export async function removeSite(executor: Executor, urlText: string): Promise<string> {
   const { origin } = parseSiteUrl(urlText);
-  const removed = await executor.delete(sites).where(eq(sites.origin, origin)).returning();
-  if (removed.length === 0) throw new Error(`${origin} is not listed.`);
+  await executor.transaction(async (transaction) => {
+    const listedProducts = await transaction
+      .selectDistinct({ productId: listings.productId })
+      .from(listings)
+      .innerJoin(sites, eq(sites.id, listings.siteId))
+      .where(eq(sites.origin, origin));
+    const removed = await transaction.delete(sites).where(eq(sites.origin, origin)).returning();
+    if (removed.length === 0) throw new Error(`${origin} is not listed.`);
+    for (const { productId } of listedProducts) await deleteProductIfUnused(transaction, productId);
+  });
   return origin;
 }
