@@ -1,5 +1,5 @@
 import { LIMITS } from '@worthrobe/contract';
-import Papa from 'papaparse';
+import Papa, { type Parser, type ParseResult } from 'papaparse';
 import { CsvFileError } from './file-error';
 import { isKnownHeader } from './import-fields';
 import { detectDelimiter, isEmptyRow, MAX_HEADER_ROW_COUNT } from './table-layout';
@@ -49,7 +49,7 @@ export async function parseRows(fileText: string, yieldControl: YieldControl): P
       delimiter: detectDelimiter(text, isKnownHeader),
       newline: '\n',
       chunkSize: CHUNK_LENGTH,
-      chunk: ({ data, errors }, parser) => {
+      chunk: ({ data, errors }: ParseResult<string[]>, parser: Parser) => {
         const newRows = data.flatMap((cells, index) =>
           isEmptyRow(cells)
             ? []

@@ -1,28 +1,28 @@
 // The part of Papa Parse that this package calls. @types/papaparse would add Node's globals to
 // everything that the phone compiles.
 
-interface ParseResult {
-  data: string[][];
+export interface ParseResult<Row> {
+  data: Row[];
   errors: { code: string; row?: number }[];
 }
 
-interface Parser {
+export interface Parser {
   abort(): void;
   pause(): void;
   resume(): void;
 }
 
-interface ParseConfig {
+interface ParseConfig<Row> {
   delimiter: string;
   newline?: '\n';
   preview?: number;
   chunkSize?: number;
-  chunk?: (result: ParseResult, parser: Parser) => void;
+  chunk?: (result: ParseResult<Row>, parser: Parser) => void;
   complete?: () => void;
 }
 
 declare const Papa: {
-  parse<Row extends string[]>(text: string, config: ParseConfig): ParseResult & { data: Row[] };
+  parse<Row>(text: string, config: ParseConfig<Row>): ParseResult<Row>;
   unparse(rows: string[][]): string;
 };
 export default Papa;
