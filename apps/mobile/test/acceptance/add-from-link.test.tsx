@@ -45,6 +45,9 @@ describe('Adding a piece from a link', () => {
     const account = await launchAddFromLink();
     const sourceUrl = `${account.shopUrl}/products/air-jordan-1-chicago-dz5485-612`;
 
+    // The first page starts a worker thread, which can outlast the app's timeout on a busy machine.
+    await account.call('extractLink', { body: { url: `${sourceUrl}-sale-1` } });
+
     await readLink(sourceUrl);
     await screen.findByText('Asking price', {}, PAGE_TIMEOUT);
     await pressButton('Continue');

@@ -104,6 +104,14 @@ describe("a product's details", () => {
     });
   });
 
+  it('are found after a comment that mentions a script tag', () => {
+    const listing = extractProduct({
+      beforeHeading: '<!-- <script> -->',
+      body: `${PRICE}<script></script>`,
+    });
+    expect(listing.priceCents).toBe(18_000);
+  });
+
   it('are found after megabytes of other markup', () => {
     const beforeHeading = `<script>${'var a = 1;'.repeat(300_000)}</script>`;
     expect(extractProduct({ beforeHeading, body: PRICE }).priceCents).toBe(18_000);

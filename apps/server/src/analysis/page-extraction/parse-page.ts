@@ -36,6 +36,32 @@ function collectMetadata(page: Page, { tag, attributes }: PageElement): void {
   }
 }
 
+/**
+ * Scripts and styles are about half of a page, and their end is found faster by a search than by
+ * the tokenizer. `takeSource` returns false when the tag opened nothing, as inside a comment.
+ */
+function writeHtml(
+  parser: Parser,
+  html: string,
+  takeSource: (tag: string, source: string) => boolean,
+): void {
+  const openTagPattern = /<(script|style)(?:\s[^<>]*)?>/g;
+  let writtenLength = 0;
+  for (let match = openTagPattern.exec(html); match; match = openTagPattern.exec(html)) {
+    const tag = match[1] ?? '';
+    const sourceStart = openTagPattern.lastIndex;
+    const closeTagPattern = new RegExp(`</${tag}[\\s/>]`, 'gi');
+    closeTagPattern.lastIndex = sourceStart;
+    const sourceEnd = closeTagPattern.exec(html)?.index;
+    if (sourceEnd === undefined) break;
+
+    parser.write(html.slice(writtenLength, sourceStart));
+    writtenLength = takeSource(tag, html.slice(sourceStart, sourceEnd)) ? sourceEnd : sourceStart;
+    openTagPattern.lastIndex = writtenLength;
+  }
+  parser.end(html.slice(writtenLength));
+}
+
 /** One streaming pass that builds no DOM tree, which is what keeps extraction fast. */
 export function parsePage(html: string, url: URL): Page {
   const page: Page = {
@@ -115,6 +141,10 @@ export function parsePage(html: string, url: URL): Page {
       current = current.parent;
     },
   });
-  parser.end(html);
+  writeHtml(parser, html, (tag, source) => {
+    const isOpen = current?.tag === tag;
+    if (isOpen) pendingText += source;
+    return isOpen;
+  });
   return page;
 }

@@ -3,8 +3,9 @@ import { suggestFromUrl } from '../../analysis/page-extraction';
 import { defineRoute, type RouteContext } from '../../http/route';
 import type { ServerModule } from '../../http/server-module';
 import type { RateLimit } from '../../infrastructure/rate-limiter';
+import { downloadImage } from '../media/image-download';
+import { storeImage } from '../media/service';
 import { fetchListing } from './fetch-listing';
-import { storeListingImage } from './listing-image';
 
 export const USER_RATE_LIMIT: RateLimit = { name: 'link_user', maxCount: 60, windowSeconds: 600 };
 
@@ -28,7 +29,11 @@ async function extractLink({
   const imageTimeoutMs = Math.max(remainingMs, MIN_IMAGE_TIMEOUT_MS);
   const photoKey =
     body.storeImage && listing.imageUrl !== null
-      ? await storeListingImage(dependencies, user.id, listing.imageUrl, imageTimeoutMs)
+      ? await downloadImage(
+          dependencies.httpClient,
+          { imageUrl: listing.imageUrl, timeoutMs: imageTimeoutMs },
+          (bytes) => storeImage(dependencies, user.id, bytes),
+        )
       : null;
   return { status: 'extracted', listing, photoKey };
 }
