@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components';
-import { useSelectedCloset, useShowToast, useWrites } from '../../sync';
+import { useSelectedCloset, useWrites } from '../../sync';
+import { ReadOnlyNotice } from '../closet/ReadOnlyNotice';
+import { useIsClosetWritable } from '../closet/use-is-closet-writable';
+import { useSaveChange } from '../pieces/use-save-change';
 import { UNIDENTIFIED_PIECE_NAME } from './piece-prefill';
 
 interface SaveForLaterButtonProps {
@@ -11,35 +13,37 @@ interface SaveForLaterButtonProps {
   onSaved: () => void;
 }
 
-export function SaveForLaterButton({ photoKeys, onSaved }: SaveForLaterButtonProps): ReactElement {
+export function SaveForLaterButton({
+  photoKeys,
+  onSaved,
+}: SaveForLaterButtonProps): ReactElement | null {
   const navigation = useNavigation();
   const writes = useWrites();
-  const closet = useSelectedCloset();
-  const showToast = useShowToast();
-  const savePiece = useMutation({
-    mutationFn: (closetId: string) =>
-      writes.createPiece({
-        closetId,
-        name: UNIDENTIFIED_PIECE_NAME,
-        status: 'pending_identification',
-        category: 'other',
-        condition: 'good',
-        photoKeys,
-      }),
-    onSuccess() {
-      onSaved();
-      showToast({ message: 'Saved. Open the piece later to see suggestions.', tone: 'success' });
-      navigation.navigate('Tabs', { screen: 'Closet', params: { list: 'owned' } }, { pop: true });
-    },
-    onError: () => showToast({ message: "Couldn't save it on this phone.", tone: 'error' }),
-  });
+  const saveChange = useSaveChange();
+  const closetId = useSelectedCloset()?.id;
+  const isWritable = useIsClosetWritable(closetId ?? '');
+  const [isSaving, setIsSaving] = useState(false);
 
-  return (
-    <Button
-      label="Save and identify later"
-      isLoading={savePiece.isPending}
-      disabled={closet === null}
-      onPress={() => (closet ? savePiece.mutate(closet.id) : undefined)}
-    />
-  );
+  if (closetId === undefined) return null;
+  if (!isWritable) return <ReadOnlyNotice closetId={closetId} />;
+
+  const savePiece = async (): Promise<void> => {
+    setIsSaving(true);
+    const write = writes.createPiece({
+      closetId,
+      name: UNIDENTIFIED_PIECE_NAME,
+      status: 'pending_identification',
+      category: 'other',
+      condition: 'good',
+      photoKeys,
+    });
+    if (await saveChange(write, { message: 'Saved. Open the piece later to see suggestions.' })) {
+      onSaved();
+      navigation.navigate('Tabs', { screen: 'Closet', params: { list: 'owned' } }, { pop: true });
+    } else {
+      setIsSaving(false);
+    }
+  };
+
+  return <Button label="Save and identify later" isLoading={isSaving} onPress={savePiece} />;
 }
