@@ -289,6 +289,26 @@ describe('approved listings', () => {
     expect(await selectPrices('exact')).toEqual([500]);
   });
 
+  it.each([
+    [`${PAGE_URL}?size=10&sessionid=abc#top`, `${PAGE_URL}?size=10`],
+    [
+      'https://ebay.com/itm/123456789012?ssuid=abc&var=7',
+      'https://ebay.com/itm/123456789012?var=7',
+    ],
+  ])('store %s as %s', async (url, expected) => {
+    await approve({ url });
+    expect(await select()).toMatchObject([{ url: expected }]);
+  });
+
+  it('stay similar for an owner who marked the same page as not their piece', async () => {
+    await importRows({ url: PAGE_URL, type: 'ask' });
+    const [imported] = await select();
+    await approve({});
+    expect(
+      await selectPrices('similar', PIECE, { similarListingIds: [imported!.listingId] }),
+    ).toEqual([500]);
+  });
+
   it('are updated in place by URL', async () => {
     await approve({});
     await approve({ priceCents: 40_000 });

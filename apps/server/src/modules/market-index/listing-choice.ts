@@ -22,7 +22,7 @@ function compareNewestFirst(left: ListingRow, right: ListingRow): number {
   return left.identityHash < right.identityHash ? 1 : -1;
 }
 
-function isImportedSale({ origin, isSale }: ListingRow): boolean {
+export function isImportedSale({ origin, isSale }: ListingRow): boolean {
   return origin === 'import' && isSale;
 }
 

@@ -18,7 +18,7 @@ import {
   saveProducts,
 } from './product-storage';
 import { listings } from './tables';
-import { hashText, hashUrl } from './urls';
+import { hashText, hashUrl, removeTrackingParameters } from './urls';
 
 export interface ListingInput extends ProductDescription {
   url: string;
@@ -127,7 +127,8 @@ export function saveApprovedListing(
     confirmedProduct !== null && getIdentityHint(confirmedProduct) === null
       ? buildConfirmedProduct(listing, confirmedProduct)
       : buildProduct(listing);
-  return savePageListing(executor, listing, product, null);
+  const url = removeTrackingParameters(listing.url);
+  return savePageListing(executor, { ...listing, url }, product, null);
 }
 
 /** Leaves imported listings and those of listed sites in place. */

@@ -13,6 +13,7 @@ import {
   type ChoiceContext,
   chooseListings,
   getCurrentPriceType,
+  isImportedSale,
   MAX_HALF_SIZE_STEP_COUNT,
   MAX_SALE_COUNT,
   removeDuplicatePages,
@@ -100,11 +101,16 @@ export async function selectListings(
   const products = [...exactProducts, ...similarProducts];
   if (products.length === 0) return [];
 
-  const listings = removeDuplicatePages(
-    await loadListings(executor, products, context),
-    excludedUrlHashes,
+  const loaded = await loadListings(executor, products, context);
+  const listings = removeDuplicatePages(loaded, excludedUrlHashes);
+  // The owner's mark follows a page to the listing that replaces it, such as an approved one.
+  const disownedPages = loaded
+    .filter((listing) => similarListingIds.includes(listing.id) && !isImportedSale(listing))
+    .flatMap(({ urlHash }) => urlHash ?? []);
+  const disowned = listings.filter(
+    ({ id, urlHash }) =>
+      similarListingIds.includes(id) || (urlHash !== null && disownedPages.includes(urlHash)),
   );
-  const disowned = listings.filter(({ id }) => similarListingIds.includes(id));
   const getWearConflict = ({ wear }: ListingRow): string | null =>
     findWearConflict(getWear(piece.condition), wear);
   const listListings = (

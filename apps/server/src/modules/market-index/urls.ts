@@ -64,6 +64,21 @@ export function canonicalizeUrl(urlText: string): string {
   return findMarketplaceKey(url) ?? `${host}${path}${parameters.size > 0 ? `?${parameters}` : ''}`;
 }
 
+/** A link that other users may see: without the parameters that could identify who shared it. */
+export function removeTrackingParameters(urlText: string): string {
+  if (!URL.canParse(urlText)) return urlText;
+  const url = new URL(urlText);
+  const marketplace = MARKETPLACES.find(
+    ({ host, itemId }) => host.test(url.hostname) && itemId.test(url.pathname),
+  );
+  const keptParameters = [...url.searchParams].filter(([name, value]) =>
+    marketplace ? name === marketplace.variant : !isTrackingParameter(name, value),
+  );
+  url.search = new URLSearchParams(keptParameters).toString();
+  url.hash = '';
+  return url.href;
+}
+
 export function hashText(text: string): string {
   return createHash('sha256').update(text).digest('hex');
 }

@@ -1,5 +1,5 @@
-import type { ExtractedListing, LinkErrorCode, PriceType } from '@worthrobe/contract';
-import { toUtcCalendarDate } from '@worthrobe/valuation';
+import type { ExtractedListing, LinkErrorCode } from '@worthrobe/contract';
+import { PRICE_TYPE_BY_LISTING_STATE, toUtcCalendarDate } from '@worthrobe/valuation';
 import { eq } from 'drizzle-orm';
 import {
   buildSearchQuery,
@@ -34,12 +34,6 @@ const MAX_PAGE_COUNT_PER_PIECE = 8;
 const MAX_PAGE_AGE_MS = 20 * 60 * 60 * 1000;
 const RETRY_DELAY_MS = 10 * 60 * 1000;
 const TRANSIENT_ERROR_CODES: readonly LinkErrorCode[] = ['link_timeout', 'link_unreachable'];
-
-const PRICE_TYPES: Record<ExtractedListing['state'], PriceType> = {
-  ask: 'ask',
-  sold: 'sold',
-  ended: 'historical',
-};
 
 /** Of the few pages whose URLs best match the piece, those that have not been read lately. */
 async function listDuePages(
@@ -104,7 +98,7 @@ async function storeListing(
     url: page.url,
     priceCents,
     currency,
-    priceType: PRICE_TYPES[state],
+    priceType: PRICE_TYPE_BY_LISTING_STATE[state],
     priceDate,
     observedAt,
   };
