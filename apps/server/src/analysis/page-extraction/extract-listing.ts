@@ -20,7 +20,12 @@ export interface PageInput {
 }
 
 export type PageExtraction =
-  | { status: 'extracted'; listing: ExtractedListing }
+  | {
+      status: 'extracted';
+      listing: ExtractedListing;
+      /** The item sold for an undisclosed offer, so the price is only its ask. */
+      isBestOffer: boolean;
+    }
   | { status: 'failed'; errorCode: PageErrorCode };
 
 /** PostgreSQL stores neither NUL nor an unpaired surrogate, and JSON escapes can produce both. */
@@ -59,5 +64,5 @@ export function extractListing({ bytes, url, charset, today }: PageInput): PageE
     state,
     saleDate,
   });
-  return { status: 'extracted', listing };
+  return { status: 'extracted', listing, isBestOffer: state === 'sold' && isPriceProvisional };
 }

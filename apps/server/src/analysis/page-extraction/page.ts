@@ -1,3 +1,5 @@
+import type { ElementAttributes } from './element-attributes';
+
 /** Separates blocks in `Page.text`. */
 export const BLOCK_BREAK = '\n';
 /** Separates adjacent inline text nodes in `Page.text`: U+2063, the invisible separator. */
@@ -8,7 +10,7 @@ const MAX_ANCESTOR_COUNT = 128;
 
 export interface PageElement {
   tag: string;
-  attributes: Record<string, string | undefined>;
+  attributes: ElementAttributes;
   parent: PageElement | null;
   /** The element's text is `Page.text.slice(start, end)`. */
   start: number;

@@ -1,4 +1,5 @@
 import { Parser } from 'htmlparser2';
+import { createAttributes, isHiddenByAttributes, setAttribute } from './element-attributes';
 import { BLOCK_BREAK, INLINE_BREAK, normalizeWhitespace } from './page';
 import type { Page, PageElement } from './page';
 
@@ -11,20 +12,10 @@ const NON_TEXT_TAGS = new Set(
   'script style title svg template noscript textarea iframe'.split(' '),
 );
 
-const HIDDEN_STYLE_PATTERN = /display\s*:\s*none|visibility\s*:\s*hidden/i;
-const HIDDEN_CLASS_PATTERN = /(?:^|\s)(?:(?:is-|u-|a-|aok-)?hidden|hide|d-none|ng-hide)(?:\s|$)/;
-/** Utility classes such as `hidden md:block` hide an element at some widths only. */
-const RESPONSIVE_CLASS_PATTERN = /\w:(?:block|flex|inline|grid)|d-\w\w-(?:block|flex|inline)/;
-
-function isHiddenByMarkup(tag: string, attributes: PageElement['attributes']): boolean {
+function isHidden({ tag, attributes, parent }: PageElement): boolean {
   // Pages hide the whole document until their scripts have run.
   if (tag === 'html' || tag === 'body') return false;
-  const { hidden, style, class: className, id } = attributes;
-  // React streams content into `<div hidden id="S:1">` and then reveals it.
-  if (hidden !== undefined) return !id?.startsWith('S:');
-  if (style !== undefined && HIDDEN_STYLE_PATTERN.test(style)) return true;
-  if (className === undefined) return false;
-  return HIDDEN_CLASS_PATTERN.test(className) && !RESPONSIVE_CLASS_PATTERN.test(className);
+  return (parent?.isHidden ?? false) || isHiddenByAttributes(attributes);
 }
 
 function collectMetadata(page: Page, { tag, attributes }: PageElement): void {
@@ -37,7 +28,7 @@ function collectMetadata(page: Page, { tag, attributes }: PageElement): void {
 }
 
 /**
- * Scripts and styles are about half of a page, and their end is found faster by a search than by
+ * Scripts, styles and icons are about half of a page, and their end is found faster by a search than by
  * the tokenizer. `takeSource` returns false when the tag opened nothing, as inside a comment.
  */
 function writeHtml(
@@ -45,7 +36,7 @@ function writeHtml(
   html: string,
   takeSource: (tag: string, source: string) => boolean,
 ): void {
-  const openTagPattern = /<(script|style)(?:\s[^<>]*)?>/g;
+  const openTagPattern = /<(script|style|svg)(?:\s[^<>]*)?>/g;
   let writtenLength = 0;
   for (let match = openTagPattern.exec(html); match; match = openTagPattern.exec(html)) {
     const tag = match[1] ?? '';
@@ -76,6 +67,8 @@ export function parsePage(html: string, url: URL): Page {
     textNodes: [],
   };
   let current: PageElement | null = null;
+  /** The element whose attributes are still arriving. */
+  let unfinished: PageElement | null = null;
   let nonTextDepth = 0;
   let visibleLength = 0;
   let pendingText = '';
@@ -84,6 +77,13 @@ export function parsePage(html: string, url: URL): Page {
   function appendText(text: string): void {
     page.text += text;
     lastCharacter = text.slice(-1);
+  }
+
+  function finishOpenTag(): void {
+    if (!unfinished) return;
+    unfinished.isHidden = isHidden(unfinished);
+    collectMetadata(page, unfinished);
+    unfinished = null;
   }
 
   function flushText(): void {
@@ -112,20 +112,34 @@ export function parsePage(html: string, url: URL): Page {
   }
 
   const parser = new Parser({
-    onopentag(tag, attributes) {
+    onopentagname(tag) {
+      finishOpenTag();
       flushText();
       if (NON_TEXT_TAGS.has(tag)) nonTextDepth++;
       breakBlock(tag);
       const start = page.text.length;
-      const isHidden = (current?.isHidden ?? false) || isHiddenByMarkup(tag, attributes);
-      current = { tag, attributes, parent: current, start, end: start, isHidden, names: undefined };
+      const attributes = createAttributes();
+      current = {
+        tag,
+        attributes,
+        parent: current,
+        start,
+        end: start,
+        isHidden: false,
+        names: undefined,
+      };
+      unfinished = current;
       page.elements.push(current);
-      collectMetadata(page, current);
+    },
+    onattribute(name, value) {
+      if (unfinished) setAttribute(unfinished.attributes, name, value);
     },
     ontext(text) {
+      finishOpenTag();
       pendingText += text;
     },
     onclosetag() {
+      finishOpenTag();
       if (!current) return;
       const { tag, attributes } = current;
       if (tag === 'script') {
@@ -143,7 +157,7 @@ export function parsePage(html: string, url: URL): Page {
   });
   writeHtml(parser, html, (tag, source) => {
     const isOpen = current?.tag === tag;
-    if (isOpen) pendingText += source;
+    if (isOpen && tag === 'script') pendingText += source;
     return isOpen;
   });
   return page;

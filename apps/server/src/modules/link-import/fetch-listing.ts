@@ -15,7 +15,7 @@ import type { RateLimit } from '../../infrastructure/rate-limiter';
 import { WorkerTaskError } from '../../infrastructure/worker-pool';
 
 export type ListingResult =
-  | { status: 'extracted'; listing: ExtractedListing; finalUrl: string }
+  | { status: 'extracted'; listing: ExtractedListing; isBestOffer: boolean; finalUrl: string }
   | { status: 'failed'; errorCode: LinkErrorCode; retryAfterSeconds: number | null };
 
 export type ListingDependencies = Pick<
@@ -24,6 +24,8 @@ export type ListingDependencies = Pick<
 >;
 
 export const HOST_RATE_LIMIT: RateLimit = { name: 'link_host', maxCount: 120, windowSeconds: 60 };
+/** Counted apart, so that the research of a large import cannot block a user who waits for a link. */
+export const RESEARCH_HOST_RATE_LIMIT: RateLimit = { ...HOST_RATE_LIMIT, name: 'research_host' };
 
 const CACHE_OPTIONS = { max: 2000, ttl: 5 * 60 * 1000 };
 const BLOCKED_STATUSES = [401, 403, 406, 418, 429, 451, 503];
@@ -73,9 +75,10 @@ async function extractResponse(
 async function fetchUncachedListing(
   dependencies: ListingDependencies,
   url: URL,
+  hostRateLimit: RateLimit,
 ): Promise<ListingResult> {
   const host = getDomain(url.hostname, { allowPrivateDomains: true }) ?? url.host;
-  const retryAfterSeconds = await dependencies.rateLimiter.consume(HOST_RATE_LIMIT, host);
+  const retryAfterSeconds = await dependencies.rateLimiter.consume(hostRateLimit, host);
   if (retryAfterSeconds !== null) return createFailure('link_timeout', retryAfterSeconds);
 
   try {
@@ -98,6 +101,7 @@ async function fetchUncachedListing(
 export async function fetchListing(
   dependencies: ListingDependencies,
   urlText: string,
+  hostRateLimit = HOST_RATE_LIMIT,
 ): Promise<ListingResult> {
   const url = URL.parse(urlText);
   if (!url) return createFailure('link_not_allowed');
@@ -108,7 +112,7 @@ export async function fetchListing(
   const cachedResult = cache.get(url.href);
   if (cachedResult) return cachedResult;
 
-  const result = await fetchUncachedListing(dependencies, url);
+  const result = await fetchUncachedListing(dependencies, url, hostRateLimit);
   // Failures are not cached, so that a retry reaches the site.
   if (result.status === 'extracted') cache.set(url.href, result);
   return result;
