@@ -34,7 +34,7 @@ export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
   cacheDir: fileURLToPath(new URL('../../node_modules/.vite', import.meta.url)),
   plugins: [workletsPlugin, react()],
-  define: { global: 'globalThis', __DEV__: 'true' },
+  define: { global: 'globalThis', __DEV__: 'true', 'process.env': '{}' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: { minify: false, rolldownOptions: { moduleTypes } },

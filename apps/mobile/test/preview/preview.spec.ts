@@ -12,6 +12,9 @@ test('the preview starts and signs in to a new closet', async ({ page }) => {
     configFile: join(__dirname, '../../dev/preview/vite.config.mjs'),
     server: { port: 0, watch: null },
   });
+  page.on('pageerror', (error) => {
+    throw error;
+  });
   try {
     await preview.listen();
     await page.goto(preview.resolvedUrls?.local[0] ?? '');
