@@ -1,10 +1,30 @@
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { parseCronItems, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
 import { createWorkerLogger } from './database';
 import type { Dependencies } from './dependencies';
 import type { JobHandler } from './job-queue';
 
+const RETRY_DELAY_MS = 1000;
+
+export interface JobWorker {
+  /** Finishes the jobs in progress. */
+  stop(): Promise<void>;
+}
+
+async function waitForDatabase({ database }: Dependencies, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await database.$client.query('select 1');
+      return;
+    } catch {
+      await setTimeout(RETRY_DELAY_MS);
+    }
+  }
+}
+
 function createTask(dependencies: Dependencies, handler: JobHandler): Task {
-  return async (payload, { job }) => {
+  return async (payload, { job, abortSignal }) => {
     const isComplete = await handler.run(dependencies, payload).then(
       () => true,
       (error: unknown) => {
@@ -12,8 +32,12 @@ function createTask(dependencies: Dependencies, handler: JobHandler): Task {
         return false;
       },
     );
+    if (isComplete) return;
+
+    // A failure that the queue cannot record would leave the job locked for four hours.
+    await waitForDatabase(dependencies, abortSignal);
     // The queue stores and logs what a task throws, and the original can quote personal data.
-    if (!isComplete) throw new Error(`Job ${job.id} failed; the log has the cause`);
+    throw new Error(`Job ${job.id} failed; the log has the cause`);
   };
 }
 
@@ -31,10 +55,7 @@ export function createRunnerOptions(
   };
 }
 
-export function startJobWorker(
-  dependencies: Dependencies,
-  handlers: readonly JobHandler[],
-): Promise<Runner> {
+function startRunner(dependencies: Dependencies, handlers: readonly JobHandler[]): Promise<Runner> {
   const cronItems = handlers.flatMap(({ jobName, schedule }) =>
     schedule === undefined ? [] : { task: jobName, match: schedule, options: { maxAttempts: 3 } },
   );
@@ -42,5 +63,41 @@ export function startJobWorker(
     ...createRunnerOptions(dependencies, handlers),
     concurrency: dependencies.config.JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
+    // With batching, a result that cannot be recorded ends the runner; without, the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+}
+
+/** Starts a new runner whenever one ends, as it can when it loses the database. */
+export async function startJobWorker(
+  dependencies: Dependencies,
+  handlers: readonly JobHandler[],
+): Promise<JobWorker> {
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  const stopRequest = once(signal, 'abort');
+  const logFailure = (error: unknown): null => {
+    dependencies.logger.error({ error }, 'Job runner failed');
+    return null;
+  };
+
+  async function superviseRunners(firstRunner: Runner): Promise<void> {
+    let runner: Runner | null = firstRunner;
+    for (;;) {
+      await Promise.race([runner?.promise.catch(logFailure), stopRequest]);
+      if (signal.aborted) break;
+
+      await setTimeout(RETRY_DELAY_MS);
+      runner = await startRunner(dependencies, handlers).catch(logFailure);
+    }
+    await runner?.stop().catch(logFailure);
+  }
+
+  const supervision = superviseRunners(await startRunner(dependencies, handlers));
+  return {
+    stop() {
+      stopController.abort();
+      return supervision;
+    },
+  };
 }
