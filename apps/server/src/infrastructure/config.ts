@@ -6,7 +6,7 @@ const webUrlSchema = z.url({ protocol: /^https?$/ });
 const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 
 /** The keys are the names of the environment variables. */
-const configSchema = z
+export const configSchema = z
   .object({
     DATABASE_URL: z.string(),
     DATABASE_POOL_SIZE: countSchema.min(4).default(16),
