@@ -8,8 +8,10 @@ import {
   type ChartPoint,
 } from '../../src/features/history/chart/chart-geometry';
 import { computeChartLayout } from '../../src/features/history/chart/chart-layout';
-import { summarizeChart } from '../../src/features/history/chart/chart-summary';
+import { describeChartPoint, summarizeChart } from '../../src/features/history/chart/chart-summary';
+import { createPiecePoint, createSnapshotPoint } from '../../src/features/history/chart-points';
 import { buildEstimate, buildPiece } from '../fake-api/fixtures';
+import { buildSnapshot } from '../fake-api/handlers/history';
 
 type DayValues = [day: number, estimateCents: number | null, paidCents?: number];
 
@@ -134,4 +136,29 @@ it("totals categories over the closet's valued pieces, largest first", () => {
     { category: 'watch', totalEstimateCents: 7_500, share: 0.75, valuedCount: 1, pieceCount: 2 },
     { category: 'sneakers', totalEstimateCents: 2_500, share: 0.25 },
   ]);
+});
+
+describe("a day's description for screen readers", () => {
+  it("has the evidence counts of a closet's total", () => {
+    const snapshot = buildSnapshot('2024-01-03', 29_000, { limitedCount: 2, unconfirmedCount: 1 });
+
+    expect(describeChartPoint(createSnapshotPoint(snapshot))).toBe(
+      'Jan 3, 2024: estimate $290, Limited evidence: 2, Unconfirmed price: 1, paid $200',
+    );
+  });
+
+  it("has the labels of a piece's estimate and price paid", () => {
+    const point = createPiecePoint({
+      date: '2024-01-03',
+      estimateCents: 29_000,
+      paidCents: 20_000,
+      isPaidApproximate: true,
+      confidence: 'limited',
+      hasUnconfirmedPrice: true,
+    });
+
+    expect(describeChartPoint(point)).toBe(
+      'Jan 3, 2024: estimate $290, Limited evidence, Unconfirmed price, paid approx. $200',
+    );
+  });
 });

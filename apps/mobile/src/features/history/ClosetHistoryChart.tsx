@@ -6,9 +6,10 @@ import { Row, SegmentedControl, Stack, Text } from '../../components';
 import { WeakEvidenceBadges } from '../estimates/WeakEvidenceBadges';
 import { useSelectedDay } from './chart/use-selected-day';
 import { ValueChart } from './chart/ValueChart';
+import { createSnapshotPoint } from './chart-points';
 import { MovementBreakdown } from './MovementBreakdown';
 import { SnapshotReadout } from './SnapshotReadout';
-import { selectRangeSnapshots, toChartPoint } from './use-closet-history';
+import { selectRangeSnapshots } from './use-closet-history';
 
 export const CLOSET_CHART_HEIGHT = 200;
 
@@ -33,7 +34,7 @@ interface ClosetHistoryChartProps {
 export function ClosetHistoryChart({ closetName, history }: ClosetHistoryChartProps): ReactElement {
   const [range, setRange] = useState<HistoryRange>('6M');
   const snapshots = useMemo(() => selectRangeSnapshots(history, range), [history, range]);
-  const points = useMemo(() => snapshots.map(toChartPoint), [snapshots]);
+  const points = useMemo(() => snapshots.map(createSnapshotPoint), [snapshots]);
   const selection = useSelectedDay(points);
   const snapshot = snapshots[selection.selectedIndex] ?? history.snapshots.at(-1);
   const { movement } = history.ranges[range];

@@ -6,7 +6,8 @@ import { computeChartGeometry, computeValueDomain } from './chart/chart-geometry
 import { PLOT_INSET } from './chart/chart-layout';
 import { summarizeChart } from './chart/chart-summary';
 import { ChartLines } from './chart/ChartLines';
-import { selectRangeSnapshots, toChartPoint, useClosetHistory } from './use-closet-history';
+import { createSnapshotPoint } from './chart-points';
+import { selectRangeSnapshots, useClosetHistory } from './use-closet-history';
 
 const HEIGHT = 56;
 
@@ -17,7 +18,10 @@ export function ClosetSparkline({ closetId }: { closetId: string }): ReactElemen
 
   const chart = useMemo(() => {
     const snapshots = history ? selectRangeSnapshots(history, '6M') : [];
-    const points = snapshots.map((snapshot) => ({ ...toChartPoint(snapshot), paidCents: null }));
+    const points = snapshots.map((snapshot) => ({
+      ...createSnapshotPoint(snapshot),
+      paidCents: null,
+    }));
     const plotArea = { left: 1, right: width - PLOT_INSET, top: PLOT_INSET, bottom: HEIGHT - 1 };
     const geometry = computeChartGeometry(points, computeValueDomain(points), plotArea);
     return { geometry, summary: summarizeChart(points), lastIndex: points.length - 1 };

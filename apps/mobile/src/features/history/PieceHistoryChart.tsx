@@ -1,19 +1,21 @@
 import type { Piece, PieceValue } from '@worthrobe/contract';
 import { formatDate, formatMoney, MISSING_VALUE } from '@worthrobe/valuation';
-import type { ReactElement } from 'react';
-import { describeError, hasErrorCode, isConnectionError } from '../../api';
+import { useMemo, type ReactElement } from 'react';
+import { describeError, hasErrorCode, NEEDS_CONNECTION_MESSAGE } from '../../api';
 import { Button, Row, Section, Skeleton, Stack, Text } from '../../components';
-import { useApiQuery } from '../../sync';
+import { useApiQuery, useIsOnline } from '../../sync';
 import { ConfidenceBadge, UnconfirmedBadge } from '../estimates/EvidenceBadges';
 import { useSelectedDay } from './chart/use-selected-day';
 import { ValueChart } from './chart/ValueChart';
+import { createPiecePoint } from './chart-points';
 import { describeRecordedPaid } from './describe-paid';
 import { HISTORY_QUERY_OPTIONS } from './use-closet-history';
 
 const CHART_HEIGHT = 130;
 
 function PieceValueChart({ values }: { values: PieceValue[] }): ReactElement | null {
-  const selection = useSelectedDay(values);
+  const points = useMemo(() => values.map(createPiecePoint), [values]);
+  const selection = useSelectedDay(points);
   const value = values[selection.selectedIndex];
   if (value === undefined) return null;
 
@@ -29,7 +31,7 @@ function PieceValueChart({ values }: { values: PieceValue[] }): ReactElement | n
           {paidCents === null ? '' : ` · ${describeRecordedPaid(paidCents, isPaidApproximate)}`}
         </Text>
       </Row>
-      <ValueChart points={values} height={CHART_HEIGHT} {...selection} />
+      <ValueChart points={points} height={CHART_HEIGHT} {...selection} />
       {estimateCents === null ? null : (
         <Row gap="xs" wrap>
           <ConfidenceBadge confidence={value.confidence} />
@@ -40,11 +42,8 @@ function PieceValueChart({ values }: { values: PieceValue[] }): ReactElement | n
   );
 }
 
-export function PieceHistoryChart({
-  piece,
-}: {
-  piece: Pick<Piece, 'id' | 'list'>;
-}): ReactElement | null {
+export function PieceHistoryChart({ piece }: { piece: Pick<Piece, 'id'> }): ReactElement {
+  const isOnline = useIsOnline();
   const { data, error, refetch } = useApiQuery(
     'getPieceHistory',
     { params: { pieceId: piece.id } },
@@ -52,7 +51,6 @@ export function PieceHistoryChart({
   );
   // A piece that was just added is not on the server yet, and has no history either way.
   const values = hasErrorCode(error, 'not_found') ? [] : data?.values;
-  if (values?.length === 0 && piece.list === 'sold') return null;
 
   function renderContent(): ReactElement {
     if (values !== undefined && values.length > 0) return <PieceValueChart values={values} />;
@@ -63,19 +61,22 @@ export function PieceHistoryChart({
         </Text>
       );
     }
+    if (!isOnline) {
+      return (
+        <Text variant="footnote" color="textSecondary">
+          {NEEDS_CONNECTION_MESSAGE}. Once it has loaded, this history also works offline.
+        </Text>
+      );
+    }
     if (error === null) return <Skeleton height={CHART_HEIGHT} />;
     return (
       <Row gap="sm">
         <Stack fill>
           <Text variant="footnote" color="textSecondary">
-            {isConnectionError(error)
-              ? 'Needs a connection the first time you open it.'
-              : describeError(error)}
+            {describeError(error)}
           </Text>
         </Stack>
-        {isConnectionError(error) ? null : (
-          <Button label="Try again" variant="outline" size="small" onPress={() => void refetch()} />
-        )}
+        <Button label="Try again" variant="outline" size="small" onPress={() => void refetch()} />
       </Row>
     );
   }

@@ -1,7 +1,7 @@
 import { categorySchema, type Category, type Piece } from '@worthrobe/contract';
 import { computeClosetTotals, sumCents, type ClosetTotals } from '@worthrobe/valuation';
 
-export interface CategoryTotals extends ClosetTotals {
+interface CategoryTotals extends ClosetTotals {
   category: Category;
   /** This category's part of the closet's total estimate, from 0 to 1. */
   share: number;

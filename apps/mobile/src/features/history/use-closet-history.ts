@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ClosetHistory, HistoryRange, ValueSnapshot } from '@worthrobe/contract';
 import { useApiQuery } from '../../sync';
-import type { ChartPoint } from './chart/chart-geometry';
 
 /** A closet gets one snapshot a day, and a refresh invalidates the query. */
 export const HISTORY_QUERY_OPTIONS = { isPersisted: true, staleTime: 5 * 60_000 };
@@ -13,9 +12,4 @@ export function useClosetHistory(closetId: string): UseQueryResult<ClosetHistory
 export function selectRangeSnapshots(history: ClosetHistory, range: HistoryRange): ValueSnapshot[] {
   const { startDate } = history.ranges[range];
   return history.snapshots.filter((snapshot) => startDate !== null && snapshot.date >= startDate);
-}
-
-export function toChartPoint(snapshot: ValueSnapshot): ChartPoint {
-  const { date, totalEstimateCents: estimateCents, totalPaidCents: paidCents } = snapshot;
-  return { date, estimateCents, paidCents };
 }

@@ -14,7 +14,7 @@ const COMPACT_UNITS = [
   { cents: 1e5, suffix: 'k' },
 ];
 
-export interface ValueAxis extends ValueDomain {
+interface ValueAxis extends ValueDomain {
   ticks: { cents: number; label: string }[];
 }
 

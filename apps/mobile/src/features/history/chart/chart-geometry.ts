@@ -8,6 +8,9 @@ export interface ChartPoint {
   date: string;
   estimateCents: number | null;
   paidCents: number | null;
+  isPaidApproximate?: boolean;
+  /** Spoken with the estimate by a screen reader. */
+  evidenceLabels?: readonly string[];
 }
 
 export interface Position {

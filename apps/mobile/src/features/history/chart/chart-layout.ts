@@ -15,7 +15,7 @@ const TOP_LABEL_HEIGHT = 18;
 /** Four of the longest date labels, with room between them. */
 const FOUR_DATE_LABELS_LENGTH = 36;
 
-export interface ChartLayout {
+interface ChartLayout {
   plotArea: PlotArea;
   geometry: ChartGeometry;
   valueTicks: { y: number; label: string }[];

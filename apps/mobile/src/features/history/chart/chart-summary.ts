@@ -1,10 +1,16 @@
 import { formatDate, formatMoney } from '@worthrobe/valuation';
+import { APPROXIMATE_LABEL } from '../../pieces/piece-text';
 import type { ChartPoint } from './chart-geometry';
 
-export function describeChartPoint({ date, estimateCents, paidCents }: ChartPoint): string {
+export function describeChartPoint(point: ChartPoint): string {
+  const { date, estimateCents, paidCents, isPaidApproximate, evidenceLabels = [] } = point;
   if (estimateCents === null) return `${formatDate(date)}: nothing valued`;
-  const paidText = paidCents === null ? '' : `, paid ${formatMoney(paidCents)}`;
-  return `${formatDate(date)}: estimate ${formatMoney(estimateCents)}${paidText}`;
+  const paidLabel = isPaidApproximate ? `paid ${APPROXIMATE_LABEL}` : 'paid';
+  return [
+    `${formatDate(date)}: estimate ${formatMoney(estimateCents)}`,
+    ...evidenceLabels,
+    ...(paidCents === null ? [] : [`${paidLabel} ${formatMoney(paidCents)}`]),
+  ].join(', ');
 }
 
 /** The whole chart in words, for screen readers. */
