@@ -36,7 +36,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     client.call('refreshSession', { body: { refreshToken } }),
   );
 
-  async function execute<Name extends EndpointName>(
+  async function executeRequest<Name extends EndpointName>(
     name: Name,
     request: object,
     send: (head: RequestHead) => Promise<HttpResponse>,
@@ -59,7 +59,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   const client: ApiClient = {
     call: (name, request, { signal, timeoutMs = REQUEST_TIMEOUT_MS, idempotencyKey } = {}) =>
-      execute(name, request, (head) =>
+      executeRequest(name, request, (head) =>
         sendJsonRequest({
           ...head,
           headers: idempotencyKey
@@ -72,7 +72,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       ),
 
     upload: (name, request, formData, { signal, onProgress } = {}) =>
-      execute(name, request, (head) =>
+      executeRequest(name, request, (head) =>
         sendMultipartRequest(
           { ...head, body: formData, timeoutMs: REQUEST_TIMEOUT_MS, signal },
           onProgress,

@@ -9,26 +9,26 @@ type EndpointNameWith<Shape> = {
   [Name in EndpointName]: Endpoints[Name] extends Shape ? Name : never;
 }[EndpointName];
 
-export type FileEndpointName = EndpointNameWith<{ response: { mediaType: string } }>;
-export type UploadEndpointName = EndpointNameWith<{ fileFieldName: string }>;
+type FileEndpointName = EndpointNameWith<{ response: { mediaType: string } }>;
+type UploadEndpointName = EndpointNameWith<{ fileFieldName: string }>;
 export type JsonEndpointName = Exclude<EndpointName, FileEndpointName | UploadEndpointName>;
 
 export type ApiRequest<Name extends EndpointName> = EndpointRequest<Endpoints[Name]>;
 export type ApiResponse<Name extends EndpointName> = EndpointResponse<Endpoints[Name]>;
 
-export interface CallOptions {
+interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
   idempotencyKey?: string;
 }
 
-export interface UploadOptions {
+interface UploadOptions {
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
 }
 
 /** What an image view or a download needs in order to fetch a file itself. */
-export interface FileSource {
+interface FileSource {
   uri: string;
   headers: Record<string, string>;
 }

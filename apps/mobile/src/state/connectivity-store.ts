@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface ConnectivityState {
+interface ConnectivityState {
   /** The system reports a network link. */
   isConnected: boolean;
   /** False from a sync that got no response until any request gets one. */

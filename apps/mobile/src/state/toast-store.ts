@@ -6,7 +6,7 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-export interface Toast extends ToastContent {
+interface Toast extends ToastContent {
   id: number;
 }
 

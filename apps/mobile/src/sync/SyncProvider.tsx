@@ -20,9 +20,11 @@ function subscribeToSystemEvents(runtime: SyncRuntime): () => void {
   const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) =>
     runtime.setIsConnected(isConnected !== false),
   );
-  const appStateSubscription = AppState.addEventListener('change', (appState) =>
-    runtime.setIsInForeground(appState === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    // iOS sends no network events to an app in the background.
+    if (appState === 'active') void NetInfo.refresh();
+    runtime.setIsInForeground(appState === 'active');
+  });
   return () => {
     unsubscribeFromNetInfo();
     appStateSubscription.remove();
@@ -44,7 +46,11 @@ export function SyncProvider({
       durable: createAsyncStorage(DATABASE_NAMES.durable),
     };
     const runtimePromise = startSyncRuntime({ serverUrl, databases, device });
-    runtimePromise.then(setRuntime, setStartError);
+    runtimePromise.then(setRuntime, (error: Error) => {
+      // The splash screen would cover the error message.
+      void device.hideSplashScreen();
+      setStartError(error);
+    });
     return () => {
       runtimePromise.then((startedRuntime) => startedRuntime.stop()).catch(setStartError);
     };

@@ -131,6 +131,16 @@ describe('a change that the server does not accept', () => {
     expect(api.user.displayName).toBe('Archive');
   });
 
+  it('keeps a rejected sale when the rejected fields are discarded', async () => {
+    await editWithError('closet_read_only');
+    api.failEndpoint('saveSale', 'closet_read_only');
+    await runtime.writes.saveSale(pieceId, SALE);
+    await runtime.sync();
+    await runtime.writes.discardRejectedFields(pieceId);
+
+    expect(runtime.view.outboxEntries).toMatchObject([{ change: { type: 'saveSale' } }]);
+  });
+
   it('can be sent again', async () => {
     (await editWithError('closet_read_only'))();
     await runtime.writes.retryChanges(pieceId);
@@ -143,7 +153,7 @@ describe('a change that the server does not accept', () => {
     ['rate_limited', 'pending'],
     ['service_unavailable', 'pending'],
     ['internal_error', 'rejected'],
-  ])('after ten answers of %s is %s', async (errorCode, status) => {
+  ])('after ten responses with %s is %s', async (errorCode, status) => {
     await editWithError(errorCode);
     for (let attemptCount = 0; attemptCount < 10; attemptCount += 1) await runtime.sync();
 
@@ -177,7 +187,7 @@ describe('photo uploads', () => {
     return runtime.writes.addPhoto({ path: PATH });
   }
 
-  function holdUploads(): void {
+  function blockUploads(): void {
     api.handlers.uploadPhotos = () => new Promise(() => undefined);
   }
 
@@ -214,7 +224,7 @@ describe('photo uploads', () => {
   });
 
   it('sends other changes during a slow upload', async () => {
-    holdUploads();
+    blockUploads();
     await addPhoto();
     await runtime.writes.updatePiece(pieceId, { notes: 'Boxed' });
     await runtime.getAccount().scheduler.syncNow();
@@ -223,7 +233,7 @@ describe('photo uploads', () => {
   });
 
   it('cancels the running upload of a discarded photo', async () => {
-    holdUploads();
+    blockUploads();
     const photoKey = await addPhoto();
     await waitUntil(() => api.getRequests('uploadPhotos').length === 1);
     await runtime.writes.discardPhoto(photoKey);

@@ -97,21 +97,48 @@ describe('signing out', () => {
     expect(runtime.device.imageCache.clearCache).toHaveBeenCalled();
   });
 
+  it('removes the queries that screens cached', async () => {
+    runtime.queryClient.setQueryData(['store', 'status'], 'active');
+    await runtime.signOut();
+
+    expect(runtime.queryClient.getQueryData(['store', 'status'])).toBeUndefined();
+  });
+
   it("does not repeat the previous account's request with the next account's token", async () => {
-    let answerRequest = (_response: NetworkResponse): void => undefined;
-    phoneState.handleRequest = () => new Promise((resolve) => (answerRequest = resolve));
+    let resolveResponse = (_response: NetworkResponse): void => undefined;
+    phoneState.handleRequest = () => new Promise((resolve) => (resolveResponse = resolve));
     const deletion = runtime.client.call('deleteAccount', {});
     await waitUntil(() => phoneState.requests.at(-1)?.method === 'DELETE');
     phoneState.handleRequest = api.handleRequest;
     await runtime.signOut();
     await runtime.signInAs('other@example.com');
-    answerRequest({
+    resolveResponse({
       status: 401,
       body: JSON.stringify({ error: { code: 'unauthenticated', message: '' } }),
     });
 
     await expect(deletion).rejects.toMatchObject({ code: 'cancelled' });
     expect(api.getRequests('deleteAccount')).toEqual([]);
+  });
+});
+
+describe('a keychain that cannot be read', () => {
+  beforeEach(async () => {
+    api.failEndpoint('createPiece', 'service_unavailable');
+    await runtime.writes.createPiece(buildNewPiece(api));
+    const { device } = runtime;
+    jest.spyOn(device.secureStorage, 'getItem').mockRejectedValue(new Error('Decryption failed'));
+    runtime = await launchRuntime(device);
+  });
+
+  it('starts the app signed out', () => {
+    expect(isSignedIn()).toBe(false);
+  });
+
+  it('loses no unsent change', async () => {
+    await runtime.signInAs(api.user.email);
+
+    expect(runtime.view.pieces.map((piece) => piece.name)).toContain('Flap bag');
   });
 });
 

@@ -11,7 +11,7 @@ export interface RejectedChange {
   /** What the user entered, one line for each field. */
   contentLines: string[];
   /** The params that reopen the content in the piece form; null for other changes. */
-  formParams: { pieceId?: string; prefill: PieceChanges } | null;
+  formParams: { pieceId?: string; prefill: PieceChanges; rejectedPieceId: string } | null;
 }
 
 const ACTION_LABELS: Record<Change['type'], string> = {
@@ -89,6 +89,17 @@ function mergePieceFields(changes: readonly Change[]): PieceChanges | null {
   }, null);
 }
 
+/** The form cannot save to a deleted or read-only closet, so it falls back to its default. */
+function omitUnusableCloset(
+  { closetId, ...fields }: PieceChanges,
+  closets: readonly Closet[],
+  rejection: OutboxEntry['rejection'],
+): PieceChanges {
+  const isUsable =
+    rejection?.code !== 'closet_read_only' && closets.some((closet) => closet.id === closetId);
+  return isUsable ? { ...fields, closetId } : fields;
+}
+
 export function groupRejectedChanges(
   entries: readonly OutboxEntry[],
   { pieces, closets }: { pieces: readonly Piece[]; closets: readonly Closet[] },
@@ -119,7 +130,11 @@ export function groupRejectedChanges(
       ],
       formParams: fields && {
         pieceId: piece?.id,
-        prefill: { ...(piece ? null : pieceSummary), ...fields },
+        prefill: {
+          ...(piece ? null : pieceSummary),
+          ...omitUnusableCloset(fields, closets, rejection),
+        },
+        rejectedPieceId: targetId,
       },
     };
   });

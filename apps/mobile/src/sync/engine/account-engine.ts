@@ -16,7 +16,7 @@ import { createWrites, type Writes } from '../outbox/writes';
 import { buildAccountView, findPiece, type AccountView } from './account-view';
 import { createSerialTask } from './serial-task';
 
-export interface AccountEngineOptions {
+interface AccountEngineOptions {
   user: User;
   client: ApiClient;
   databases: Databases;

@@ -14,7 +14,7 @@ const storedUserSchema = z.object({
   user: userSchema,
 });
 
-export interface SessionStorage {
+interface SessionStorage {
   loadSession(): Promise<Session | null>;
   saveSession(session: Session): Promise<void>;
   saveTokens(tokens: TokenPair): Promise<void>;

@@ -4,7 +4,7 @@ import { createConnectivityStore, selectIsOnline } from '../../state/connectivit
 import { createSessionStore, type Session, type SessionState } from '../../state/session-store';
 import { createToastStore, type ToastStore } from '../../state/toast-store';
 import type { Databases } from '../key-value-storage';
-import { ACCOUNT_VIEW_KEY, API_KEY, SOURCES_KEY } from '../query-keys';
+import { ACCOUNT_VIEW_KEY, API_KEY } from '../query-keys';
 import { openAccount, type Account, type AccountDependencies, type SyncDevice } from './account';
 import { createSessionStorage } from './session-storage';
 
@@ -91,8 +91,8 @@ export async function startSyncRuntime(options: SyncRuntimeOptions): Promise<Syn
     if (signOutReason !== 'expired') await endingAccount.engine.eraseOutbox();
 
     connectivityStore.setState({ isServerReachable: true });
-    queryClient.removeQueries({ queryKey: API_KEY });
-    queryClient.removeQueries({ queryKey: SOURCES_KEY });
+    // The account view outlives the session, because the root component observes it.
+    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ACCOUNT_VIEW_KEY[0] });
     queryClient.setQueryData(ACCOUNT_VIEW_KEY, null);
     await databases.cache.clear();
     await device.imageCache.clearCache();
@@ -107,7 +107,7 @@ export async function startSyncRuntime(options: SyncRuntimeOptions): Promise<Syn
 
   connectivityStore.subscribe((state, previousState) => {
     if (!selectIsOnline(state) || selectIsOnline(previousState)) return;
-    // A stored response that stood in while offline counts as fresh, whatever its age.
+    // A stored response that was returned while offline counts as fresh, whatever its age.
     void queryClient.invalidateQueries({
       predicate: (query) => query.meta?.isPersisted === true,
       refetchType: 'none',
@@ -115,7 +115,11 @@ export async function startSyncRuntime(options: SyncRuntimeOptions): Promise<Syn
     refetchStaleQueries();
   });
 
-  const storedSession = await sessionStorage.loadSession();
+  // Android's Keystore can lose its key for good. A new sign-in recovers, and keeps the outbox.
+  const storedSession = await sessionStorage.loadSession().catch((error: unknown) => {
+    device.crashReporter.reportError(error);
+    return null;
+  });
   if (storedSession !== null) await beginSession(storedSession);
 
   return {

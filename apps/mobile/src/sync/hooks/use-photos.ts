@@ -7,7 +7,7 @@ import { useAccountView } from './use-account-view';
 import { useOutboxEntries } from './use-outbox';
 import { useSyncRuntime } from './use-sync-runtime';
 
-export interface PhotoUploads {
+interface PhotoUploads {
   /** From 0 to 1, over all of the photos. */
   progress: number;
   isUploaded: boolean;

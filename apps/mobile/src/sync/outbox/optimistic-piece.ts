@@ -3,7 +3,9 @@ import {
   type NewPiece,
   type Piece,
   type PieceChanges,
+  type Sale,
   type SaleInput,
+  type UsdValue,
 } from '@worthrobe/contract';
 import { computeUsdValue } from '@worthrobe/valuation';
 import type { OutboxEntry } from './outbox-entry';
@@ -30,29 +32,41 @@ function createPiece(pieceId: string, newPiece: NewPiece, createdAt: string): Pi
   return { ...piece, paidUsd: computePaidUsd(piece, paidUsdOverrideCents) };
 }
 
+/** As on the server, a USD value is fixed for as long as its payment is the same. */
+function canKeepUsdValue(
+  usdValue: UsdValue | null,
+  isSameDate: boolean,
+  usdOverrideCents: number | null | undefined,
+): boolean {
+  if (usdValue?.basis === 'owner') return usdOverrideCents === undefined;
+  return isSameDate && (usdOverrideCents ?? null) === null;
+}
+
 function updatePiece(piece: Piece, changes: PieceChanges): Piece {
   const { paidUsdOverrideCents, ...fields } = changes;
   const updated = { ...piece, ...fields };
   const isSameAmount =
     updated.purchasePriceCents === piece.purchasePriceCents && updated.currency === piece.currency;
-  const isOwnerValue = piece.paidUsd?.basis === 'owner';
-  const keepsUsdValue =
-    paidUsdOverrideCents === undefined &&
-    isSameAmount &&
-    (isOwnerValue || updated.purchaseDate === piece.purchaseDate);
-  return keepsUsdValue
+  const isSameDate = updated.purchaseDate === piece.purchaseDate;
+  return isSameAmount && canKeepUsdValue(piece.paidUsd, isSameDate, paidUsdOverrideCents)
     ? updated
     : { ...updated, paidUsd: computePaidUsd(updated, paidUsdOverrideCents ?? null) };
 }
 
-function sellPiece(piece: Piece, { netUsdOverrideCents, ...sale }: SaleInput): Piece {
-  const proceeds = {
-    cents: sale.salePriceCents - sale.feesCents,
-    currency: sale.currency,
-    date: sale.saleDate,
-    usdOverrideCents: netUsdOverrideCents,
-  };
-  const netUsd = computeUsdValue(proceeds, null);
+function computeNetUsd(sale: SaleInput, previous: Sale | null): UsdValue | null {
+  const { currency, saleDate: date, netUsdOverrideCents: usdOverrideCents } = sale;
+  const cents = sale.salePriceCents - sale.feesCents;
+  const isSameAmount =
+    previous?.currency === currency && previous.salePriceCents - previous.feesCents === cents;
+  return isSameAmount &&
+    canKeepUsdValue(previous.netUsd, previous.saleDate === date, usdOverrideCents)
+    ? previous.netUsd
+    : computeUsdValue({ cents, currency, date, usdOverrideCents }, null);
+}
+
+function sellPiece(piece: Piece, saleInput: SaleInput): Piece {
+  const { netUsdOverrideCents, ...sale } = saleInput;
+  const netUsd = computeNetUsd(saleInput, piece.sale);
   return { ...piece, list: 'sold', sale: { ...sale, pieceId: piece.id, netUsd } };
 }
 

@@ -5,7 +5,7 @@ import type { ApiClient } from '../../api/api-types';
 import type { FileSystem } from '../../device/file-system';
 import type { OutboxEntry } from './outbox-entry';
 
-export interface UploadProgress {
+interface UploadProgress {
   photoKey: string | null;
   fraction: number;
 }

@@ -28,6 +28,8 @@ export interface Writes {
   /** Sends the rejected changes of a piece, closet, user or photo again. */
   retryChanges: (targetId: string) => Promise<void>;
   discardRejectedChanges: (targetId: string) => Promise<void>;
+  /** Call it once the piece form has saved them anew. A rejected sale or deletion is kept. */
+  discardRejectedFields: (pieceId: string) => Promise<void>;
 }
 
 interface WritesOptions {
@@ -92,5 +94,11 @@ export function createWrites(options: WritesOptions): Writes {
       onQueued();
     },
     discardRejectedChanges: (targetId) => removeEntries(listRejectedEntries(targetId)),
+    discardRejectedFields: (pieceId) =>
+      removeEntries(
+        listRejectedEntries(pieceId).filter(
+          ({ change }) => change.type === 'createPiece' || change.type === 'updatePiece',
+        ),
+      ),
   };
 }
