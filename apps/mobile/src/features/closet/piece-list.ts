@@ -8,7 +8,7 @@ import {
 
 export type SortOrder = 'recent' | 'value' | 'gain' | 'name';
 
-export interface SearchEntry {
+interface SearchEntry {
   piece: Piece;
   searchKey: string;
 }

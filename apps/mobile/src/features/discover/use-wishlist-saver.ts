@@ -11,7 +11,7 @@ import {
   useUser,
 } from '../../sync';
 
-export type SaveState = 'own' | 'unsaved' | 'saving' | 'saved';
+type SaveState = 'own' | 'unsaved' | 'saving' | 'saved';
 
 export interface WishlistSaver {
   getSaveState: (piece: PublicPiece) => SaveState;

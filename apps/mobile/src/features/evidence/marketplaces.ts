@@ -9,7 +9,7 @@ interface Marketplace {
   categories?: readonly Category[];
 }
 
-export interface MarketplaceSearch extends Pick<Marketplace, 'name' | 'description'> {
+interface MarketplaceSearch extends Pick<Marketplace, 'name' | 'description'> {
   url: string;
 }
 

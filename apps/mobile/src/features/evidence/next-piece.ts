@@ -5,11 +5,12 @@ function needsEvidence({ list, status, estimate }: Piece): boolean {
 }
 
 /** Owned before wishlist, then no estimate before a limited one, then the most paid. */
-function compareNeed(left: Piece, right: Piece): number {
-  const hasValue = (piece: Piece): number => Number(piece.estimate?.confidence === 'limited');
+function comparePriority(left: Piece, right: Piece): number {
+  const getEvidenceRank = (piece: Piece): number =>
+    Number(piece.estimate?.confidence === 'limited');
   return (
     Number(left.list === 'wishlist') - Number(right.list === 'wishlist') ||
-    hasValue(left) - hasValue(right) ||
+    getEvidenceRank(left) - getEvidenceRank(right) ||
     (right.paidUsd?.cents ?? 0) - (left.paidUsd?.cents ?? 0)
   );
 }
@@ -22,5 +23,5 @@ export function listPiecesNeedingEvidence(
   const visitedIds = new Set(visitedPieceIds);
   return pieces
     .filter((piece) => needsEvidence(piece) && !visitedIds.has(piece.id))
-    .sort(compareNeed);
+    .sort(comparePriority);
 }

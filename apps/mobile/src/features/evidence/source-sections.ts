@@ -16,7 +16,7 @@ export interface SourceEntry {
   note: string;
 }
 
-export interface SourceSection {
+interface SourceSection {
   title: string;
   entries: SourceEntry[];
 }

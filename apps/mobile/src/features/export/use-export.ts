@@ -20,7 +20,7 @@ const ERROR_CODE_BY_STATUS: Record<number, ApiErrorCode> = {
   429: 'rate_limited',
 };
 
-export interface ExportRequest {
+interface ExportRequest {
   endpointName: keyof typeof EXPORT_FILES;
   closetId: string | undefined;
 }

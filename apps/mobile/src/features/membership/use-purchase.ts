@@ -1,14 +1,24 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { describeError, isConnectionError, ApiError } from '../../api';
+import { ApiError, describeError, hasErrorCode, isConnectionError } from '../../api';
 import type { MembershipService } from '../../device';
 import { useApiMutation, useShowToast } from '../../sync';
 
-export type PurchaseRequest = { action: 'purchase'; planId: string } | { action: 'restore' };
+type PurchaseRequest = { action: 'purchase'; planId: string } | { action: 'restore' };
 
 export function describePurchaseError(error: Error): string {
   if (!(error instanceof ApiError)) return "The store couldn't finish that. Try again.";
-  return isConnectionError(error)
-    ? 'Your purchase is safe with the store. Tap Restore once you have a connection.'
+  // The store has already charged the user, so no message may suggest another purchase.
+  if (isConnectionError(error)) {
+    return 'Your purchase is safe with the store. Tap Restore once you have a connection.';
+  }
+  return hasErrorCode(
+    error,
+    'internal_error',
+    'service_unavailable',
+    'invalid_response',
+    'rate_limited',
+  )
+    ? 'Your purchase is safe with the store. Tap Restore in a moment.'
     : describeError(error);
 }
 

@@ -1,7 +1,7 @@
 import { formatPlainAmount, parsePrice, PRICE_ERROR_MESSAGES } from '@worthrobe/valuation';
 import type { z } from 'zod';
 
-export type AmountResult = { cents: number | null; error?: never } | { cents: null; error: string };
+type AmountResult = { cents: number | null; error?: never } | { cents: null; error: string };
 
 /** Blank text is no amount, and not an error. */
 export function parseAmount(text: string, currency: string): AmountResult {
