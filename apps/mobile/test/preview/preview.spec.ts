@@ -10,7 +10,7 @@ test('the preview starts and signs in to a new closet', async ({ page }) => {
   const { createServer } = await import('vite');
   const preview = await createServer({
     configFile: join(__dirname, '../../dev/preview/vite.config.mjs'),
-    server: { port: 0, watch: null },
+    server: { port: 0 },
   });
   page.on('pageerror', (error) => {
     throw error;
