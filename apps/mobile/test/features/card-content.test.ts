@@ -27,6 +27,20 @@ describe("a piece's card", () => {
   ] as const)('shows %s', (_name, piece, unit, expected) => {
     expect(listValues(createPieceContent(piece, unit, TODAY))).toEqual(expected);
   });
+
+  it("dates a sold piece's estimate", () => {
+    const estimate = {
+      ...buildEstimate(28_000),
+      computedAt: new Date(2025, 5, 3, 12).toISOString(),
+    };
+    const content = createPieceContent(
+      buildPaidPiece(20_000, { list: 'sold', estimate }),
+      'usd',
+      TODAY,
+    );
+
+    expect(content.subtitle).toBe('Sold · estimate of Jun 3, 2025');
+  });
 });
 
 describe("a closet's card", () => {

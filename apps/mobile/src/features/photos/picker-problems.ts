@@ -8,12 +8,12 @@ export interface PickerProblem {
   offersSettings?: boolean;
 }
 
-export interface PickerOutcome {
+interface PickerOutcome {
   acceptedImages: PickedImage[];
   problems: PickerProblem[];
 }
 
-export interface PhotoCounts {
+interface PhotoCounts {
   currentCount: number;
   maxCount: number;
 }

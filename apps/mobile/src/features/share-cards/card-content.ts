@@ -13,10 +13,11 @@ import {
   formatSignedMoney,
   getEvidenceLabels,
   MISSING_VALUE,
-  UNCONFIRMED_PRICE_LABEL,
+  toLocalCalendarDate,
   type ClosetTotals,
   type Profit,
 } from '@worthrobe/valuation';
+import { listWeakEvidenceLabels } from '../estimates/weak-evidence';
 import {
   APPROXIMATE_LABEL,
   formatEstimateValue,
@@ -66,12 +67,20 @@ function describeDifference(profit: Profit | null, unit: ShareCard['unit']): Car
     : { label, value, cents, trend: cents > 0 ? 'gain' : 'loss' };
 }
 
+/** A sold piece is no longer researched, so its estimate must not pass for today's. */
+function describePiece({ list, brand, category, colorway, estimate }: Piece): string {
+  if (list !== 'sold') return joinFacts([brand ?? CATEGORY_LABELS[category], colorway]);
+  if (estimate === null || estimate.valueCents === null) return 'Sold';
+  const estimateDate = toLocalCalendarDate(new Date(estimate.computedAt));
+  return joinFacts(['Sold', `estimate of ${formatDate(estimateDate)}`]);
+}
+
 export function createPieceContent(
   piece: Piece,
   unit: ShareCard['unit'],
   today: string,
 ): CardContent {
-  const isWished = piece.list === 'wishlist';
+  const isOnWishlist = piece.list === 'wishlist';
   const paid = piece.purchasePriceCents === 0 ? 'Gift' : formatPaid(piece);
   const facts = Object.entries({
     Brand: piece.brand,
@@ -82,13 +91,13 @@ export function createPieceContent(
 
   return {
     title: piece.name,
-    subtitle: joinFacts([piece.brand ?? CATEGORY_LABELS[piece.category], piece.colorway]),
+    subtitle: describePiece(piece),
     kind: CATEGORY_LABELS[piece.category],
     date: formatDate(today),
     paid: {
       label: 'Paid',
-      value: isWished ? MISSING_VALUE : (paid ?? MISSING_VALUE),
-      cents: isWished ? null : (piece.paidUsd?.cents ?? null),
+      value: isOnWishlist ? MISSING_VALUE : (paid ?? MISSING_VALUE),
+      cents: isOnWishlist ? null : (piece.paidUsd?.cents ?? null),
     },
     estimate: {
       label: 'Estimate',
@@ -106,14 +115,14 @@ export function createPieceContent(
 function describeClosetEvidence(
   totals: ClosetTotals,
 ): Pick<CardContent, 'confidence' | 'evidenceLabels'> {
-  const { valuedCount, limitedCount, unconfirmedCount } = totals;
+  const { valuedCount, limitedCount } = totals;
   if (valuedCount === 0) return { confidence: 'none', evidenceLabels: [CONFIDENCE_LABELS.none] };
   const isLimited = limitedCount > 0;
   return {
     confidence: isLimited ? 'limited' : 'good',
     evidenceLabels: [
-      isLimited ? `${CONFIDENCE_LABELS.limited}: ${limitedCount}` : CONFIDENCE_LABELS.good,
-      ...(unconfirmedCount > 0 ? [`${UNCONFIRMED_PRICE_LABEL}: ${unconfirmedCount}`] : []),
+      ...(isLimited ? [] : [CONFIDENCE_LABELS.good]),
+      ...listWeakEvidenceLabels(totals),
     ],
   };
 }

@@ -31,7 +31,7 @@ export const DARK_INK: Ink = {
   wash: 'rgba(255, 255, 255, 0.4)',
 };
 
-export interface BackgroundColors {
+interface BackgroundColors {
   /** The brightest and the darkest color of the gradient. */
   glow: string;
   base: string;
