@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 import type { AccountOptions, ServerAccount } from '../../apps/mobile/test/support/server-account';
 import type { ServerUrls } from '../../apps/mobile/test/support/server-process';
 
+/** Wait options for a step that recognizes a photo, which outlasts the default timeout. */
+export const IDENTIFICATION_WAIT = { timeout: 120_000 };
+
 export interface SceneContext {
   page: Page;
   urls: ServerUrls;

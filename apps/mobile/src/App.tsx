@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary, ToastHost } from './components';
+import { ErrorBoundary, ToastHost, ToastOffsetProvider } from './components';
 import { DeviceProvider, useDevice, type Device } from './device';
 import { AppNavigation } from './navigation/AppNavigation';
 import { SyncProvider, useOptionalUser } from './sync';
@@ -23,8 +23,10 @@ function ThemedApp(): ReactElement {
     <ThemeContext value={THEMES[colorScheme]}>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       <ErrorBoundary onError={device.crashReporter.reportError}>
-        <AppNavigation />
-        <ToastHost />
+        <ToastOffsetProvider>
+          <AppNavigation />
+          <ToastHost />
+        </ToastOffsetProvider>
       </ErrorBoundary>
     </ThemeContext>
   );
@@ -40,9 +42,11 @@ export function App({ device, serverUrl }: AppProps): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceProvider device={device}>
-          <SyncProvider serverUrl={serverUrl} device={device}>
-            <ThemedApp />
-          </SyncProvider>
+          <ErrorBoundary onError={device.crashReporter.reportError}>
+            <SyncProvider serverUrl={serverUrl} device={device}>
+              <ThemedApp />
+            </SyncProvider>
+          </ErrorBoundary>
         </DeviceProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

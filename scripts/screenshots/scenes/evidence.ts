@@ -27,7 +27,7 @@ export const scenes: Scene[] = [
       await capture('source-actions');
       await pressButton('Copy link');
       await page.context().setOffline(true);
-      await page.getByText('Needs a connection').last().scrollIntoViewIfNeeded();
+      await page.getByText(/^These are the sources from your last sync/).scrollIntoViewIfNeeded();
       await capture('sources-offline');
     },
   },

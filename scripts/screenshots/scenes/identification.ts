@@ -1,22 +1,14 @@
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { drawLabelPhoto } from '../../../apps/server/test/support/label-photo';
-import type { Scene, SceneContext } from '../scene';
+import { choosePhotos } from '../choose-files';
+import { IDENTIFICATION_WAIT, type Scene, type SceneContext } from '../scene';
 
-const IDENTIFICATION_WAIT = { timeout: 120_000 };
 const LABEL_LINES = ['NIKE DUNK LOW RETRO', 'DD1391-100', 'US 10'];
 
 function drawPlainPhoto(background: string): Promise<Buffer> {
   return sharp({ create: { width: 600, height: 600, channels: 3, background } })
     .jpeg()
     .toBuffer();
-}
-
-async function chooseFiles(page: Page, buffers: Buffer[]): Promise<void> {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Open library' }).click();
-  const files = buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
-  await (await chooserPromise).setFiles(files);
 }
 
 async function openAddFromPhoto({ page, pressButton }: SceneContext): Promise<void> {
@@ -34,7 +26,7 @@ export const scenes: Scene[] = [
       await capture('add-from-photo');
       await pressButton('From library');
       await capture('limits');
-      await chooseFiles(page, [await drawLabelPhoto({ lines: LABEL_LINES })]);
+      await choosePhotos(context, [await drawLabelPhoto({ lines: LABEL_LINES })]);
       await page.getByText('Identification is not authentication.').waitFor(IDENTIFICATION_WAIT);
       await capture('candidates');
     },
@@ -45,7 +37,7 @@ export const scenes: Scene[] = [
       const { page, pressButton, capture } = context;
       await openAddFromPhoto(context);
       await pressButton('From library');
-      await chooseFiles(page, [await drawPlainPhoto('#8a6f52')]);
+      await choosePhotos(context, [await drawPlainPhoto('#8a6f52')]);
       await page.getByText('No match yet').waitFor(IDENTIFICATION_WAIT);
       await capture('no-match');
       await pressButton('Sneakers');
@@ -66,7 +58,7 @@ export const scenes: Scene[] = [
       const photos = await Promise.all(
         ['#8a6f52', '#3c5a78', '#5b7f55', '#999'].map(drawPlainPhoto),
       );
-      await chooseFiles(page, [Buffer.from('not an image'), ...photos]);
+      await choosePhotos(context, [Buffer.from('not an image'), ...photos]);
       await page.getByText('Identifying').waitFor();
       await capture('problems');
     },
@@ -78,7 +70,7 @@ export const scenes: Scene[] = [
       await openAddFromPhoto(context);
       await page.context().setOffline(true);
       await pressButton('From library');
-      await chooseFiles(page, [await drawLabelPhoto({ lines: LABEL_LINES })]);
+      await choosePhotos(context, [await drawLabelPhoto({ lines: LABEL_LINES })]);
       await capture('offline');
       await pressButton('Save and identify later');
       await page.context().setOffline(false);

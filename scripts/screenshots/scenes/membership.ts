@@ -1,3 +1,4 @@
+import { chooseImportFile } from '../choose-files';
 import type { Scene, SceneContext } from '../scene';
 
 const IMPORT_FILE_TEXT = [
@@ -12,14 +13,6 @@ const IMPORT_FILE_TEXT = [
 async function openSetting({ page, pressButton }: SceneContext, name: string): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await pressButton(name);
-}
-
-async function chooseImportFile({ page, pressButton }: SceneContext, text: string): Promise<void> {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton('Choose a file');
-  await (
-    await chooserPromise
-  ).setFiles({ name: 'collection.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
 export const scenes: Scene[] = [

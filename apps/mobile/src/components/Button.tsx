@@ -1,8 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACING, useTheme, type ColorName } from '../theme';
+import {
+  CONTROL_HEIGHT,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+  useBreakpoints,
+  useTheme,
+  type ColorName,
+} from '../theme';
 import { EqualColumns } from './EqualColumns';
 import { Icon, type IconComponent } from './Icon';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -71,8 +80,17 @@ export function Button({
   );
 }
 
+/** Equal widths, except on a narrow phone, where each button keeps its label on one line. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  return <EqualColumns stackedGap="sm">{children}</EqualColumns>;
+  const { isNarrow } = useBreakpoints();
+  if (!isNarrow) return <EqualColumns stackedGap="sm">{children}</EqualColumns>;
+  return (
+    <Row gap="sm" wrap>
+      {Children.map(children, (child) =>
+        child ? <Stack style={styles.fitted}>{child}</Stack> : null,
+      )}
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -87,9 +105,10 @@ const styles = StyleSheet.create({
   },
   regular: {
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.control,
   },
   small: { paddingHorizontal: SPACING.lg, borderRadius: MIN_TOUCH_SIZE / 2 },
   label: { flexShrink: 1 },
+  fitted: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { reasonBodySchema } from '@worthrobe/contract';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../theme';
 import { Button, ButtonRow } from './Button';
 import { Chip } from './Chip';
 import { FormTextField } from './form/form-fields';
@@ -56,7 +58,7 @@ export function ReasonSheet({
   );
   return (
     <Sheet sheet={sheet} title={title} footer={footer}>
-      <Row gap="sm" wrap>
+      <Row wrap style={styles.reasons}>
         {commonReasons.map((reason) => (
           <Chip
             key={reason}
@@ -76,3 +78,5 @@ export function ReasonSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ reasons: { columnGap: SPACING.sm } });

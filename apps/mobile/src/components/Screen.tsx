@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, MAX_CONTENT_WIDTH, SPACING, useTheme } from '../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useReportToastOffset } from './toast-offset';
 import { useRevealFocusedInput } from './use-reveal-focused-input';
 
 /** Clears the add button, which rises above the tab bar. */
@@ -26,8 +27,14 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const reportToastOffset = useReportToastOffset();
   return (
-    <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>{children}</View>
+    <View
+      onLayout={reportToastOffset}
+      style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+    >
+      {children}
+    </View>
   );
 }
 

@@ -33,6 +33,7 @@ export * from './Skeleton';
 export * from './Stack';
 export * from './StatisticRow';
 export * from './Text';
+export * from './toast-offset';
 export * from './ToastHost';
 export * from './Touchable';
 export * from './UnderlinedTabs';

@@ -12,7 +12,7 @@ import {
   SkeletonRows,
   Text,
 } from '../components';
-import { LoadError } from '../features/discover/LoadError';
+import { LoadError } from '../features/sync-status/LoadError';
 import { useApiMutation, useApiQuery, useShowToast } from '../sync';
 
 function BlockRow({ block }: { block: Block }): ReactElement {

@@ -6,6 +6,7 @@ import { describeError, isConnectionError } from '../api';
 import { ErrorState, IconButton, Screen, Skeleton, SkeletonRows } from '../components';
 import { ClosetList } from '../features/closet/ClosetList';
 import { ClosetSwitcher } from '../features/closet-switcher/ClosetSwitcher';
+import { HistoryPrefetcher } from '../features/history/HistoryPrefetcher';
 import { RefreshAllButton } from '../features/history/RefreshAllButton';
 import { useSelectedCloset, useSyncNow, useSyncStatus } from '../sync';
 import { RADII } from '../theme';
@@ -55,6 +56,7 @@ export function ClosetScreen({ route }: ClosetScreenProps): ReactElement {
 
   return (
     <Screen title={<ClosetSwitcher />} actions={actions} isTab isScrollable={false}>
+      <HistoryPrefetcher />
       <ClosetList
         key={closet.id}
         closet={closet}

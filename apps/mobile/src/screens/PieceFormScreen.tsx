@@ -11,10 +11,11 @@ type PieceFormScreenProps = StaticScreenProps<{
   pieceId?: string;
   prefill?: PieceEditorProps['prefill'];
   listedPrice?: PieceEditorProps['listedPrice'];
+  rejectedPieceId?: PieceEditorProps['rejectedPieceId'];
 }>;
 
 export function PieceFormScreen({ route }: PieceFormScreenProps): ReactElement {
-  const { pieceId, prefill, listedPrice } = route.params;
+  const { pieceId, ...editorProps } = route.params;
   const piece = useEditedPiece(pieceId);
   const closet = useSelectedCloset();
   const syncNow = useSyncNow();
@@ -31,7 +32,5 @@ export function PieceFormScreen({ route }: PieceFormScreenProps): ReactElement {
       </Screen>
     );
   }
-  return (
-    <PieceEditor closetId={closet.id} piece={piece} prefill={prefill} listedPrice={listedPrice} />
-  );
+  return <PieceEditor closetId={closet.id} piece={piece} {...editorProps} />;
 }

@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { DividedCard, InlineAlert, ListRow, Screen, Section } from '../components';
 import { ClosetPrivacyCard } from '../features/privacy/ClosetPrivacyCard';
@@ -13,7 +14,7 @@ export function PrivacyScreen(): ReactElement {
     <Screen title="Privacy">
       {isOnline ? null : (
         <InlineAlert
-          tone="warning"
+          icon={WifiOff}
           title="You're offline"
           message="Changes apply once you reconnect. Until then, others see what they saw before."
         />

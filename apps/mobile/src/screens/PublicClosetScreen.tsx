@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { hasErrorCode } from '../api';
 import { Button, EmptyState, InlineAlert, Screen, Skeleton, usePullToRefresh } from '../components';
 import { ClosetSafetyMenu } from '../features/discover/ClosetSafetyMenu';
-import { LoadError } from '../features/discover/LoadError';
+import { LoadError } from '../features/sync-status/LoadError';
 import { getPagingProps } from '../features/discover/paging-props';
 import { PieceGridSkeleton } from '../features/discover/PieceGrid';
 import { PublicClosetView } from '../features/discover/PublicClosetView';

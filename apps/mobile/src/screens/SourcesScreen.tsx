@@ -1,31 +1,28 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { describeError, NEEDS_CONNECTION_MESSAGE } from '../api';
+import { describeError } from '../api';
 import {
   EmptyState,
   ErrorState,
-  InlineAlert,
   Screen,
   SkeletonRows,
   Text,
   usePullToRefresh,
 } from '../components';
-
 import { ReadOnlyNotice } from '../features/closet/ReadOnlyNotice';
 import { EstimateSummary } from '../features/evidence/EstimateSummary';
 import { EvidenceActions } from '../features/evidence/EvidenceActions';
 import { RefreshButton } from '../features/evidence/RefreshButton';
 import { SourceList } from '../features/evidence/SourceList';
 import { MissingPieceScreen } from '../features/pieces/MissingPieceScreen';
-import { useIsOnline, usePiece, usePieceSources, useSyncNow } from '../sync';
+import { OfflineNotice } from '../features/sync-status/OfflineNotice';
+import { usePiece, usePieceSources, useSyncNow } from '../sync';
 
 export function SourcesScreen({ route }: StaticScreenProps<{ pieceId: string }>): ReactElement {
   const { pieceId } = route.params;
   const piece = usePiece(pieceId);
   const { data: sources, error, refetch } = usePieceSources(pieceId);
-  const isOnline = useIsOnline();
   const { refreshing, onRefresh } = usePullToRefresh(useSyncNow());
 
   if (!piece) return <MissingPieceScreen />;
@@ -38,13 +35,7 @@ export function SourcesScreen({ route }: StaticScreenProps<{ pieceId: string }>)
       onRefresh={onRefresh}
       isRefreshing={refreshing}
     >
-      {isOnline ? null : (
-        <InlineAlert
-          icon={WifiOff}
-          title={NEEDS_CONNECTION_MESSAGE}
-          message="These are the sources from your last sync. Reconnect to refresh or submit one."
-        />
-      )}
+      <OfflineNotice message="These are the sources from your last sync. Reconnect to refresh or submit one." />
       <ReadOnlyNotice closetId={piece.closetId} />
       <EstimateSummary piece={piece} />
       {error ? <ErrorState message={describeError(error)} onRetry={refetch} /> : null}

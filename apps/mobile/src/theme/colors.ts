@@ -21,6 +21,7 @@ const DARK_COLORS = {
   warning: '#F2B441',
   warningSoft: '#272014',
   warningBorder: '#755A26',
+  shadow: '#000000B3',
   scrim: '#000000',
   transparent: 'transparent',
 };
@@ -49,6 +50,7 @@ const LIGHT_COLORS: Colors = {
   warning: '#865700',
   warningSoft: '#F7F0E1',
   warningBorder: '#C9B283',
+  shadow: '#11111629',
   scrim: '#000000',
   transparent: 'transparent',
 };

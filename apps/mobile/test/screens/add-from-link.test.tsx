@@ -77,6 +77,15 @@ describe('Add from link', () => {
 
     await readLink(LINK);
 
-    expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
+    await screen.findByText(/we keep the link as a source/);
+    expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+  });
+
+  it('says that it is offline before a link is entered', async () => {
+    await launchAddFromLink();
+
+    setOnline(false);
+
+    expect(await screen.findByText(/^Reconnect to read a link/)).toBeOnTheScreen();
   });
 });

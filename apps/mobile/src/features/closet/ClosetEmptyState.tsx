@@ -38,7 +38,7 @@ export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
   if (list === 'wishlist') {
     return (
       <EmptyState
-        illustration={<PieceImage piece={{ category: 'jewelry', name: 'teal' }} size={84} />}
+        illustration={<PieceImage piece={{ category: 'watch', name: 'navy gold' }} size={84} />}
         title="Your wishlist is empty"
         message="Follow the price of a piece before you buy it."
       >

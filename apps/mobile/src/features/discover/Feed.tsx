@@ -2,13 +2,13 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { Category } from '@worthrobe/contract';
 import Compass from 'lucide-react-native/icons/compass';
 import SearchX from 'lucide-react-native/icons/search-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, type ReactElement } from 'react';
-import { describeError, NEEDS_CONNECTION_MESSAGE } from '../../api';
+import { describeError } from '../../api';
 import { Button, EmptyState, InlineAlert, SectionHeader, usePullToRefresh } from '../../components';
 import { useApiInfiniteQuery, useIsOnline } from '../../sync';
 import { joinFacts } from '../pieces/piece-text';
-import { LoadError } from './LoadError';
+import { LoadError } from '../sync-status/LoadError';
+import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { getPagingProps } from './paging-props';
 import { PieceGrid, PieceGridSkeleton } from './PieceGrid';
 import { formatAge } from './public-piece-text';
@@ -60,8 +60,7 @@ export function Feed({ query, onClearFilters }: FeedProps): ReactElement {
 
   function renderNotice(): ReactElement | null {
     if (!isOnline) {
-      const message = 'These pieces were loaded earlier and may have changed.';
-      return <InlineAlert icon={WifiOff} title={NEEDS_CONNECTION_MESSAGE} message={message} />;
+      return <OfflineNotice message="These pieces were loaded earlier and may have changed." />;
     }
     if (!feed.isRefetchError) return null;
     return (

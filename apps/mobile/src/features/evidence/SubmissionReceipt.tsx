@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Piece, Source } from '@worthrobe/contract';
 import { formatCount } from '@worthrobe/valuation';
 import Check from 'lucide-react-native/icons/check';
@@ -12,6 +12,7 @@ import {
   Section,
   useAnnouncement,
 } from '../../components';
+import { useUser } from '../../sync';
 import { PieceHeading } from './PieceHeading';
 
 interface SubmissionReceiptProps {
@@ -28,6 +29,7 @@ export function SubmissionReceipt({
   onNextPiece,
 }: SubmissionReceiptProps): ReactElement {
   const navigation = useNavigation();
+  const isModerator = useUser().role === 'moderator';
   const [nextPiece] = remainingPieces;
   useAnnouncement('Source submitted. Awaiting review.');
 
@@ -49,6 +51,13 @@ export function SubmissionReceipt({
         message={`Your listing from ${source.domain} counts once a moderator approves it. Three exact prices, one of them a sale, make good evidence.`}
       >
         <Button label="Add another source" variant="secondary" onPress={onAddAnother} />
+        {isModerator ? (
+          <Button
+            label="Review it now"
+            variant="plain"
+            onPress={() => navigation.dispatch(StackActions.replace('Moderation'))}
+          />
+        ) : null}
       </EmptyState>
       {nextPiece ? (
         <Section

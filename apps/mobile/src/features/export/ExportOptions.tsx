@@ -1,7 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
-import { describeError, NEEDS_CONNECTION_MESSAGE } from '../../api';
+import { describeError } from '../../api';
 import {
   Button,
   Card,
@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../components';
 import { useClosets, useIsOnline } from '../../sync';
+import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { useExport } from './use-export';
 
 const ALL_CLOSETS = 'all';
@@ -49,7 +50,7 @@ export function ExportOptions(): ReactElement {
 
   return (
     <>
-      {isOnline ? null : <InlineAlert message={NEEDS_CONNECTION_MESSAGE} />}
+      <OfflineNotice message="Reconnect to export your pieces." />
       {exportFile.error ? (
         <InlineAlert tone="danger" message={describeError(exportFile.error)} />
       ) : null}

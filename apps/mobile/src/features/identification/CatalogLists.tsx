@@ -5,17 +5,10 @@ import { CATEGORY_LABELS } from '@worthrobe/valuation';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { describeError, isConnectionError } from '../../api';
-import {
-  Divider,
-  EmptyState,
-  ErrorState,
-  LIST_CONTENT_STYLE,
-  ListRow,
-  SkeletonRows,
-} from '../../components';
+import { Divider, EmptyState, LIST_CONTENT_STYLE, ListRow, SkeletonRows } from '../../components';
 import { useApiQuery } from '../../sync';
 import { PieceImage } from '../pieces/PieceImage';
+import { LoadError } from '../sync-status/LoadError';
 
 export type CatalogFilter = {
   category?: Category;
@@ -32,13 +25,7 @@ interface CatalogListProps<Item> {
 function CatalogListPlaceholder({ query }: { query: UseQueryResult }): ReactElement {
   if (query.isPending) return <SkeletonRows rowCount={6} />;
   if (query.isError) {
-    return (
-      <ErrorState
-        message={describeError(query.error)}
-        isOffline={isConnectionError(query.error)}
-        onRetry={() => void query.refetch()}
-      />
-    );
+    return <LoadError error={query.error} onRetry={() => void query.refetch()} />;
   }
   return (
     <EmptyState

@@ -11,6 +11,7 @@ import {
   Text,
   useAnnouncement,
 } from '../../components';
+import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { LINK_ERROR_REASONS } from './link-error-reasons';
 import { getDisplayHost } from './link-text';
 import { LinkIntroduction } from './LinkIntroduction';
@@ -50,7 +51,12 @@ export function LinkResult({ state, onRetry }: LinkResultProps): ReactElement {
 
   switch (state.status) {
     case 'editing':
-      return <LinkIntroduction />;
+      return (
+        <>
+          <OfflineNotice message="Reconnect to read a link, or enter the piece by hand." />
+          <LinkIntroduction />
+        </>
+      );
     case 'loading':
       return (
         <Section title={`Reading ${getDisplayHost(state.url)}…`} variant="caption">

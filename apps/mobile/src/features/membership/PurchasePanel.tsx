@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { NEEDS_CONNECTION_MESSAGE } from '../../api';
 import { Button, ButtonRow, InlineAlert, Row, Skeleton, Stack } from '../../components';
 import type { MembershipService } from '../../device';
 import { useIsOnline } from '../../sync';
 import { RADII } from '../../theme';
+import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { PlanOption } from './PlanOption';
 import { describePurchaseError, usePurchase } from './use-purchase';
 
@@ -29,7 +29,7 @@ export function PurchasePanel({ service, onMembershipStarted }: PurchasePanelPro
 
   return (
     <Stack gap="sm">
-      {isOnline ? null : <InlineAlert message={NEEDS_CONNECTION_MESSAGE} />}
+      <OfflineNotice message="Reconnect to purchase or restore." />
       {storeStatus.data === 'member' ? (
         <InlineAlert message="The store shows an earlier purchase. Tap Restore to use it." />
       ) : null}

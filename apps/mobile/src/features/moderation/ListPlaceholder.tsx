@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeError, isConnectionError } from '../../api';
-import { ErrorState, SkeletonRows } from '../../components';
+import { SkeletonRows } from '../../components';
 import { SPACING } from '../../theme';
+import { LoadError } from '../sync-status/LoadError';
 
 interface ListPlaceholderProps {
   error: Error | null;
@@ -13,15 +13,7 @@ interface ListPlaceholderProps {
 export function ListPlaceholder({ error, onRetry }: ListPlaceholderProps): ReactElement {
   return (
     <View style={styles.container}>
-      {error ? (
-        <ErrorState
-          message={describeError(error)}
-          isOffline={isConnectionError(error)}
-          onRetry={onRetry}
-        />
-      ) : (
-        <SkeletonRows rowCount={5} />
-      )}
+      {error ? <LoadError error={error} onRetry={onRetry} /> : <SkeletonRows rowCount={5} />}
     </View>
   );
 }

@@ -128,10 +128,10 @@ export function ReviewRow({
           />
         )}
       </Row>
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <IconButton icon={X} label="Reject" onPress={() => actions.onReject(review)} />
         <IconButton icon={Pencil} label="Edit" onPress={() => actions.onEdit(review)} />
-        <Stack fill>
+        <Stack style={styles.decision}>
           {priceCents === null ? (
             <Button
               label="Add price"
@@ -142,7 +142,6 @@ export function ReviewRow({
           ) : (
             <Button
               label={`Approve ${formatMoney(priceCents, currency)} · ${PRICE_TYPE_LABELS[priceType]}`}
-              variant="secondary"
               size="small"
               onPress={() => actions.onApprove([review])}
             />
@@ -156,5 +155,6 @@ export function ReviewRow({
 const styles = StyleSheet.create({
   comparison: { borderRadius: RADII.control },
   checkboxes: { columnGap: SPACING.lg, marginVertical: -SPACING.xs },
+  decision: { flexGrow: 1, maxWidth: '100%' },
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

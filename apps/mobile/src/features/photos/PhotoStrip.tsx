@@ -1,10 +1,10 @@
 import { LIMITS } from '@worthrobe/contract';
-import Plus from 'lucide-react-native/icons/plus';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Row, Stack, Text, Touchable, useSheet } from '../../components';
 import { usePhotoUploads } from '../../sync';
-import { createStyles, RADII } from '../../theme';
+import { createStyles, RADII, SPACING } from '../../theme';
 import { PhotoActionsSheet } from './PhotoActionsSheet';
 import { PhotoTile } from './PhotoTile';
 import { UploadFailureAlert } from './UploadFailureAlert';
@@ -42,7 +42,10 @@ export function PhotoSlots({ editor }: { editor: PhotoEditor }): ReactElement {
         onPress={() => editor.picker.openPicker()}
         style={styles.add}
       >
-        <Icon icon={Plus} size={22} color="textSecondary" />
+        <Icon icon={ImagePlus} size={22} color="textSecondary" />
+        <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1}>
+          Add photo
+        </Text>
       </Touchable>
     ) : null;
   }
@@ -86,6 +89,7 @@ const useStyles = createStyles(({ colors }) => ({
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACING.xs,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.textSecondary,

@@ -12,10 +12,8 @@ import { toLocalCalendarDate } from '@worthrobe/valuation';
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { NEEDS_CONNECTION_MESSAGE } from '../../api';
 import {
   Button,
-  InlineAlert,
   Row,
   Screen,
   SectionHeader,
@@ -23,8 +21,9 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { useIsOnline, usePieces, useUser } from '../../sync';
+import { usePieces, useUser } from '../../sync';
 import { usePhotoPicker } from '../photos/use-photo-picker';
+import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { BackgroundPicker } from './BackgroundPicker';
 import { createClosetContent, createPieceContent } from './card-content';
 import { CardPreview } from './CardPreview';
@@ -50,7 +49,6 @@ interface CardBuilderProps {
 export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
   const navigation = useNavigation();
   const isMember = useUser().membership === 'member';
-  const isOnline = useIsOnline();
   const pieces = usePieces(closet.id);
   const [scope, setScope] = useState<ShareCard['scope']>(piece ? 'piece' : 'closet');
   const [unit, setUnit] = useState<ShareCard['unit']>('usd');
@@ -143,12 +141,7 @@ export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
         </Stack>
       </Stack>
       {photoPicker.element}
-      {isOnline ? null : (
-        <InlineAlert
-          title={NEEDS_CONNECTION_MESSAGE}
-          message="The card won't be recorded in your account, but you can still share or save the image."
-        />
-      )}
+      <OfflineNotice message="The card won't be recorded in your account, but you can still share or save the image." />
     </Screen>
   );
 }

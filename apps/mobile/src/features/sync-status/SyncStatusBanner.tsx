@@ -16,7 +16,7 @@ function ConnectionNotice({ pendingCount }: { pendingCount: number }): ReactElem
   if (!isOnline) {
     const message =
       pendingCount === 0
-        ? 'You can keep working. Changes sync when you reconnect.'
+        ? 'Changes will sync when you reconnect.'
         : `${pendingText} saved on this phone and will sync when you reconnect.`;
     return <InlineAlert icon={WifiOff} title="Offline" message={message} />;
   }

@@ -8,7 +8,7 @@ import {
   toLocalCalendarDate,
 } from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CardSection, DividedCard, ListRow, Row, StatisticRow, Text } from '../../../components';
 import { usePieceSources } from '../../../sync';
 import { SPACING } from '../../../theme';
@@ -60,7 +60,11 @@ export function EstimateCard({ piece }: { piece: Piece }): ReactElement {
         <Text variant="footnote" color="textSecondary">
           {[summary, ...caveats, improvement].filter(Boolean).join(' ')}
         </Text>
-        {valueCents === null ? <EvidenceActions piece={piece} /> : null}
+        {valueCents === null ? (
+          <View style={styles.actions}>
+            <EvidenceActions piece={piece} />
+          </View>
+        ) : null}
       </CardSection>
       {estimate?.identityHint ? (
         <ListRow title="Add details" subtitle={estimate.identityHint} onPress={editPiece} />
@@ -91,6 +95,7 @@ export function EstimateCard({ piece }: { piece: Piece }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  actions: { marginVertical: SPACING.xs },
   badges: { flexShrink: 1 },
   refresh: { paddingLeft: SPACING.lg, padding: SPACING.sm },
 });

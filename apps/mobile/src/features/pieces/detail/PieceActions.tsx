@@ -23,7 +23,7 @@ export function PieceActions({
     return <Button label="Move to owned" disabled={!isWritable} onPress={moveToOwned} />;
   }
 
-  const hasFigures = piece.sale !== null || (piece.estimate?.valueCents ?? null) !== null;
+  const hasFigures = piece.sale === null && (piece.estimate?.valueCents ?? null) !== null;
   return (
     <ButtonRow>
       <Button

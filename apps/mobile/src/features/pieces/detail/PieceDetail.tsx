@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Piece } from '@worthrobe/contract';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -38,6 +38,12 @@ export function PieceDetail({ piece }: { piece: Piece }): ReactElement {
   const isPending = useIsPiecePending(piece.id);
   const isOnline = useIsOnline();
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A move to another list replaces the figures at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [piece.list]);
 
   const actions = (
     <>
@@ -70,6 +76,7 @@ export function PieceDetail({ piece }: { piece: Piece }): ReactElement {
         />
       </View>
       <ScrollView
+        ref={scrollRef}
         onScroll={(event) =>
           setIsHeaderSolid(event.nativeEvent.contentOffset.y > SOLID_HEADER_OFFSET)
         }
@@ -79,10 +86,7 @@ export function PieceDetail({ piece }: { piece: Piece }): ReactElement {
         <Stack gap="lg" style={styles.content}>
           <ReadOnlyNotice closetId={piece.closetId} />
           {isPending && !isOnline ? (
-            <InlineAlert
-              icon={CloudUpload}
-              message="Saved on this phone. It syncs when you are back online."
-            />
+            <InlineAlert icon={CloudUpload} message="Saved on this phone. It syncs later." />
           ) : null}
           <PieceSuggestions piece={piece} />
           {piece.sale ? (

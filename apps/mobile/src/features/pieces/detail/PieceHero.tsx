@@ -62,9 +62,11 @@ function PhotoPager({ piece }: { piece: Piece }): ReactElement {
 /** The photos or the illustration, fading into the piece's title. */
 export function PieceHero({ piece }: { piece: Piece }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   const hasPhotos = piece.photoKeys.length > 0;
+  // A fade to white fogs a photo, so the light theme covers its edge with a panel.
+  const hasTitlePanel = hasPhotos && colorScheme === 'light';
   const createStops = (...opacities: number[]): { color: string; opacity: number }[] =>
     opacities.map((opacity) => ({ color: colors.background, opacity }));
   const identifiers = joinFacts([piece.brand, piece.styleCode]);
@@ -79,7 +81,9 @@ export function PieceHero({ piece }: { piece: Piece }): ReactElement {
             stops={createStops(0.7, 0)}
             style={[styles.topFade, { height: insets.top + 24 }]}
           />
-          <Gradient stops={createStops(0, 0.85, 1)} style={styles.bottomFade} />
+          {hasTitlePanel ? null : (
+            <Gradient stops={createStops(0, 0.85, 1)} style={styles.bottomFade} />
+          )}
         </View>
       ) : (
         <View style={[styles.illustration, { paddingTop: insets.top }]}>
@@ -90,7 +94,7 @@ export function PieceHero({ piece }: { piece: Piece }): ReactElement {
           </View>
         </View>
       )}
-      <Stack gap="xs" style={styles.titles}>
+      <Stack gap="xs" style={[styles.titles, hasTitlePanel ? styles.titlePanel : null]}>
         {identifiers ? <Text variant="caption">{identifiers}</Text> : null}
         <Text role="heading" variant={piece.name.length > 40 ? 'heading' : 'title'}>
           {piece.name}
@@ -125,4 +129,10 @@ const useStyles = createStyles(({ colors }) => ({
   dot: { width: 6, height: 6, borderRadius: RADII.pill, backgroundColor: colors.borderStrong },
   currentDot: { backgroundColor: colors.accentText },
   titles: { marginTop: -TITLE_OVERLAP, paddingHorizontal: SPACING.gutter },
+  titlePanel: {
+    paddingTop: SPACING.lg,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
 }));

@@ -26,6 +26,8 @@ export interface PieceEditorProps {
   piece?: Piece;
   prefill?: PieceChanges;
   listedPrice?: ListedPrice;
+  /** The piece whose rejected change this form replaces once it is saved. */
+  rejectedPieceId?: string;
 }
 
 export function PieceEditor({
@@ -33,6 +35,7 @@ export function PieceEditor({
   piece,
   prefill,
   listedPrice,
+  rejectedPieceId,
 }: PieceEditorProps): ReactElement {
   const navigation = useNavigation();
   const { generateUuid } = useDevice();
@@ -68,15 +71,21 @@ export function PieceEditor({
     );
   }
 
+  async function discardRejectedChange(): Promise<void> {
+    if (rejectedPieceId) await saveChange(writes.discardRejectedFields(rejectedPieceId));
+  }
+
   async function createPiece(fields: PieceFields): Promise<void> {
     const pieceId = generateUuid();
     if (await saveChange(writes.createPiece({ ...fields, id: pieceId }))) {
+      await discardRejectedChange();
       showAboveTabs({ name: 'PieceDetail', params: { pieceId } });
     }
   }
 
   async function createPieceAndContinue(fields: PieceFields): Promise<void> {
     if (await saveChange(writes.createPiece(fields), { message: `Saved ${fields.name}.` })) {
+      await discardRejectedChange();
       const { list, category, currency } = fields;
       const nextPrefill = { closetId: fields.closetId, list, category, currency };
       showAboveTabs({ name: 'PieceForm', params: { prefill: nextPrefill } });
@@ -89,6 +98,7 @@ export function PieceEditor({
     if (fields.status === 'pending_identification' && 'name' in changes) changes.status = 'manual';
     const hasChanges = Object.keys(changes).length > 0;
     if (hasChanges && !(await saveChange(writes.updatePiece(piece.id, changes)))) return;
+    await discardRejectedChange();
     guard.allowLeaving();
     navigation.goBack();
   }

@@ -78,7 +78,7 @@ export function PieceFormFields({ form, piece, listedPrice }: PieceFormFieldsPro
             control={control}
             name="styleCode"
             label="Style code"
-            hint="Or reference no."
+            hint="Or reference number"
             autoCapitalize="characters"
             autoCorrect={false}
             returnKeyType="done"
