@@ -20,7 +20,8 @@ export function createApp(dependencies: Dependencies): Hono<AppEnvironment> {
     const requestId = randomUUID();
     const startTimeMs = performance.now();
     await next();
-    context.header('X-Request-Id', requestId);
+    // `context.header` would copy the response into a stream.
+    context.res.headers.set('X-Request-Id', requestId);
     // The route pattern stands in for the URL, which can hold ids and search text.
     const entry = {
       requestId,
@@ -33,7 +34,9 @@ export function createApp(dependencies: Dependencies): Hono<AppEnvironment> {
     else logger.info(entry, 'Request handled');
   });
   app.use(secureHeaders());
-  app.use(cors({ origin: config.CORS_ORIGINS, exposeHeaders: ['Retry-After'], maxAge: 600 }));
+  if (config.CORS_ORIGINS.length > 0) {
+    app.use(cors({ origin: config.CORS_ORIGINS, exposeHeaders: ['Retry-After'], maxAge: 600 }));
+  }
 
   app.get('/health', (context) => context.json({ status: 'ok' }));
   app.get('/ready', async (context) => {

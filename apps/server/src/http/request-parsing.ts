@@ -13,18 +13,23 @@ export function parseRequestPart<Output>(schema: z.ZodType<Output>, value: unkno
   throw new ApiError('invalid_request', 'The request does not match its schema', { fields });
 }
 
+function assertBodySize(bodySizeBytes: number, maxBodySizeBytes: number): void {
+  if (bodySizeBytes > maxBodySizeBytes) {
+    throw new ApiError(
+      'payload_too_large',
+      `The body exceeds maxBodySizeBytes ${maxBodySizeBytes}`,
+    );
+  }
+}
+
 export async function readJsonBody(request: Request, maxBodySizeBytes: number): Promise<unknown> {
-  const sizeError = new ApiError(
-    'payload_too_large',
-    `The body exceeds maxBodySizeBytes ${maxBodySizeBytes}`,
-  );
-  if (Number(request.headers.get('Content-Length')) > maxBodySizeBytes) throw sizeError;
+  assertBodySize(Number(request.headers.get('Content-Length')), maxBodySizeBytes);
 
   const chunks: Uint8Array[] = [];
   let bodySizeBytes = 0;
   for await (const chunk of (request.body ?? []) as AsyncIterable<Uint8Array>) {
     bodySizeBytes += chunk.byteLength;
-    if (bodySizeBytes > maxBodySizeBytes) throw sizeError;
+    assertBodySize(bodySizeBytes, maxBodySizeBytes);
     chunks.push(chunk);
   }
 

@@ -50,6 +50,21 @@ export async function migrateDatabase(database: Database, logger: Logger): Promi
   }
 }
 
+/**
+ * For a frequent statement: Drizzle then builds it once for each executor, and PostgreSQL plans it
+ * once for each connection. Both cost more than running a lookup by key.
+ */
+export function definePreparedQuery<Query>(
+  prepare: (executor: Executor) => Query,
+): (executor: Executor) => Query {
+  const queriesByExecutor = new WeakMap<Executor, Query>();
+  return (executor) => {
+    const query = queriesByExecutor.get(executor) ?? prepare(executor);
+    queriesByExecutor.set(executor, query);
+    return query;
+  };
+}
+
 /** For a statement that always returns a row, such as an insert or an aggregate. */
 export function getFirstRow<Row>(rows: readonly Row[]): Row {
   const [row] = rows;

@@ -139,7 +139,7 @@ describe('an access token', () => {
   it('is refused when another secret signed it', async () => {
     const { user, refreshToken } = await server.createAccount();
     const claims = { authSubject: user.authSubject, sessionId: refreshToken.split('.')[0]! };
-    const accessToken = await createAccessToken('x'.repeat(32), claims, new Date());
+    const accessToken = createAccessToken('x'.repeat(32), claims, new Date());
 
     expect(await getStatusWithToken({ accessToken })).toBe(401);
   });

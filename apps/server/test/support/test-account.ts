@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { NewPiece, Piece, User } from '@worthrobe/contract';
-import { decodeJwt } from 'jose';
+import { createDecoder } from 'fast-jwt';
 import { getFirstRow } from '../../src/infrastructure/database';
 import type { Dependencies } from '../../src/infrastructure/dependencies';
 import { findOrCreateAccount, type NewAccount } from '../../src/modules/auth/accounts';
@@ -32,7 +32,7 @@ export async function createTestAccount(
   });
   const { id: closetId } = getFirstRow(await listClosets(dependencies.database, user.id));
   const { accessToken, refreshToken } = await createSession(dependencies, user.id);
-  const { sid: sessionId } = decodeJwt<{ sid: string }>(accessToken);
+  const { sid: sessionId } = createDecoder()(accessToken) as { sid: string };
   const claims = { authSubject: user.authSubject, sessionId };
   // A new token for each request keeps the account signed in when a test moves the clock.
   const client = createTestClient(fetchPath, () =>

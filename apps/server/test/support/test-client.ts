@@ -44,7 +44,7 @@ function buildPath({ path }: Endpoint, { params = {}, query = {} }: RawRequest):
 
 export function createTestClient(
   fetchPath: Fetch,
-  getAccessToken?: () => Promise<string>,
+  getAccessToken?: () => string | Promise<string>,
 ): TestClient {
   async function send(name: EndpointName, request: RawRequest = {}): Promise<Response> {
     const { body } = request;

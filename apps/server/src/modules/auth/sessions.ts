@@ -1,7 +1,7 @@
 import type { TokenPair, User } from '@worthrobe/contract';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
-import { getFirstRow } from '../../infrastructure/database';
+import { definePreparedQuery, getFirstRow } from '../../infrastructure/database';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { toUser } from '../users/queries';
 import { users } from '../users/tables';
@@ -35,7 +35,7 @@ async function issueTokens(
     .returning({ authSubject: users.authSubject });
   if (!user) throw createRefreshError();
   return {
-    accessToken: await createAccessToken(config.TOKEN_SECRET, { ...user, sessionId }, now),
+    accessToken: createAccessToken(config.TOKEN_SECRET, { ...user, sessionId }, now),
     refreshToken: createRefreshToken(config.TOKEN_SECRET, { sessionId, generation }),
   };
 }
@@ -90,18 +90,23 @@ export async function refreshSession(
   throw createRefreshError();
 }
 
+const getSessionUserQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('select_session_user'),
+);
+
 /** Reads the session on every request, so that sign-out and account deletion apply at once. */
 export async function authenticateAccessToken(
   { config, database, clock }: Dependencies,
   accessToken: string,
 ): Promise<User | null> {
-  const claims = await verifyAccessToken(config.TOKEN_SECRET, accessToken, clock.now());
+  const claims = verifyAccessToken(config.TOKEN_SECRET, accessToken, clock.now());
   if (claims === null) return null;
 
-  const [row] = await database
-    .select({ user: users })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.id, claims.sessionId), eq(users.authSubject, claims.authSubject)));
-  return row ? toUser(row.user) : null;
+  const [row] = await getSessionUserQuery(database).execute({ sessionId: claims.sessionId });
+  return row?.user.authSubject === claims.authSubject ? toUser(row.user) : null;
 }

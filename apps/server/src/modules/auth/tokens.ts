@@ -1,8 +1,9 @@
 import { timingSafeEqual } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import { computeKeyedHash } from '../../infrastructure/keyed-hash';
 
-const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
+const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
+const ALGORITHM = 'HS256';
 
 export interface AccessClaims {
   authSubject: string;
@@ -14,33 +15,32 @@ export interface RefreshClaims {
   generation: number;
 }
 
-export function createAccessToken(
-  secret: string,
-  claims: AccessClaims,
-  now: Date,
-): Promise<string> {
-  return new SignJWT({ sid: claims.sessionId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(claims.authSubject)
-    .setIssuedAt(now)
-    .setExpirationTime(new Date(now.getTime() + ACCESS_TOKEN_LIFETIME_SECONDS * 1000))
-    .sign(Buffer.from(secret));
+export function createAccessToken(secret: string, claims: AccessClaims, now: Date): string {
+  const signToken = createSigner({
+    key: secret,
+    algorithm: ALGORITHM,
+    clockTimestamp: now.getTime(),
+    expiresIn: ACCESS_TOKEN_LIFETIME_MS,
+  });
+  return signToken({ sub: claims.authSubject, sid: claims.sessionId });
 }
 
-export async function verifyAccessToken(
+/** Synchronous, because Web Crypto would queue each request behind the photos in the thread pool. */
+export function verifyAccessToken(
   secret: string,
   accessToken: string,
   now: Date,
-): Promise<AccessClaims | null> {
+): AccessClaims | null {
+  const verifyToken = createVerifier({
+    key: secret,
+    algorithms: [ALGORITHM],
+    clockTimestamp: now.getTime(),
+  });
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string }>(
-      accessToken,
-      Buffer.from(secret),
-      { algorithms: ['HS256'], currentDate: now },
-    );
-    return { authSubject: payload.sub, sessionId: payload.sid };
+    const { sub, sid } = verifyToken(accessToken) as { sub: string; sid: string };
+    return { authSubject: sub, sessionId: sid };
   } catch (error) {
-    if (error instanceof errors.JOSEError) return null;
+    if (error instanceof TokenError) return null;
     throw error;
   }
 }

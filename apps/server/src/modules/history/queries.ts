@@ -1,10 +1,10 @@
 import type { ClosetHistory, HistoryRange, PieceValue } from '@worthrobe/contract';
 import { addDays } from '@worthrobe/valuation';
-import { and, desc, eq, gte, isNull, lt, or } from 'drizzle-orm';
-import type { Executor } from '../../infrastructure/database';
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Executor } from '../../infrastructure/database';
 import { closets } from '../closets/tables';
 import { computeMovement } from './movement';
-import { pieceValuePeriods as periods, valueSnapshots } from './tables';
+import { pieceValuePeriods as periods, valueSnapshots, type PieceValuePeriodRow } from './tables';
 
 type RangeSummary = ClosetHistory['ranges'][HistoryRange];
 
@@ -51,41 +51,62 @@ const NO_VALUE = {
   hasUnconfirmedPrice: false,
 } as const;
 
-/** Follows the piece through the owner's closets. Another user may once have used the same id. */
+/** Another user may once have used the same piece id. */
+const getPiecePeriodsQuery = definePreparedQuery((executor) => {
+  const { date } = valueSnapshots;
+  const isInPeriod = and(
+    eq(valueSnapshots.closetId, periods.closetId),
+    gte(date, periods.startDate),
+    lt(date, sql`coalesce(${periods.endDate}, 'infinity')`),
+  );
+  const dates = sql<
+    string[]
+  >`to_json(array(select ${date} from ${valueSnapshots} where ${isInPeriod}))`;
+  return executor
+    .select({ period: periods, dates })
+    .from(periods)
+    .innerJoin(closets, eq(closets.id, periods.closetId))
+    .where(
+      and(
+        eq(periods.pieceId, sql.placeholder('pieceId')),
+        eq(closets.ownerId, sql.placeholder('ownerId')),
+      ),
+    )
+    .orderBy(periods.startDate)
+    .prepare('select_piece_periods');
+});
+
+/** Follows the piece through the owner's closets. On a day in two of them, the later period wins. */
 export async function listPieceValues(
   executor: Executor,
   ownerId: string,
   pieceId: string,
 ): Promise<PieceValue[]> {
-  const { endDate, estimateCents, paidCents, isPaidApproximate, confidence, hasUnconfirmedPrice } =
-    periods;
-  const { date } = valueSnapshots;
-  const rows = await executor
-    .selectDistinctOn([date], {
-      date,
+  const rows = await getPiecePeriodsQuery(executor).execute({ ownerId, pieceId });
+  const periodsByDate = new Map<string, PieceValuePeriodRow>();
+  for (const { period, dates } of rows) for (const date of dates) periodsByDate.set(date, period);
+
+  const days = [...periodsByDate].sort(([left], [right]) => (left < right ? -1 : 1));
+  const values: PieceValue[] = [];
+  for (const [dayIndex, [date, period]] of days.entries()) {
+    const {
       endDate,
       estimateCents,
       paidCents,
       isPaidApproximate,
       confidence,
       hasUnconfirmedPrice,
-    })
-    .from(periods)
-    .innerJoin(
-      valueSnapshots,
-      and(
-        eq(valueSnapshots.closetId, periods.closetId),
-        gte(date, periods.startDate),
-        or(isNull(endDate), lt(date, endDate)),
-      ),
-    )
-    .innerJoin(closets, eq(closets.id, periods.closetId))
-    .where(and(eq(periods.pieceId, pieceId), eq(closets.ownerId, ownerId)))
-    .orderBy(date, desc(periods.startDate));
-
-  return rows.flatMap(({ endDate: periodEndDate, ...value }, rowIndex): PieceValue[] => {
-    const nextDate = rows[rowIndex + 1]?.date;
-    const isFollowedByGap = periodEndDate !== null && (nextDate ?? '') > periodEndDate;
-    return isFollowedByGap ? [value, { ...NO_VALUE, date: periodEndDate }] : [value];
-  });
+    } = period;
+    values.push({
+      date,
+      estimateCents,
+      paidCents,
+      isPaidApproximate,
+      confidence,
+      hasUnconfirmedPrice,
+    });
+    const nextDate = days[dayIndex + 1]?.[0] ?? '';
+    if (endDate !== null && nextDate > endDate) values.push({ ...NO_VALUE, date: endDate });
+  }
+  return values;
 }

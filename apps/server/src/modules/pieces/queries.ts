@@ -1,7 +1,7 @@
 import type { Piece } from '@worthrobe/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
-import { getFirstRow, type Executor } from '../../infrastructure/database';
+import { definePreparedQuery, getFirstRow, type Executor } from '../../infrastructure/database';
 import { assertClosetWritable } from '../closets/queries';
 import type { UserWrite } from '../users/user-write';
 import { pieces, type PieceRow } from './tables';
@@ -41,17 +41,22 @@ export function createPieceNotFoundError(pieceId: string): ApiError {
   return new ApiError('not_found', `pieceId ${pieceId} does not exist`);
 }
 
+const getPieceQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(pieces)
+    .where(eq(pieces.id, sql.placeholder('pieceId')))
+    .prepare('select_piece'),
+);
+
 /** Another user's piece is `not_found` too, which does not reveal that it exists. */
 export async function getOwnedPiece(
   executor: Executor,
   ownerId: string,
   pieceId: string,
 ): Promise<PieceRow> {
-  const [row] = await executor
-    .select()
-    .from(pieces)
-    .where(and(eq(pieces.id, pieceId), eq(pieces.ownerId, ownerId)));
-  if (!row) throw createPieceNotFoundError(pieceId);
+  const [row] = await getPieceQuery(executor).execute({ pieceId });
+  if (row?.ownerId !== ownerId) throw createPieceNotFoundError(pieceId);
   return row;
 }
 

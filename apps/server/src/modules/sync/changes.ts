@@ -1,13 +1,18 @@
 import type { SyncPage } from '@worthrobe/contract';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
-import type { Database, Transaction } from '../../infrastructure/database';
+import {
+  definePreparedQuery,
+  type Database,
+  type Executor,
+  type Transaction,
+} from '../../infrastructure/database';
 import { listClosets } from '../closets/queries';
 import { listSourcesOfPieces } from '../evidence/source-queries';
 import { toPiece } from '../pieces/queries';
 import { pieces, pieceTombstones } from '../pieces/tables';
 import { toUser } from '../users/queries';
-import { users } from '../users/tables';
+import { users, type UserRow } from '../users/tables';
 import { formatCursor, LAST_PIECE_ID, parseCursor, type SyncCursor } from './cursor';
 
 export const SYNC_PAGE_SIZE = 200;
@@ -46,33 +51,45 @@ async function readChangedPieces(
   return { pieces: rows.map(toPiece), sources, deletedPieceIds };
 }
 
+const getUserQuery = definePreparedQuery((executor) =>
+  executor
+    // pg_restore creates the table anew, which gives it another object id.
+    .select({ user: users, databaseEpoch: sql`${users}.tableoid`.mapWith(Number) })
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('select_sync_user'),
+);
+
+/** `end` is the cursor that lies past all of the user's changes. */
+async function readSyncState(
+  executor: Executor,
+  userId: string,
+): Promise<{ user: UserRow; end: SyncCursor }> {
+  const [row] = await getUserQuery(executor).execute({ userId });
+  if (!row) throw new ApiError('unauthenticated', `userId ${userId} does not exist`);
+  const { user, databaseEpoch } = row;
+  return {
+    user,
+    end: { databaseEpoch, changeCounter: user.changeCounter, pieceId: LAST_PIECE_ID },
+  };
+}
+
 async function readPage(
   transaction: Transaction,
   userId: string,
   cursorText: string | undefined,
 ): Promise<SyncPage> {
-  // pg_restore creates the table anew, which gives it another object id.
-  const [row] = await transaction
-    .select({ user: users, databaseEpoch: sql`${users}.tableoid`.mapWith(Number) })
-    .from(users)
-    .where(eq(users.id, userId));
-  if (!row) throw new ApiError('unauthenticated', `userId ${userId} does not exist`);
-
-  const { user, databaseEpoch } = row;
-  const end = { databaseEpoch, changeCounter: user.changeCounter, pieceId: LAST_PIECE_ID };
+  const { user, end } = await readSyncState(transaction, userId);
   const cursor = cursorText === undefined ? null : parseCursor(cursorText);
   const isCursorUsable =
-    cursor?.databaseEpoch === databaseEpoch && cursor.changeCounter <= user.changeCounter;
+    cursor?.databaseEpoch === end.databaseEpoch && cursor.changeCounter <= user.changeCounter;
   const start = isCursorUsable ? cursor : { ...end, changeCounter: 0 };
 
-  const isUpToDate = formatCursor(start) === formatCursor(end);
-  const changes = isUpToDate ? [] : await listChanges(transaction, userId, start);
+  const changes = await listChanges(transaction, userId, start);
   const hasMore = changes.length > SYNC_PAGE_SIZE;
   const pageChanges = changes.slice(0, SYNC_PAGE_SIZE);
   return {
-    account: isUpToDate
-      ? null
-      : { user: toUser(user), closets: await listClosets(transaction, userId) },
+    account: { user: toUser(user), closets: await listClosets(transaction, userId) },
     ...(await readChangedPieces(transaction, pageChanges)),
     cursor: formatCursor(hasMore ? { ...end, ...pageChanges.at(-1) } : end),
     hasMore,
@@ -80,12 +97,18 @@ async function readPage(
   };
 }
 
-/** One snapshot serves the whole page, so its cursor matches its rows exactly. */
-export function pullChanges(
+export async function pullChanges(
   database: Database,
   userId: string,
   cursor: string | undefined,
 ): Promise<SyncPage> {
+  // Most pulls find no change, and those need no transaction.
+  const { end } = await readSyncState(database, userId);
+  if (cursor === formatCursor(end)) {
+    const noChanges = { account: null, pieces: [], sources: [], deletedPieceIds: [] };
+    return { ...noChanges, cursor, hasMore: false, isReset: false };
+  }
+  // One snapshot serves the whole page, so its cursor matches its rows exactly.
   return database.transaction((transaction) => readPage(transaction, userId, cursor), {
     isolationLevel: 'repeatable read',
     accessMode: 'read only',

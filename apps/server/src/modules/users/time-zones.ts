@@ -1,6 +1,14 @@
+import { LRUCache } from 'lru-cache';
+
+/** Creating a format costs far more than using it. Swedish formats dates as ISO 8601 does. */
+const dateFormats = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 500,
+  memoMethod: (timeZone) => new Intl.DateTimeFormat('sv-SE', { timeZone }),
+});
+
 export function isKnownTimeZone(timeZone: string): boolean {
   try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
+    dateFormats.memo(timeZone);
     return true;
   } catch {
     return false;
@@ -9,6 +17,5 @@ export function isKnownTimeZone(timeZone: string): boolean {
 
 /** The `YYYY-MM-DD` date that a clock in `timeZone` shows at `instant`. */
 export function getCalendarDateInTimeZone(instant: Date, timeZone: string): string {
-  // Swedish formats dates as ISO 8601 does.
-  return instant.toLocaleDateString('sv-SE', { timeZone });
+  return dateFormats.memo(timeZone).format(instant);
 }
