@@ -14,6 +14,7 @@ export interface CardTextProps {
   font?: keyof typeof FONTS;
   tone?: 'text' | 'soft' | 'gain' | 'loss';
   align?: 'left' | 'center' | 'right';
+  /** 0 for text that is sized to fit and must never be truncated. */
   lineCount?: number;
   style?: StyleProp<TextStyle>;
 }
@@ -60,7 +61,7 @@ export function Disclaimer({ align }: Pick<CardTextProps, 'align'>): ReactElemen
 
 export function Wordmark({ size = 15 }: { size?: number }): ReactElement {
   return (
-    <CardText size={size} font="display">
+    <CardText size={size} font="display" lineCount={0}>
       Worthrobe
     </CardText>
   );

@@ -29,7 +29,13 @@ export function FigureText({
 }: FittedProps & { figure: CardFigure }): ReactElement {
   const fittedSize = Math.min(size, width / (figure.value.length * FIGURE_CHARACTER_WIDTH));
   return (
-    <CardText size={Math.floor(fittedSize)} font={font} tone={figure.trend} {...textProps}>
+    <CardText
+      size={Math.floor(fittedSize)}
+      font={font}
+      tone={figure.trend}
+      lineCount={0}
+      {...textProps}
+    >
       {figure.value}
     </CardText>
   );

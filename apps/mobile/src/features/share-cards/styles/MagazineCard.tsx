@@ -23,7 +23,7 @@ export function MagazineCard({ content }: { content: CardContent }): ReactElemen
   return (
     <View style={styles.card}>
       <Stack>
-        <CardText size={55} font="display" align="center" style={styles.masthead}>
+        <CardText size={55} font="display" lineCount={0} align="center" style={styles.masthead}>
           Worthrobe
         </CardText>
         <Rule isStrong />
