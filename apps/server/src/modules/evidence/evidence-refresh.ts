@@ -16,6 +16,7 @@ import { updatePieceRow } from '../pieces/queries';
 import type { PieceRow } from '../pieces/tables';
 import { getCalendarDateInTimeZone } from '../users/time-zones';
 import type { UserWrite } from '../users/user-write';
+import { rejectDuplicateSources } from './duplicate-sources';
 import { deriveMatch, describeListing } from './source-match';
 import { convertPrice, derivePrice } from './source-price';
 import {
@@ -25,7 +26,7 @@ import {
   toSource,
   updateSourceRow,
 } from './source-queries';
-import { createSourceRow, getLinkUrlHash, isIndexSource } from './source-rows';
+import { createSourceRow, getLinkUrlHash, isIndexSource, listUrlHashes } from './source-rows';
 import { sources, type SourceRow } from './tables';
 
 /** Derives the columns of a submitted source or of the piece's own link. */
@@ -39,7 +40,7 @@ export function deriveSourceRow(
     observedDate: getCalendarDateInTimeZone(row.observedAt, user.timeZone),
     today: getCalendarDateInTimeZone(now, user.timeZone),
   };
-  const matchedRow = { ...row, ...deriveMatch(row, product) };
+  const matchedRow = { ...row, ...deriveMatch(row, product), matchedProduct: product };
   return { ...matchedRow, title, size, condition, ...derivePrice(matchedRow, dates) };
 }
 
@@ -71,12 +72,22 @@ async function selectSourceRows(
 ): Promise<SourceRow[]> {
   const product = describePiece(piece);
   const linkUrlHash = getLinkUrlHash(piece);
-  const ownRows = storedRows
-    .filter((row) => (row.isPieceLink ? row.urlHash === linkUrlHash : !isIndexSource(row)))
-    .map((row) => deriveSourceRow(write, row, product));
-  if (piece.status === 'pending_identification') return ownRows;
+  const ownRows = rejectDuplicateSources(
+    storedRows
+      .filter((row) => (row.isPieceLink ? row.urlHash === linkUrlHash : !isIndexSource(row)))
+      .map((row) => deriveSourceRow(write, row, product)),
+  );
 
   const state = await findResearchState(write.transaction, piece.id);
+  if (state?.linkUrlHash && state.linkUrlHash !== linkUrlHash) {
+    // The earlier link's source is dropped here, so restoring that link must fetch it again.
+    await saveResearchState(write.transaction, piece.id, {
+      linkUrlHash: null,
+      linkFetchedAt: null,
+    });
+  }
+  if (piece.status === 'pending_identification') return ownRows;
+
   const productKeys = buildSearchQuery(extractFeatures(product)).identityKeys;
   if (!isDeepStrictEqual(productKeys, state?.productKeys)) {
     await saveResearchState(write.transaction, piece.id, { productKeys });
@@ -88,7 +99,7 @@ async function selectSourceRows(
     today: today > utcToday ? today : utcToday,
     similarListingIds: state?.similarListingIds,
     // An unread link must not displace the price that the index holds for the same page.
-    excludedUrlHashes: ownRows.filter((row) => row.priceCents !== null).map((row) => row.urlHash),
+    excludedUrlHashes: ownRows.filter((row) => row.priceCents !== null).flatMap(listUrlHashes),
   });
   const indexRows = listings.map((listing): SourceRow => {
     const columns = getListingColumns(listing);

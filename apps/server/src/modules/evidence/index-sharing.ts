@@ -11,11 +11,18 @@ import { deriveSourceRow } from './evidence-refresh';
 import { propagateListingJob } from './jobs';
 import { describeListing } from './source-match';
 import { findResearchState, updateSourceRow } from './source-queries';
+import { getPageUrlHash } from './source-rows';
 import { researchStates, sources, type Approval, type SourceRow } from './tables';
 
 const PIECES_PER_JOB = 100;
 
 type ApprovedSource = SourceRow & { approval: Approval };
+
+/** Serializes the index writes for one page, which different owners' transactions can make. */
+async function lockPage({ transaction }: UserWrite, source: SourceRow): Promise<void> {
+  const lockName = `listing ${getPageUrlHash(source)}`;
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${lockName}))`);
+}
 
 function saveListing(write: UserWrite, source: ApprovedSource): Promise<string> {
   const { product, match, priceCents, currency } = source.approval;
@@ -23,7 +30,7 @@ function saveListing(write: UserWrite, source: ApprovedSource): Promise<string> 
   return saveApprovedListing(write.transaction, {
     listing: {
       ...describeListing(source),
-      url: source.url,
+      url: source.redirectUrl ?? source.url,
       imageUrl: source.extracted?.imageUrl,
       observedAt: source.observedAt,
       priceCents,
@@ -32,13 +39,15 @@ function saveListing(write: UserWrite, source: ApprovedSource): Promise<string> 
       priceDate,
       priceConfirmed,
     },
-    confirmedProduct: match === 'exact' ? product : null,
+    // The moderator does not see the piece's barcode, so the approval does not vouch for it.
+    confirmedProduct: match === 'exact' ? { ...product, barcode: null } : null,
   });
 }
 
 /** Adds an approved source to the market index, where it serves every owner of the product. */
 export async function shareListing(write: UserWrite, source: ApprovedSource): Promise<void> {
   const { transaction } = write;
+  await lockPage(write, source);
   const listingId = await saveListing(write, source);
   await updateSourceRow(transaction, source.id, { listingId });
   await enqueueJob(transaction, propagateListingJob, { listingId, pieceId: source.pieceId });
@@ -50,6 +59,7 @@ export async function unshareListing(write: UserWrite, source: SourceRow): Promi
   const { listingId, pieceId } = source;
   if (listingId === null) return;
 
+  await lockPage(write, source);
   await updateSourceRow(transaction, source.id, { listingId: null });
   const [otherSource] = await transaction
     .select()
@@ -86,7 +96,9 @@ export async function propagateListing(
 
   const pieceIdsByOwner = new Map<string, string[]>();
   for (const { id, ownerId } of await union(listingPieces, productPieces)) {
-    pieceIdsByOwner.set(ownerId, [...(pieceIdsByOwner.get(ownerId) ?? []), id]);
+    const ownedIds = pieceIdsByOwner.get(ownerId) ?? [];
+    ownedIds.push(id);
+    pieceIdsByOwner.set(ownerId, ownedIds);
   }
   for (const [ownerId, ownedIds] of pieceIdsByOwner) {
     for (const pieceIds of splitIntoBatches(ownedIds, PIECES_PER_JOB)) {

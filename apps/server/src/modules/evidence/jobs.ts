@@ -9,7 +9,12 @@ export const extractSourceJob = defineJob({
 
 export const fetchPiecePagesJob = defineJob({
   name: 'fetch_piece_pages',
-  payloadSchema: z.object({ ownerId: idSchema, pieceId: idSchema }),
+  payloadSchema: z.object({
+    ownerId: idSchema,
+    pieceId: idSchema,
+    /** How often a host's request limit has postponed the fetch. */
+    deferralCount: z.int(),
+  }),
 });
 
 /** A listing entered or left the market index through a source of `pieceId`. */

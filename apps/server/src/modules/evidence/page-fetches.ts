@@ -2,12 +2,16 @@ import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { enqueueJob } from '../../infrastructure/job-queue';
-import { fetchListing, type ListingResult } from '../link-import/fetch-listing';
+import {
+  fetchListing,
+  RESEARCH_HOST_RATE_LIMIT,
+  type ListingResult,
+} from '../link-import/fetch-listing';
 import { hashUrl } from '../market-index';
 import type { PieceRow } from '../pieces/tables';
 import { beginUserWrite, type UserWrite } from '../users/user-write';
 import { refreshEvidence } from './evidence-refresh';
-import { shareListing } from './index-sharing';
+import { shareListing, unshareListing } from './index-sharing';
 import { extractSourceJob } from './jobs';
 import {
   findPieceSource,
@@ -17,8 +21,8 @@ import {
   saveResearchState,
   updateSourceRow,
 } from './source-queries';
-import { createSourceRow, getLinkUrlHash, isIndexSource } from './source-rows';
-import { sources } from './tables';
+import { createSourceRow, getLinkUrlHash, getPageUrlHash, isIndexSource } from './source-rows';
+import { sources, type SourceRow } from './tables';
 
 /** Runs nothing for a user who was deleted after the job was enqueued. */
 export async function runOwnerWrite(
@@ -39,6 +43,19 @@ function getDeferralTime(result: ListingResult, now: Date): Date | null {
   return new Date(now.getTime() + result.retryAfterSeconds * 1000);
 }
 
+function getSiteHost(url: string): string {
+  return new URL(url).host.replace(/^(?:www|m)\./, '');
+}
+
+function getPageColumns(
+  url: string,
+  { listing, finalUrl, isBestOffer }: ListingResult & { status: 'extracted' },
+): Pick<SourceRow, 'extracted' | 'redirectUrl' | 'isBestOffer'> {
+  // A site can send all of its ended listings to one page, so a redirect within it identifies none.
+  const redirectUrl = getSiteHost(finalUrl) === getSiteHost(url) ? null : finalUrl;
+  return { extracted: listing, redirectUrl, isBestOffer };
+}
+
 export async function extractSource(
   dependencies: Dependencies,
   payload: { ownerId: string; sourceId: string },
@@ -57,12 +74,15 @@ export async function extractSource(
     const { source, piece } = current;
     const columns =
       result.status === 'extracted'
-        ? { extracted: result.listing }
+        ? getPageColumns(source.url, result)
         : { extractionErrorCode: result.errorCode };
     await updateSourceRow(write.transaction, source.id, columns);
+
     // A moderator can decide before the page has been read.
     const { approval } = source;
-    if (approval) await shareListing(write, { ...source, ...columns, approval });
+    const readSource = { ...source, ...columns };
+    if (getPageUrlHash(readSource) !== getPageUrlHash(source)) await unshareListing(write, source);
+    if (approval) await shareListing(write, { ...readSource, approval });
     await refreshEvidence(write, piece);
   });
 }
@@ -117,7 +137,7 @@ async function storeLinkResult(
   const columns = {
     origin: 'research',
     status: 'active',
-    extracted: result.listing,
+    ...getPageColumns(url, result),
     extractionErrorCode: null,
     observedAt: now,
   } as const;
@@ -139,7 +159,7 @@ export async function fetchPieceLink(
   const { id: pieceId, ownerId, sourceUrl: url } = piece;
   if (url === null) return null;
 
-  const result = await fetchListing(dependencies, url);
+  const result = await fetchListing(dependencies, url, RESEARCH_HOST_RATE_LIMIT);
   const runAt = getDeferralTime(result, dependencies.clock.now());
   if (runAt) return runAt;
 

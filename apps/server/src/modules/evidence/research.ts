@@ -9,7 +9,7 @@ import {
   type EnqueueOptions,
 } from '../../infrastructure/job-queue';
 import { writeDailySnapshot } from '../history/snapshots';
-import { fetchListing } from '../link-import/fetch-listing';
+import { fetchListing, RESEARCH_HOST_RATE_LIMIT } from '../link-import/fetch-listing';
 import { fetchSitePages, hasSitePagesToFetch } from '../market-index';
 import { getOwnedPiece } from '../pieces/queries';
 import type { PieceRow } from '../pieces/tables';
@@ -26,6 +26,8 @@ const MAX_LINK_AGE_MS = 20 * 60 * 60 * 1000;
 const MAX_LINK_AGE_ON_REQUEST_MS = 5 * 60 * 1000;
 /** A transaction holds the owner's lock, so their own writes wait for at most this many pieces. */
 const PIECES_PER_TRANSACTION = 20;
+const BACKOFF_UNIT_MS = 60_000;
+const MAX_BACKOFF_EXPONENT = 6;
 
 interface DueFetches {
   hasLink: boolean;
@@ -35,10 +37,15 @@ interface DueFetches {
 function enqueuePageFetch(
   executor: Executor,
   { id: pieceId, ownerId }: PieceRow,
-  options: EnqueueOptions = {},
+  { deferralCount = 0, ...options }: EnqueueOptions & { deferralCount?: number } = {},
 ): Promise<void> {
   const jobKey = `${fetchPiecePagesJob.name}:${pieceId}`;
-  return enqueueJob(executor, fetchPiecePagesJob, { ownerId, pieceId }, { ...options, jobKey });
+  return enqueueJob(
+    executor,
+    fetchPiecePagesJob,
+    { ownerId, pieceId, deferralCount },
+    { ...options, jobKey },
+  );
 }
 
 async function findDueFetches(
@@ -55,23 +62,37 @@ async function findDueFetches(
   };
 }
 
+/** Spreads the retries, or every link of a large import would retry in each rate limit window. */
+function addBackoff(retryAt: Date, deferralCount: number): Date {
+  const maxDelayMs = (2 ** Math.min(deferralCount, MAX_BACKOFF_EXPONENT) - 1) * BACKOFF_UNIT_MS;
+  return new Date(retryAt.getTime() + Math.random() * maxDelayMs);
+}
+
 /** Resolves to false when a host's request limit or crawl delay left pages for a later job. */
 async function fetchPages(
   dependencies: Dependencies,
   piece: PieceRow,
   { hasLink, hasSitePages }: DueFetches,
+  deferralCount = 0,
 ): Promise<boolean> {
   const linkRetryAt = hasLink ? await fetchPieceLink(dependencies, piece) : null;
   const siteResult = hasSitePages
     ? await fetchSitePages(
-        { ...dependencies, fetchListing: (url) => fetchListing(dependencies, url) },
+        {
+          ...dependencies,
+          fetchListing: (url) => fetchListing(dependencies, url, RESEARCH_HOST_RATE_LIMIT),
+        },
         describePiece(piece),
       )
     : null;
 
-  const runAt = linkRetryAt ?? siteResult?.retryAt;
+  const runAt = linkRetryAt ? addBackoff(linkRetryAt, deferralCount) : siteResult?.retryAt;
   if (!runAt) return true;
-  await enqueuePageFetch(dependencies.database, piece, { runAt, priority: BACKGROUND_PRIORITY });
+  await enqueuePageFetch(dependencies.database, piece, {
+    runAt,
+    priority: BACKGROUND_PRIORITY,
+    deferralCount: deferralCount + Number(linkRetryAt !== null),
+  });
   return false;
 }
 
@@ -96,13 +117,14 @@ export async function researchPieces(
 /** Researches one piece and waits for its page fetches. Writes no snapshot. */
 export async function researchPieceWithFetches(
   dependencies: Dependencies,
-  { ownerId, pieceId }: { ownerId: string; pieceId: string },
+  { ownerId, pieceId, deferralCount }: { ownerId: string; pieceId: string; deferralCount?: number },
 ): Promise<void> {
   const { database, clock } = dependencies;
   const [piece] = await listOwnedPieces(database, ownerId, [pieceId]);
   if (!piece) return;
 
-  await fetchPages(dependencies, piece, await findDueFetches(database, piece, clock.now()));
+  const dueFetches = await findDueFetches(database, piece, clock.now());
+  await fetchPages(dependencies, piece, dueFetches, deferralCount);
   await runOwnerWrite(dependencies, ownerId, async (write) => {
     const [currentPiece] = await listOwnedPieces(write.transaction, ownerId, [pieceId]);
     if (currentPiece) await refreshEvidence(write, currentPiece, { skipsUnchanged: true });

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { LIMITS } from '@worthrobe/contract';
 import { suggestFromUrl } from '../../analysis/page-extraction';
 import {
@@ -84,8 +85,13 @@ function matchAfterProductChange(
 ): MatchColumns {
   const listing = row.extracted ? describeListing(row) : approvedProduct;
   const { match, reason, isOtherSize } = matchChosenListing(product, listing);
-  if (match === 'exact') return { match, matchReason: null, isOtherSize };
   if (match === 'similar') return { match, matchReason: reason, isOtherSize };
+  if (match === 'exact') {
+    // An unread page is known to be the earlier product only if the moderator said so.
+    return row.extracted || row.approval?.match === 'exact'
+      ? { match, matchReason: null, isOtherSize }
+      : { match: 'similar', matchReason: MARKED_SIMILAR_REASON, isOtherSize };
+  }
 
   // The price of an unrelated product would give a wrong estimate, so it returns to review.
   return {
@@ -99,11 +105,43 @@ function matchAfterProductChange(
   };
 }
 
+function hasIdentifierConflict(row: SourceRow, product: ProductDescription): boolean {
+  if (row.extracted === null) return false;
+  const comparison = compareProducts(
+    extractFeatures(product),
+    extractFeatures(describeListing(row)),
+  );
+  return comparison.decidedBy !== 'name' && !comparison.isSameProduct;
+}
+
+/** An added brand or code makes the piece another product when the page shows a different one. */
+function isApprovalOutdated(
+  row: SourceRow,
+  approvedProduct: ProductDescription,
+  product: ProductDescription,
+): boolean {
+  if (isDeepStrictEqual(approvedProduct, product)) return false;
+  return (
+    !isSameProduct(approvedProduct, product) ||
+    (hasIdentifierConflict(row, product) && !hasIdentifierConflict(row, approvedProduct))
+  );
+}
+
+/** Whether the piece has changed since the source's match was derived. */
+export function isMatchStale({ matchedProduct }: SourceRow, product: ProductDescription): boolean {
+  return matchedProduct !== null && !isDeepStrictEqual(matchedProduct, product);
+}
+
 /** The match of a submitted source or of the piece's own link. */
 export function deriveMatch(row: SourceRow, product: ProductDescription): MatchColumns {
   if (row.origin === 'research') return matchPieceLink(row, product);
-  if (row.approval && !isSameProduct(row.approval.product, product)) {
+  if (row.approval && isApprovalOutdated(row, row.approval.product, product)) {
     return matchAfterProductChange(row, row.approval.product, product);
   }
-  return matchSubmission(row, product);
+  // An approval vouches for the piece as the moderator saw it, so a changed piece is a new revision.
+  const isChangedUnderReview = row.status === 'pending' && isMatchStale(row, product);
+  return {
+    ...matchSubmission(row, product),
+    revision: row.revision + Number(isChangedUnderReview),
+  };
 }

@@ -31,17 +31,17 @@ export function derivePrice(
   const { approval, extracted } = row;
   const { priceCents, currency, priceType, priceDate } =
     approval ?? suggestPrice(row, observedDate);
-  const isOnPage =
-    extracted?.priceConfirmed === true &&
-    extracted.priceCents === priceCents &&
-    extracted.currency === currency;
+  const isPagePrice = extracted?.priceCents === priceCents && extracted.currency === currency;
+  const isConfirmedByPage = isPagePrice && extracted.priceConfirmed;
+  const isConfirmedByModerator =
+    approval?.isPriceSeen === true && !(isPagePrice && row.isBestOffer);
 
   return {
     priceCents,
     currency,
     priceType: getCurrentPriceType({ priceType, sortDate: priceDate ?? observedDate }, today),
     priceDate,
-    priceConfirmed: isOnPage || approval?.isPriceSeen === true,
+    priceConfirmed: isConfirmedByPage || isConfirmedByModerator,
   };
 }
 

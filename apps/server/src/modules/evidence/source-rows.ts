@@ -15,6 +15,8 @@ export function createSourceRow(columns: RequiredColumns & Partial<SourceRow>): 
     listingId: null,
     submitted: {},
     extracted: null,
+    redirectUrl: null,
+    isBestOffer: false,
     extractionErrorCode: null,
     approval: null,
     rejectionReason: null,
@@ -28,6 +30,7 @@ export function createSourceRow(columns: RequiredColumns & Partial<SourceRow>): 
     priceConfirmed: false,
     priceDate: null,
     match: 'similar',
+    matchedProduct: null,
     matchReason: null,
     size: null,
     isOtherSize: false,
@@ -38,6 +41,16 @@ export function createSourceRow(columns: RequiredColumns & Partial<SourceRow>): 
 
 export function isIndexSource(row: SourceRow): boolean {
   return row.origin === 'research' && !row.isPieceLink;
+}
+
+/** Identifies the listing, whichever link led to it. */
+export function getPageUrlHash({ urlHash, redirectUrl }: SourceRow): string {
+  return redirectUrl === null ? urlHash : hashUrl(redirectUrl);
+}
+
+/** The hashes of the source's link and of the page that it led to. */
+export function listUrlHashes(row: SourceRow): string[] {
+  return [row.urlHash, getPageUrlHash(row)];
 }
 
 /** Null without a usable link: the form's pattern accepts some that `URL` rejects. */

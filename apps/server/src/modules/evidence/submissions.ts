@@ -19,7 +19,7 @@ import {
   updateSourceRow,
   type PieceSource,
 } from './source-queries';
-import { createSourceRow, isIndexSource } from './source-rows';
+import { createSourceRow, isIndexSource, listUrlHashes } from './source-rows';
 import { sources } from './tables';
 
 export const MAX_SUBMITTED_SOURCE_COUNT = 50;
@@ -56,7 +56,7 @@ export async function submitSource(
     createdAt: now,
   });
   const storedRows = await listSourceRows(transaction, [pieceId]);
-  if (storedRows.some(({ urlHash }) => urlHash === row.urlHash)) {
+  if (storedRows.flatMap(listUrlHashes).includes(row.urlHash)) {
     throw new ApiError('duplicate_source', `pieceId ${pieceId} already has a source with this url`);
   }
   if (storedRows.filter(({ origin }) => origin === 'user').length >= MAX_SUBMITTED_SOURCE_COUNT) {

@@ -53,10 +53,14 @@ export const sources = pgTable(
     listingId: uuid(),
     submitted: jsonb().$type<SourceChanges>().notNull(),
     extracted: jsonb().$type<ExtractedListing>(),
+    /** Where `url` led, when it redirected to another site, as a short link does. */
+    redirectUrl: text(),
+    /** The page shows a sale by best offer, so its price is the ask and not what was paid. */
+    isBestOffer: boolean().notNull(),
     extractionErrorCode: text().$type<LinkErrorCode>(),
     approval: jsonb().$type<Approval>(),
     rejectionReason: text(),
-    /** Incremented by each edit, decision and undo. */
+    /** Incremented by each edit, decision and undo, and when the piece changes under review. */
     revision: integer().notNull(),
 
     // The columns below are derived each time the piece's evidence is refreshed.
@@ -69,6 +73,8 @@ export const sources = pgTable(
     priceConfirmed: boolean().notNull(),
     priceDate: date(),
     match: text().$type<Match>().notNull(),
+    /** The piece that `match` was derived for; null for a source from the market index. */
+    matchedProduct: jsonb().$type<ProductDescription>(),
     matchReason: text(),
     size: text(),
     isOtherSize: boolean().notNull(),

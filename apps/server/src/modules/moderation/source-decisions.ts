@@ -1,8 +1,10 @@
 import type { DecisionResult, SourceDecision } from '@worthrobe/contract';
 import { addDays, formatMoney, PRICE_TYPE_LABELS, toUtcCalendarDate } from '@worthrobe/valuation';
 import { eq } from 'drizzle-orm';
+import { describePiece } from '../../analysis/product-matching';
 import { createFieldError } from '../../http/api-error';
 import type { Dependencies } from '../../infrastructure/dependencies';
+import { isMatchStale } from '../evidence/source-match';
 import { findPieceSource, getDomain, type PieceSource } from '../evidence/source-queries';
 import { applyDecision, returnToReview } from '../evidence/source-review';
 import { beginUserWrite, type UserWrite } from '../users/user-write';
@@ -50,8 +52,11 @@ async function decideSource(
     async (write, pieceSource): Promise<DecisionResult> => {
       const { status, revision, url } = pieceSource.source;
       if (status !== 'pending') return { sourceId, outcome: 'already_decided', auditEntryId: null };
-      if (revision !== decision.revision)
+      // A change to the piece reaches `revision` only when its research job has run.
+      const hasPieceChanged = isMatchStale(pieceSource.source, describePiece(pieceSource.piece));
+      if (revision !== decision.revision || hasPieceChanged) {
         return { sourceId, outcome: 'edited', auditEntryId: null };
+      }
 
       const auditEntryId = await recordAuditEntry(write.transaction, {
         action: decision.action === 'approve' ? 'approve_source' : 'reject_source',

@@ -17,4 +17,3 @@ export const closetRefreshes = pgTable('closet_refreshes', {
   totalCount: integer().notNull(),
   updatedAt: timestampColumn().notNull(),
 });
-export type ClosetRefreshRow = typeof closetRefreshes.$inferSelect;
