@@ -89,7 +89,7 @@ function listPages(product: SampleProduct, shop: SampleShop, today: string): Sam
       .filter(([, listing]) => listing.styleCode === product.styleCode)
       .map(([slug, listing]) => ({
         url: shop.getListingUrl(slug as SampleSlug),
-        listing: { ...listing, title: `${listing.title} (sample)` },
+        listing,
         date: listing.saleDate ?? today,
       }));
   }
