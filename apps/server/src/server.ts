@@ -31,9 +31,7 @@ export async function prepareDatabase(dependencies: Dependencies): Promise<void>
 
 async function startHttpServer(dependencies: Dependencies): Promise<Server> {
   const { HOST, PORT } = dependencies.config;
-  const listener = getRequestListener(createApp(dependencies).fetch, {
-    overrideGlobalObjects: false,
-  });
+  const listener = getRequestListener(createApp(dependencies).fetch);
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
   httpServer.listen(PORT, HOST);
   await once(httpServer, 'listening');

@@ -25,7 +25,7 @@ export interface ListingMatch extends Omit<ProductMatch, 'comparison'> {
 
 export type Wear = 'new' | 'used' | 'unknown';
 
-type Verdict = Pick<ProductMatch, 'match' | 'reason'>;
+type MatchDecision = Pick<ProductMatch, 'match' | 'reason'>;
 
 const MIN_EXACT_NAME_SCORE = 0.5;
 
@@ -49,11 +49,11 @@ function hasOtherDial(piece: ProductFeatures, listing: ProductFeatures): boolean
   );
 }
 
-function judgeProduct(
+function classifyMatch(
   piece: ProductFeatures,
   listing: ProductFeatures,
   { decidedBy, isSameProduct, nameScore }: ProductComparison,
-): Verdict {
+): MatchDecision {
   const codeLabel = getCodeLabel(piece.category);
   if (listing.exclusion !== null && listing.exclusion !== piece.exclusion) {
     return { match: 'excluded', reason: EXCLUSION_REASONS[listing.exclusion] };
@@ -94,13 +94,13 @@ function judgeProduct(
 /** Exact needs a shared identifier, or a full name with nothing in doubt. Condition is left aside. */
 export function matchProduct(piece: ProductFeatures, listing: ProductFeatures): ProductMatch {
   const comparison = compareProducts(piece, listing);
-  const verdict = judgeProduct(piece, listing, comparison);
-  if (verdict.match !== 'exact') return { ...verdict, comparison };
+  const decision = classifyMatch(piece, listing, comparison);
+  if (decision.match !== 'exact') return { ...decision, comparison };
 
   const [alteration] = subtract(listing.alterations, piece.alterations);
   const isPieceAltered = subtract(piece.alterations, listing.alterations).length > 0;
   const reason = alteration ?? (isPieceAltered ? 'Unaltered, unlike yours' : null);
-  return reason === null ? { ...verdict, comparison } : { match: 'similar', reason, comparison };
+  return reason === null ? { ...decision, comparison } : { match: 'similar', reason, comparison };
 }
 
 /** Sorts exact matches first, then the probably same products, then the most alike. */
