@@ -17,7 +17,7 @@ export function toUser(row: UserRow): User {
   };
 }
 
-export async function findUserByEmail(executor: Executor, email: string): Promise<User | null> {
+async function findUserByEmail(executor: Executor, email: string): Promise<User | null> {
   const [row] = await executor.select().from(users).where(eq(users.email, email));
   return row ? toUser(row) : null;
 }
