@@ -49,5 +49,7 @@ export async function createBrowserFileSystem(): Promise<FileSystem> {
       const response = await fetch(url, { headers });
       return { statusCode: response.status, uri: URL.createObjectURL(await response.blob()) };
     },
+    // Object URLs are not stored, so there is nothing to delete.
+    clearTemporaryFiles: async () => {},
   };
 }

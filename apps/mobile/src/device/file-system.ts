@@ -25,4 +25,6 @@ export interface FileSystem {
   writeTemporaryFile(fileName: string, text: string): Promise<string>;
   /** Downloads to the cache directory. `uri` is valid only when `statusCode` is 200. */
   downloadTemporaryFile(download: FileDownload): Promise<{ statusCode: number; uri: string }>;
+  /** Deletes every file that `writeTemporaryFile` or `downloadTemporaryFile` created. */
+  clearTemporaryFiles(): Promise<void>;
 }

@@ -12,11 +12,20 @@ import {
 import type { FileSystem } from '../device';
 
 const FILE_SCHEME = 'file://';
+const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/exports`;
 /** The server builds a report before it sends the first byte. */
 const DOWNLOAD_READ_TIMEOUT_MS = 120_000;
 
 const getStoragePath = (relativePath: string): string => `${DocumentDirectoryPath}/${relativePath}`;
-const getCachePath = (fileName: string): string => `${CachesDirectoryPath}/${fileName}`;
+
+async function prepareTemporaryPath(fileName: string): Promise<string> {
+  await mkdir(TEMPORARY_DIRECTORY);
+  return `${TEMPORARY_DIRECTORY}/${fileName}`;
+}
+
+async function deleteIfExists(path: string): Promise<void> {
+  if (await exists(path)) await unlink(path);
+}
 
 function convertPathToUri(path: string): string {
   return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
@@ -35,11 +44,7 @@ export const fileSystem: FileSystem = {
   },
   hasFile: (relativePath) => exists(getStoragePath(relativePath)),
   getFileUri: (relativePath) => convertPathToUri(getStoragePath(relativePath)),
-  async deletePath(relativePath) {
-    if (await exists(getStoragePath(relativePath))) {
-      await unlink(getStoragePath(relativePath));
-    }
-  },
+  deletePath: (relativePath) => deleteIfExists(getStoragePath(relativePath)),
   appendImagePart(formData, fieldName, relativePath) {
     // Android rejects a part without a type. The server detects the real one.
     const uri = fileSystem.getFileUri(relativePath);
@@ -55,17 +60,20 @@ export const fileSystem: FileSystem = {
     return bytes;
   },
   async writeTemporaryFile(fileName, text) {
-    await writeFile(getCachePath(fileName), text, 'utf8');
-    return convertPathToUri(getCachePath(fileName));
+    const path = await prepareTemporaryPath(fileName);
+    await writeFile(path, text, 'utf8');
+    return convertPathToUri(path);
   },
   async downloadTemporaryFile({ url, headers, fileName }) {
+    const path = await prepareTemporaryPath(fileName);
     const { statusCode } = await downloadFile({
       fromUrl: url,
-      toFile: getCachePath(fileName),
+      toFile: path,
       headers,
       cacheable: false,
       readTimeout: DOWNLOAD_READ_TIMEOUT_MS,
     }).promise;
-    return { statusCode, uri: convertPathToUri(getCachePath(fileName)) };
+    return { statusCode, uri: convertPathToUri(path) };
   },
+  clearTemporaryFiles: () => deleteIfExists(TEMPORARY_DIRECTORY),
 };

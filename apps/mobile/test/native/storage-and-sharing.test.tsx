@@ -96,9 +96,17 @@ describe('fileSystem', () => {
     await fileSystem.writeTemporaryFile('rows.csv', 'Hermès');
 
     expect(fileSystemModule.writeFile.mock.calls[0].slice(0, 2)).toEqual([
-      '/App Data/Caches/rows.csv',
+      '/App Data/Caches/exports/rows.csv',
       Buffer.from('Hermès').toString('base64'),
     ]);
+  });
+
+  it('deletes the directory of the temporary files', async () => {
+    fileSystemModule.exists.mockResolvedValue(true);
+
+    await fileSystem.clearTemporaryFiles();
+
+    expect(fileSystemModule.unlink).toHaveBeenCalledWith('/App Data/Caches/exports');
   });
 
   it('returns the status of a refused download', async () => {

@@ -68,6 +68,11 @@ function createFileSystem(): FileSystem {
       });
       return { statusCode: response.status, uri: writeCacheFile(fileName, response.body) };
     },
+    async clearTemporaryFiles() {
+      [...phoneState.files.keys()]
+        .filter((uri) => uri.startsWith('file:///cache/'))
+        .forEach((uri) => phoneState.files.delete(uri));
+    },
   };
 }
 

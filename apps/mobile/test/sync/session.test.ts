@@ -97,6 +97,13 @@ describe('signing out', () => {
     expect(runtime.device.imageCache.clearCache).toHaveBeenCalled();
   });
 
+  it('deletes exported files', async () => {
+    const uri = await runtime.device.fileSystem.writeTemporaryFile('pieces.csv', 'name,price');
+    await runtime.signOut();
+
+    expect(phoneState.files.has(uri)).toBe(false);
+  });
+
   it('removes the queries that screens cached', async () => {
     runtime.queryClient.setQueryData(['store', 'status'], 'active');
     await runtime.signOut();

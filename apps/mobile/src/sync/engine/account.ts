@@ -18,7 +18,7 @@ const SELECTED_CLOSET_KEY = 'selected-closet';
 export type SyncDevice = Pick<
   Device,
   'secureStorage' | 'imageCache' | 'crashReporter' | 'generateUuid' | 'getTimeZone'
-> & { fileSystem: PhotoFileSystem };
+> & { fileSystem: PhotoFileSystem & Pick<Device['fileSystem'], 'clearTemporaryFiles'> };
 
 export interface AccountDependencies {
   client: ApiClient;

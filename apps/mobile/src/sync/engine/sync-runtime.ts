@@ -95,6 +95,7 @@ export async function startSyncRuntime(options: SyncRuntimeOptions): Promise<Syn
     queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ACCOUNT_VIEW_KEY[0] });
     queryClient.setQueryData(ACCOUNT_VIEW_KEY, null);
     await databases.cache.clear();
+    await device.fileSystem.clearTemporaryFiles();
     await device.imageCache.clearCache();
   }
 
