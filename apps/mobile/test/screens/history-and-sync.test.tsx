@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Piece } from '@worthrobe/contract';
-import { createFakeApi, type FakeApi } from '../fake-api';
+import { buildCloset, createFakeApi, type FakeApi } from '../fake-api';
 import { buildClosetHistory, buildSnapshot, getFakeHistory } from '../fake-api/handlers/history';
 import {
   enterText,
@@ -10,6 +10,8 @@ import {
   setAppState,
   setOnline,
 } from '../support';
+import { phoneState } from '../support/fake-native/phone-state';
+import { selectOption } from '../support/form-actions';
 
 const MOVEMENT = {
   startDate: '2024-01-01',
@@ -75,6 +77,18 @@ describe('the History tab', () => {
     expect(await screen.findByText('$290.01')).toBeOnTheScreen();
   });
 
+  it('is stored for a closet that was never opened', async () => {
+    const closet = buildCloset({ ownerId: api.user.id, createdAt: '2030-01-01T00:00:00.000Z' });
+    api.state.closets.push(closet);
+    await renderApp(api);
+
+    await waitFor(() =>
+      expect([...phoneState.asyncStorage.keys()]).toContainEqual(
+        expect.stringMatching(`getClosetHistory.*${closet.id}`),
+      ),
+    );
+  });
+
   it('shows the first snapshot once the refresh that takes it ends', async () => {
     await renderApp(api);
     await pressControl('tab', 'History');
@@ -112,6 +126,27 @@ describe('syncing', () => {
     expect(await screen.findByText('Dunk Low, sold')).toBeOnTheScreen();
   });
 
+  it("says that a piece's history needs a connection when none is stored", async () => {
+    await renderApp(api);
+    await screen.findByText('Dunk');
+    setOnline(false);
+    await pressButton(/^Dunk, /);
+
+    expect(await screen.findByText(/^Needs a connection\. Once it has loaded/)).toBeOnTheScreen();
+  });
+
+  it('notices a connection that returned while the app was in the background', async () => {
+    await renderApp(api);
+    await screen.findByText('Dunk');
+    setOnline(false);
+    setAppState('background');
+    phoneState.isOnline = true;
+    piece.name = 'Renamed on another phone';
+    setAppState('active');
+
+    expect(await screen.findByText('Renamed on another phone')).toBeOnTheScreen();
+  });
+
   it('pulls on return to the foreground', async () => {
     await renderApp(api);
     await screen.findByText('Dunk');
@@ -141,6 +176,17 @@ describe('syncing', () => {
       await pressButton('Edit: Editing “Dunk”');
 
       expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Spare laces');
+    });
+
+    it('is no longer listed once the form has saved it', async () => {
+      await pressButton('Edit: Editing “Dunk”');
+      await selectOption('Category', 'sneakers');
+      await selectOption('Condition', 'good');
+      await pressButton('Save');
+      await screen.findByText('Spare laces');
+      await pressButton('Back');
+
+      expect(screen.queryByText("1 change wasn't saved")).not.toBeOnTheScreen();
     });
 
     it('is discarded after a confirmation', async () => {
