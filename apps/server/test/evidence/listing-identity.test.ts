@@ -177,6 +177,16 @@ describe('an approval', () => {
 });
 
 describe('a listing that two owners submitted', () => {
+  it('stays with the product of its exact approval after a similar one', async () => {
+    const product = buildProduct();
+    const url = `https://shop.example/items/${randomUUID()}`;
+    await addApprovedSource(await createOwner(product), { url });
+    await addApprovedSource(await createOwner(buildProduct()), { url, match: 'similar' });
+    const fixture = await createOwner(product);
+
+    expect((await fixture.runJobsAndGetEvidence()).estimate?.exactCount).toBe(1);
+  });
+
   it('leaves the index when both withdraw it concurrently', async () => {
     const { product, url } = createListing();
     const withdrawals = [];

@@ -44,12 +44,30 @@ function saveListing(write: UserWrite, source: ApprovedSource): Promise<string> 
   });
 }
 
+/** Of the approvals of one page, an exact one comes first, because only it names the product. */
+async function findPreferredSource(
+  { transaction }: UserWrite,
+  listingId: string,
+): Promise<ApprovedSource | null> {
+  const [source] = await transaction
+    .select()
+    .from(sources)
+    .where(and(eq(sources.listingId, listingId), eq(sources.origin, 'user')))
+    .orderBy(desc(sql`${sources.approval}->>'match' = 'exact'`), desc(sources.observedAt))
+    .limit(1);
+  return source?.approval ? { ...source, approval: source.approval } : null;
+}
+
 /** Adds an approved source to the market index, where it serves every owner of the product. */
 export async function shareListing(write: UserWrite, source: ApprovedSource): Promise<void> {
   const { transaction } = write;
   await lockPage(write, source);
   const listingId = await saveListing(write, source);
   await updateSourceRow(transaction, source.id, { listingId });
+  if (source.approval.match === 'similar') {
+    const preferredSource = await findPreferredSource(write, listingId);
+    if (preferredSource?.approval.match === 'exact') await saveListing(write, preferredSource);
+  }
   await enqueueJob(transaction, propagateListingJob, { listingId, pieceId: source.pieceId });
 }
 
@@ -61,14 +79,9 @@ export async function unshareListing(write: UserWrite, source: SourceRow): Promi
 
   await lockPage(write, source);
   await updateSourceRow(transaction, source.id, { listingId: null });
-  const [otherSource] = await transaction
-    .select()
-    .from(sources)
-    .where(and(eq(sources.listingId, listingId), eq(sources.origin, 'user')))
-    .orderBy(desc(sources.observedAt))
-    .limit(1);
-  if (otherSource?.approval) {
-    await saveListing(write, { ...otherSource, approval: otherSource.approval });
+  const otherSource = await findPreferredSource(write, listingId);
+  if (otherSource) {
+    await saveListing(write, otherSource);
   } else {
     await removeApprovedListing(transaction, listingId);
   }

@@ -1,7 +1,7 @@
 import type { Source } from '@worthrobe/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
-import type { Executor } from '../../infrastructure/database';
+import { definePreparedQuery, type Executor } from '../../infrastructure/database';
 import { pieces, type PieceRow } from '../pieces/tables';
 import { researchStates, sources, type ResearchState, type SourceRow } from './tables';
 
@@ -36,15 +36,20 @@ export function toSource(row: SourceRow): Source {
   };
 }
 
+const getSourcesQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(sources)
+    .where(sql`${sources.pieceId} = any(${sql.placeholder('pieceIds')})`)
+    .orderBy(sources.createdAt, sources.id)
+    .prepare('select_sources'),
+);
+
 export function listSourceRows(
   executor: Executor,
   pieceIds: readonly string[],
 ): Promise<SourceRow[]> {
-  return executor
-    .select()
-    .from(sources)
-    .where(inArray(sources.pieceId, pieceIds))
-    .orderBy(sources.createdAt, sources.id);
+  return getSourcesQuery(executor).execute({ pieceIds });
 }
 
 export async function listSourcesOfPieces(
