@@ -28,12 +28,6 @@ export function toLocalCalendarDate(instant: Date): string {
   );
 }
 
-/** Local noon, so that no daylight saving change moves it to another day. */
-export function toLocalDate(calendarDate: string): Date {
-  const utcDate = new Date(calendarDate);
-  return new Date(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate(), 12);
-}
-
 export function addDays(calendarDate: string, dayCount: number): string {
   return toUtcCalendarDate(new Date(Date.parse(calendarDate) + dayCount * MILLISECONDS_PER_DAY));
 }

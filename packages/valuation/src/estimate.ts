@@ -41,7 +41,7 @@ export function selectBasisSources<S extends EstimateSource>(
 }
 
 /** Linear interpolation, as QUARTILE.INC does it. Quartile 2 is the median. */
-export function computeQuartile(sortedCents: readonly number[], quartile: 1 | 2 | 3): number {
+function computeQuartile(sortedCents: readonly number[], quartile: 1 | 2 | 3): number {
   const position = ((sortedCents.length - 1) * quartile) / 4;
   const lower = sortedCents[Math.floor(position)];
   const upper = sortedCents[Math.ceil(position)];

@@ -14,7 +14,7 @@ const CONDITION_PATTERNS: readonly (readonly [Condition, RegExp])[] = [
   ['fair', /\b(fair|acceptable|satisfactory|well (used|worn))\b/],
   [
     'new',
-    /^(?!.*\b(not new|pre ?owned)\b).*\b(new|dead ?stock|ds|dswt|b?nib|b?nwt|b?nwot|nwb|nos|unworn|unused|never (been )?(worn|used)|sealed)\b/,
+    /^(?!(used|worn)\b|.*\b(not new|pre ?owned)\b).*\b(new|dead ?stock|ds|dswt|b?nib|b?nwt|b?nwot|nwb|nos|unworn|unused|(never|not) (been )?(worn|used)|sealed)\b/,
   ],
   ['good', /\b(good|great|used|worn|pre ?(owned|loved)|second ?hand|v?guc|refurbished)\b/],
 ];

@@ -97,6 +97,10 @@ function parseCents(
     /^\d*$/.test(fraction) &&
     fraction.length <= digitCount;
   if (!isValid) return 'invalid';
+  // "12,0000" is more often a misplaced or four-digit group than twelve with padded decimals.
+  if (!decimalSeparator && decimalIndex < number.length && /^[1-9]\d*,\d{3,}$/.test(number)) {
+    return 'ambiguous';
+  }
 
   const cents = Number(whole.replace(/\D/g, '') + fraction.padEnd(digitCount, '0'));
   return cents > LIMITS.maxAmountCents ? 'too_large' : cents;

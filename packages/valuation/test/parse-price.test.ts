@@ -42,6 +42,8 @@ describe('parsePrice', () => {
     ['($5.00)', 'negative'],
     ['$1.226', 'ambiguous'],
     ['KWD 1,226', 'ambiguous'],
+    ['¥12,0000', 'ambiguous'],
+    ['1000,000', 'ambiguous'],
     ['99999999999999999999', 'too_large'],
     ['512 GB', 'invalid'],
     ['Free shipping over $35', 'invalid'],
