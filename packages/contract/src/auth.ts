@@ -10,7 +10,7 @@ export const emailSchema = z
   .toLowerCase()
   .pipe(z.email('Enter a valid e-mail address.').max(254, 'That e-mail address is too long.'));
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .trim()
   .regex(

@@ -11,7 +11,7 @@ import {
 export const visibilitySchema = z.enum(['private', 'public']);
 export type Visibility = z.infer<typeof visibilitySchema>;
 
-export const closetNameSchema = createRequiredTextSchema(
+const closetNameSchema = createRequiredTextSchema(
   LIMITS.maxClosetNameLength,
   'Enter a name for the closet.',
 );

@@ -39,7 +39,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
-export const errorCodeSchema = z.enum(Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ErrorCode[]);
+const errorCodeSchema = z.enum(Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ErrorCode[]);
 
 export const linkErrorCodeSchema = errorCodeSchema.extract([
   'link_blocked',

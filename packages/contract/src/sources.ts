@@ -76,7 +76,7 @@ export const evidenceSchema = z.object({
 });
 export type Evidence = z.infer<typeof evidenceSchema>;
 
-export const sourceParamsSchema = z.object({ sourceId: idSchema });
+const sourceParamsSchema = z.object({ sourceId: idSchema });
 
 export const sourceEndpoints = {
   listSources: defineEndpoint({

@@ -17,7 +17,7 @@ export type Membership = z.infer<typeof membershipSchema>;
 export const appearanceSchema = z.enum(['light', 'dark', 'system']);
 export type Appearance = z.infer<typeof appearanceSchema>;
 
-export const displayNameSchema = createRequiredTextSchema(
+const displayNameSchema = createRequiredTextSchema(
   LIMITS.maxDisplayNameLength,
   'Enter a display name.',
 );

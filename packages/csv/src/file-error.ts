@@ -2,7 +2,7 @@ import { formatCount } from '@worthrobe/valuation';
 import { LIMITS } from '@worthrobe/contract';
 
 /** In the user's words: each names the cause and the remedy. */
-export const FILE_ERROR_MESSAGES = {
+const FILE_ERROR_MESSAGES = {
   too_large: 'This file is larger than 10 MB. Split it and import each part.',
   too_many_rows: `This file has more than ${formatCount(LIMITS.maxImportRowCount, 'piece')}. Split it and import each part.`,
   too_many_columns: 'This file has more than 200 columns. Remove the ones you do not need.',

@@ -6,7 +6,7 @@ import {
   type ImportOptions,
 } from '../src';
 
-export const skipYield = () => Promise.resolve();
+const skipYield = () => Promise.resolve();
 
 export async function previewFile(
   lines: string | string[],

@@ -1,6 +1,6 @@
 import { computeEstimate, type EstimateSource } from '../src';
 
-export const COMPUTED_AT = '2027-01-10T12:00:00.000Z';
+const COMPUTED_AT = '2027-01-10T12:00:00.000Z';
 export const TODAY = '2027-01-10';
 export const PROPERTY_TEST_OPTIONS = { seed: 20270110, numRuns: 300 };
 

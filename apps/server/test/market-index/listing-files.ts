@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 
-export const HEADER =
+const HEADER =
   'title,brand,model,colorway,code,category,size,condition,price,currency,type,date,url';
 export const ORIGIN_URL = 'https://auction.example/results';
 

@@ -2,7 +2,7 @@ import type { Candidate, Identification } from '@worthrobe/contract';
 import type { FakeHandlers } from '../fake-handlers';
 import { FakeApiError } from '../fake-state';
 
-export const STYLE_CODE_CANDIDATE: Candidate = {
+const STYLE_CODE_CANDIDATE: Candidate = {
   name: 'Air Jordan 1 Retro High OG Lost and Found',
   brand: 'Jordan',
   model: 'Air Jordan 1 Retro High OG',
