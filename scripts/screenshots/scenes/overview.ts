@@ -1,8 +1,16 @@
+import sharp from 'sharp';
 import { SEED_ACCOUNTS } from '../../../apps/server/dev/seed/accounts';
 import { renderProductPhoto } from '../../../apps/server/dev/seed/photos';
 import { drawLabelPhoto } from '../../../apps/server/test/support/label-photo';
 import { choosePhotos } from '../choose-files';
 import { IDENTIFICATION_WAIT, type Scene } from '../scene';
+
+async function drawSquareLabelPhoto(): Promise<Buffer> {
+  const lines = ['AIR JORDAN 1 RETRO HIGH OG', '555088-134', 'US 10'];
+  return sharp(await drawLabelPhoto({ lines, barcode: '2000000000008' }))
+    .extend({ top: 195, bottom: 195, extendWith: 'copy' })
+    .toBuffer();
+}
 
 /** The screens that the README shows. */
 export const scenes: Scene[] = [
@@ -27,7 +35,7 @@ export const scenes: Scene[] = [
       await pressButton('Back');
       await pressButton(/^Speedmaster Moonwatch,/);
       await pressButton(/^Sources,/);
-      await page.getByText('Exact matches').waitFor();
+      await page.getByRole('heading', { name: 'Exact matches' }).waitFor();
       await capture('sources');
       await pressButton('Back');
       await pressButton('Back');
@@ -36,7 +44,7 @@ export const scenes: Scene[] = [
       await pressButton('From library');
       await choosePhotos(context, [
         await renderProductPhoto('universityBlue'),
-        await drawLabelPhoto({ lines: ['AIR JORDAN 1 RETRO HIGH OG', '555088-134', 'US 10'] }),
+        await drawSquareLabelPhoto(),
       ]);
       await page.getByText('Style code on label').first().waitFor(IDENTIFICATION_WAIT);
       await captureWithImages('candidates');

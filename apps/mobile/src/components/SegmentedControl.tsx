@@ -35,7 +35,13 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected ? styles.selectedThumb : null]}>
+            <View
+              style={[
+                styles.thumb,
+                value === null ? styles.outlinedThumb : null,
+                isSelected ? styles.selectedThumb : null,
+              ]}
+            >
               <Text variant="footnoteStrong" color={isSelected ? 'text' : 'textSecondary'}>
                 {option.label}
               </Text>
@@ -62,5 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.control - 3,
   },
+  // With nothing selected, the outlines show that there is a choice.
+  outlinedThumb: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   selectedThumb: { backgroundColor: colors.background },
 }));

@@ -79,7 +79,9 @@ export const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }): Rea
   const isPending = useIsPiecePending(piece.id);
   const isUnidentified = piece.status === 'pending_identification';
   const { value, labels, profit, profitText } = describeFigures(piece);
-  const facts = joinFacts([piece.brand, piece.size, CONDITION_LABELS[piece.condition]]);
+  // An unidentified piece is saved with a default condition that its owner has not chosen.
+  const condition = isUnidentified ? null : CONDITION_LABELS[piece.condition];
+  const facts = joinFacts([piece.brand, piece.size, condition]);
   const paid = piece.list === 'wishlist' ? null : describePaid(piece);
   const spokenValue = value === MISSING_VALUE ? null : value;
   const spokenParts = [piece.name, facts, spokenValue, ...labels, paid, profitText];

@@ -49,5 +49,5 @@ export function EstimateSummary({ piece }: { piece: Piece }): ReactElement {
 
 const styles = StyleSheet.create({
   value: { flexShrink: 1 },
-  badges: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
+  badges: { flexGrow: 1, flexBasis: 130, justifyContent: 'flex-end' },
 });

@@ -15,6 +15,7 @@ import {
   InlineAlert,
   ListRow,
   Screen,
+  Text,
   useDiscardGuard,
 } from '../../components';
 import { useApiMutation, useIsOnline } from '../../sync';
@@ -141,6 +142,11 @@ export function SourceForm({ piece, source, actions, onSaved }: SourceFormProps)
             onChangeText={urlField.onChange}
             error={urlState.error?.message}
           />
+          {urlField.value === '' ? (
+            <Text variant="footnote" color="textSecondary">
+              Only the link is required. We read the rest from the page when we can.
+            </Text>
+          ) : null}
         </>
       )}
       <PagePreview

@@ -8,7 +8,7 @@ const LABEL_LOCATIONS: [Category, string][] = [
   ['sneakers', 'The box end, or the size tag inside the tongue'],
   ['watch', 'The dial, the case back or the warranty card'],
   ['bag', 'The inside stamp, the pocket tab or the receipt'],
-  ['jewelry', 'The engraving inside or on the clasp, or the certificate'],
+  ['jewelry', 'The engraving, the clasp or the certificate'],
   ['apparel', 'The neck label, the care label or the swing tag'],
   ['accessory', 'The inner arm, the buckle or the box'],
 ];

@@ -142,6 +142,7 @@ export function ReviewRow({
           ) : (
             <Button
               label={`Approve ${formatMoney(priceCents, currency)} · ${PRICE_TYPE_LABELS[priceType]}`}
+              variant="secondary"
               size="small"
               onPress={() => actions.onApprove([review])}
             />

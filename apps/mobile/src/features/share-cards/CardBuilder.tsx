@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  cardStyleSchema,
   isMemberOnlyCard,
   type CardBackground,
   type CardStyle,
@@ -128,7 +127,7 @@ export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
           />
         </Row>
         <Stack>
-          <SectionHeader title="Style" count={cardStyleSchema.options.length} variant="caption" />
+          <SectionHeader title="Style" variant="caption" />
           <StylePicker value={style} isMember={isMember} onSelect={setStyle} />
         </Stack>
         <Stack gap="xs">

@@ -102,7 +102,7 @@ export function PieceHero({ piece }: { piece: Piece }): ReactElement {
         <Text variant="footnote" color="textSecondary">
           {joinFacts([
             piece.size,
-            CONDITION_LABELS[piece.condition],
+            piece.status === 'pending_identification' ? null : CONDITION_LABELS[piece.condition],
             piece.list === 'wishlist' ? LIST_LABELS.wishlist : purchase,
           ])}
         </Text>
