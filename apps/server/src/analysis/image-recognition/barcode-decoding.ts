@@ -28,12 +28,15 @@ interface Retry {
 }
 
 const RETRIES: Retry[] = [
+  { scale: 2 },
   { scale: 2, sharpening: { sigma: 2, amount: 2 } },
   { scale: 2, sharpening: { sigma: 1.5, amount: 1 } },
   { scale: 2, sharpening: { sigma: 3, amount: 1.5 } },
   { scale: 3 },
   { scale: 3, sharpening: { sigma: 3, amount: 4 } },
   { scale: 3, sharpening: { sigma: 4, amount: 2 } },
+  { scale: 2, sharpening: { sigma: 2, amount: 4 } },
+  { scale: 1.5, sharpening: { sigma: 1.5, amount: 2 } },
 ];
 
 // Without wasmBinary the module would be downloaded.
@@ -64,7 +67,7 @@ async function scanImage(image: Raster): Promise<string[]> {
   );
 }
 
-/** Returns GTIN-14s. An enhanced image can misread with a valid check digit, so retries vote. */
+/** Returns GTIN-14s. A sharpened image can misread with a valid check digit, so those retries vote. */
 export async function decodeBarcodes(imageBytes: Uint8Array): Promise<string[]> {
   const image = await decodeGrayscale(imageBytes, MAX_SIDE_LENGTH, 1);
   const barcodes = await scanImage(image);
@@ -77,6 +80,7 @@ export async function decodeBarcodes(imageBytes: Uint8Array): Promise<string[]> 
   const votes: string[] = [];
   for (const retry of RETRIES) {
     const decoded = await scanImage(enhanceImage(bars, retry));
+    if (!retry.sharpening && decoded.length > 0) return decoded;
     votes.push(...decoded);
     const accepted = decoded.filter(
       (barcode) => votes.filter((vote) => vote === barcode).length >= ACCEPTING_VOTE_COUNT,
