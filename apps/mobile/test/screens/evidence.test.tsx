@@ -158,6 +158,18 @@ describe('Submit a source', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('takes a moderator from their submission to its approval', async () => {
+    const api = await openSourceForm([], createFakeApi({ role: 'moderator' }));
+    await enterText('Link', LISTING_URL);
+    await enterText('Price', '250');
+    await pressButton('Submit for review');
+
+    await pressButton('Review it now');
+    await pressButton(/^Approve \$250/);
+
+    await waitFor(() => expect(listStatuses(api)).toEqual(['active']));
+  });
+
   it('continues with the next piece that needs evidence', async () => {
     const api = createFakeApi();
     const nextPiece = api.addPiece({ name: 'Samba' }, []);

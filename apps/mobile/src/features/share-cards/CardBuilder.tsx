@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  cardStyleSchema,
   isMemberOnlyCard,
   type CardBackground,
   type CardStyle,
@@ -127,7 +128,7 @@ export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
           />
         </Row>
         <Stack>
-          <SectionHeader title="Style" variant="caption" />
+          <SectionHeader title={`${cardStyleSchema.options.length} styles`} variant="caption" />
           <StylePicker value={style} isMember={isMember} onSelect={setStyle} />
         </Stack>
         <Stack gap="xs">
