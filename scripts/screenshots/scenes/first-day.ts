@@ -35,7 +35,6 @@ async function addByLink(context: SceneContext): Promise<void> {
   await pressButton('Continue');
   await capture('link-form');
   await savePiece(context, '200');
-  await capture('link-just-saved');
   await page.getByText('Limited evidence').last().waitFor();
   await capture('link-researched');
   await pressButton('Back');

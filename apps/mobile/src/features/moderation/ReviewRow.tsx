@@ -60,7 +60,7 @@ function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactElement {
 function describeDoubt({ source }: Review): string | null {
   if (source.extractionErrorCode) return LINK_ERROR_REASONS[source.extractionErrorCode];
   if (source.extracted === null) return 'The page has not been read yet.';
-  return source.matchReason;
+  return source.matchReason ? `The owner sees: ${source.matchReason}` : null;
 }
 
 export function ReviewRow({

@@ -59,14 +59,12 @@ function PhotoPager({ piece }: { piece: Piece }): ReactElement {
   );
 }
 
-/** The photos or the illustration, fading into the piece's title. */
+/** An illustration fades into the title. A fade would fog a photo, so a panel covers its edge. */
 export function PieceHero({ piece }: { piece: Piece }): ReactElement {
   const styles = useStyles();
-  const { colors, colorScheme } = useTheme();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasPhotos = piece.photoKeys.length > 0;
-  // A fade to white fogs a photo, so the light theme covers its edge with a panel.
-  const hasTitlePanel = hasPhotos && colorScheme === 'light';
   const createStops = (...opacities: number[]): { color: string; opacity: number }[] =>
     opacities.map((opacity) => ({ color: colors.background, opacity }));
   const identifiers = joinFacts([piece.brand, piece.styleCode]);
@@ -81,9 +79,6 @@ export function PieceHero({ piece }: { piece: Piece }): ReactElement {
             stops={createStops(0.7, 0)}
             style={[styles.topFade, { height: insets.top + 24 }]}
           />
-          {hasTitlePanel ? null : (
-            <Gradient stops={createStops(0, 0.85, 1)} style={styles.bottomFade} />
-          )}
         </View>
       ) : (
         <View style={[styles.illustration, { paddingTop: insets.top }]}>
@@ -94,7 +89,7 @@ export function PieceHero({ piece }: { piece: Piece }): ReactElement {
           </View>
         </View>
       )}
-      <Stack gap="xs" style={[styles.titles, hasTitlePanel ? styles.titlePanel : null]}>
+      <Stack gap="xs" style={[styles.titles, hasPhotos ? styles.titlePanel : null]}>
         {identifiers ? <Text variant="caption">{identifiers}</Text> : null}
         <Text role="heading" variant={piece.name.length > 40 ? 'heading' : 'title'}>
           {piece.name}
@@ -120,7 +115,7 @@ const useStyles = createStyles(({ colors }) => ({
   bottomFade: { position: 'absolute', right: 0, bottom: -1, left: 0, height: 2 * TITLE_OVERLAP },
   dots: {
     position: 'absolute',
-    bottom: 2 * TITLE_OVERLAP - SPACING.lg,
+    bottom: TITLE_OVERLAP + SPACING.sm,
     alignSelf: 'center',
     padding: 5,
     borderRadius: RADII.pill,

@@ -64,6 +64,9 @@ export function PieceFormFields({ form, piece, listedPrice }: PieceFormFieldsPro
             options={CONDITION_OPTIONS}
           />
         </FieldRow>
+        {list.value === 'owned' || hasPurchaseError ? (
+          <PurchaseFields form={form} piece={piece} listedPrice={listedPrice} />
+        ) : null}
         <FieldRow>
           <FormTextField
             control={control}
@@ -85,9 +88,6 @@ export function PieceFormFields({ form, piece, listedPrice }: PieceFormFieldsPro
           />
         </FieldRow>
       </Stack>
-      {list.value === 'owned' || hasPurchaseError ? (
-        <PurchaseFields form={form} piece={piece} listedPrice={listedPrice} />
-      ) : null}
       <FormTextField
         control={control}
         name="notes"

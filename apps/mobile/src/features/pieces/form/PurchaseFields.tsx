@@ -3,7 +3,7 @@ import { formatMoney, toLocalCalendarDate } from '@worthrobe/valuation';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Chip, FieldRow, FormDateField, Row, SectionHeader, Stack } from '../../../components';
+import { Chip, FieldRow, FormDateField, Row, Stack } from '../../../components';
 import { formatAmountInput, parseAmount } from '../../money/amount-input';
 import { FormUsdValueField } from '../../money/FormUsdValueField';
 import { FormCurrencyField, FormMoneyField } from '../../money/MoneyFields';
@@ -48,7 +48,6 @@ export function PurchaseFields({ form, piece, listedPrice }: PurchaseFieldsProps
 
   return (
     <Stack gap="lg">
-      <SectionHeader title="Purchase" />
       <Stack gap="xs">
         <FieldRow>
           <FormMoneyField
