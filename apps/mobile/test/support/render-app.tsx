@@ -22,10 +22,13 @@ const SAFE_AREA_METRICS = {
 
 configure({ asyncUtilTimeout: 15_000 });
 
-beforeEach(() => {
-  // The whole app runs on real timers and requests, so it updates between a test's own steps.
+/** The whole app runs on real timers and requests, so it updates between a test's own steps. */
+function disableActEnvironment(): void {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-});
+}
+
+beforeAll(disableActEnvironment);
+beforeEach(disableActEnvironment);
 
 interface LaunchOptions {
   membershipService?: MembershipService;

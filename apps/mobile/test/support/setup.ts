@@ -25,11 +25,15 @@ Error.stackTraceLimit = 12;
 
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-beforeEach(() => {
+function resetPhone(): void {
   jest.clearAllMocks();
   resetPhoneState();
   Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
-});
+}
+
+// A suite can launch the app in its own `beforeAll`.
+beforeAll(resetPhone);
+beforeEach(resetPhone);
 
 afterEach(abortAllRequests);
 afterAll(abortAllRequests);
