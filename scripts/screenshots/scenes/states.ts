@@ -11,8 +11,11 @@ export const scenes: Scene[] = [
       await page.route(FEED_URL_PATTERN, () => {});
       await page.getByRole('tab', { name: 'Discover' }).click();
       await capture('discover-loading');
+      await page.getByText('Needs a connection').waitFor();
+      await capture('discover-timeout');
       await page.route(FEED_URL_PATTERN, (route) => route.fulfill({ status: 500 }));
-      await page.getByRole('button', { name: 'Try again' }).waitFor();
+      await pressButton('Try again');
+      await page.getByText("That didn't load").waitFor();
       await capture('discover-failed');
       await page.route(FEED_URL_PATTERN, (route) =>
         route.fulfill({ json: { pieces: [], nextCursor: null } }),
