@@ -1,6 +1,6 @@
 import type { EndpointResponse, Endpoints, User, ValidatedRequest } from '@worthrobe/contract';
-import { toPublicPiece } from '@worthrobe/valuation';
-import { and, count, eq, getTableColumns, lt, not, sql, type SQL } from 'drizzle-orm';
+import { CATEGORY_LABELS, toPublicPiece } from '@worthrobe/valuation';
+import { and, count, desc, eq, getTableColumns, gte, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database';
 import { closets } from '../closets/tables';
 import {
@@ -19,6 +19,10 @@ import { IS_PIECE_LISTED, isClosetVisibleTo } from './visibility';
 const PAGE_SIZE = 24;
 /** Keeps a bulk import from flooding the feed. The closet's own page lists every piece. */
 export const MAX_FEED_PIECES_PER_CLOSET_PER_DAY = 6;
+
+const RECENT_PIECE_COUNT = 5000;
+/** The order NEWEST_FIRST, in a form that the date index cannot serve. */
+const UNINDEXED_NEWEST_FIRST = [desc(sql`${pieces.createdAt} + interval '0'`), desc(pieces.id)];
 
 type FeedEndpoint = Endpoints['listFeedPieces'];
 type FeedQuery = ValidatedRequest<FeedEndpoint>['query'];
@@ -41,16 +45,25 @@ async function countCoveredPieces(
 ): Promise<Map<string, number>> {
   if (position === undefined) return new Map();
   const endOfDay = new Date(new Date(position.createdAt).setUTCHours(24, 0, 0, 0));
+  // The index cannot take its lower bound from the negated row comparison.
+  const isLaterThatDay = and(
+    gte(pieces.createdAt, position.createdAt),
+    lt(pieces.createdAt, endOfDay),
+  );
   const groups = await executor
     .select({ groupKey: GROUP_KEY, pieceCount: count() })
     .from(pieces)
     .innerJoin(closets, eq(closets.id, pieces.closetId))
-    .where(and(filter, not(isOlderThan(position)), lt(pieces.createdAt, endOfDay)))
+    .where(and(filter, not(isOlderThan(position)), isLaterThatDay))
     .groupBy(GROUP_KEY);
   return new Map(groups.map((group) => [group.groupKey, group.pieceCount]));
 }
 
-function selectNewestRows(executor: Executor, filter: SQL | undefined): Promise<FeedRow[]> {
+function selectNewestRows(
+  executor: Executor,
+  filter: SQL | undefined,
+  order = NEWEST_FIRST,
+): Promise<FeedRow[]> {
   return executor
     .select({
       ...getTableColumns(pieces),
@@ -62,8 +75,31 @@ function selectNewestRows(executor: Executor, filter: SQL | undefined): Promise<
     .innerJoin(closets, eq(closets.id, pieces.closetId))
     .innerJoin(users, eq(users.id, pieces.ownerId))
     .where(filter)
-    .orderBy(...NEWEST_FIRST)
+    .orderBy(...order)
     .limit(PAGE_SIZE + 1);
+}
+
+/**
+ * The planner takes words as independent, so for two common words that no piece combines it would
+ * walk the whole date index. Only recent pieces are read that way; the word index finds the others.
+ */
+async function selectBatch(
+  executor: Executor,
+  filter: SQL | undefined,
+  position: Position | undefined,
+): Promise<FeedRow[]> {
+  const isAfterPosition = position && isOlderThan(position);
+  const oldestRecentTime = executor
+    .select({ createdAt: pieces.createdAt })
+    .from(pieces)
+    .where(isAfterPosition)
+    .orderBy(...NEWEST_FIRST)
+    .offset(RECENT_PIECE_COUNT)
+    .limit(1);
+  const isRecent = sql`${pieces.createdAt} >= coalesce(${oldestRecentTime}, '-infinity')`;
+  const recentRows = await selectNewestRows(executor, and(filter, isAfterPosition, isRecent));
+  if (recentRows.length > PAGE_SIZE) return recentRows;
+  return selectNewestRows(executor, and(filter, isAfterPosition), UNINDEXED_NEWEST_FIRST);
 }
 
 /**
@@ -84,10 +120,7 @@ async function collectRows(
       .filter(([, pieceCount]) => pieceCount >= MAX_FEED_PIECES_PER_CLOSET_PER_DAY)
       .map(([groupKey]) => groupKey);
     const isGroupOpen = sql`${GROUP_KEY} <> all(${sql.param(fullGroupKeys)}::text[])`;
-    batch = await selectNewestRows(
-      executor,
-      and(filter, position && isOlderThan(position), isGroupOpen),
-    );
+    batch = await selectBatch(executor, and(filter, isGroupOpen), position);
 
     for (const row of batch) {
       const pieceCount = (pieceCountsByGroup.get(row.groupKey) ?? 0) + 1;
@@ -108,6 +141,8 @@ export async function listFeedPieces(
     isClosetVisibleTo(viewer),
     IS_PIECE_LISTED,
     category ? eq(pieces.category, category) : undefined,
+    // The category's label is among a piece's words, which lets the word index find a rare category.
+    category ? matchesSearch(CATEGORY_LABELS[category]) : undefined,
     search ? matchesSearch(search) : undefined,
   );
   const page = toPage(await collectRows(executor, filter, parsePosition(cursor)), PAGE_SIZE);

@@ -1,6 +1,18 @@
 import type { EndpointResponse, Endpoints, ValidatedRequest } from '@worthrobe/contract';
-import { and, count, desc, eq, inArray, isNotNull, lte, min, sql, type SQL } from 'drizzle-orm';
-import type { Executor } from '../../infrastructure/database';
+import {
+  and,
+  count,
+  countDistinct,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  lte,
+  min,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { getFirstRow, type Executor } from '../../infrastructure/database';
 import { closets } from '../closets/tables';
 import { reports } from '../discover/tables';
 import { IS_CLOSET_PUBLIC } from '../discover/visibility';
@@ -12,16 +24,37 @@ const MAX_LISTED_REPORT_COUNT = 5;
 type ListEndpoint = Endpoints['listReportedClosets'];
 
 export const IS_REPORT_OPEN = eq(reports.status, 'open');
+const IS_CLOSET_HIDDEN = isNotNull(closets.hiddenReason);
 
-function hasOpenReport(executor: Executor): SQL {
-  return inArray(
-    closets.id,
-    executor.select({ closetId: reports.closetId }).from(reports).where(IS_REPORT_OPEN),
-  );
+export async function countReportedClosets(executor: Executor): Promise<number> {
+  const rows = await executor
+    .select({ closetCount: countDistinct(reports.closetId) })
+    .from(reports)
+    .where(IS_REPORT_OPEN);
+  return getFirstRow(rows).closetCount;
 }
 
-export function countReportedClosets(executor: Executor): Promise<number> {
-  return executor.$count(closets, hasOpenReport(executor));
+/** The longest waiting first. It reads no closet, so its cost follows the reports alone. */
+function selectReportedPage(executor: Executor, offset: number): SQLWrapper {
+  return executor
+    .select({ closetId: reports.closetId })
+    .from(reports)
+    .where(IS_REPORT_OPEN)
+    .groupBy(reports.closetId)
+    .orderBy(min(reports.createdAt), reports.closetId)
+    .limit(PAGE_SIZE)
+    .offset(offset);
+}
+
+function selectHiddenPage(executor: Executor, offset: number): SQLWrapper {
+  return executor
+    .select({ closetId: closets.id })
+    .from(closets)
+    .innerJoin(users, eq(users.id, closets.ownerId))
+    .where(IS_CLOSET_HIDDEN)
+    .orderBy(users.displayName, closets.id)
+    .limit(PAGE_SIZE)
+    .offset(offset);
 }
 
 function listNewestReports(
@@ -46,9 +79,11 @@ export async function listReportedClosets(
   executor: Executor,
   { state, cursor = '0' }: ValidatedRequest<ListEndpoint>['query'],
 ): Promise<EndpointResponse<ListEndpoint>> {
-  const filter = state === 'hidden' ? isNotNull(closets.hiddenReason) : hasOpenReport(executor);
   const offset = Number(cursor);
-  const totalCount = await executor.$count(closets, filter);
+  const [pageClosetIds, totalCount] =
+    state === 'hidden'
+      ? [selectHiddenPage(executor, offset), await executor.$count(closets, IS_CLOSET_HIDDEN)]
+      : [selectReportedPage(executor, offset), await countReportedClosets(executor)];
   const rows = await executor
     .select({
       closetId: closets.id,
@@ -60,11 +95,9 @@ export async function listReportedClosets(
     .from(closets)
     .innerJoin(users, eq(users.id, closets.ownerId))
     .leftJoin(reports, and(eq(reports.closetId, closets.id), IS_REPORT_OPEN))
-    .where(filter)
+    .where(inArray(closets.id, pageClosetIds))
     .groupBy(closets.id, users.id)
-    .orderBy(min(reports.createdAt), users.displayName, closets.id)
-    .limit(PAGE_SIZE)
-    .offset(offset);
+    .orderBy(min(reports.createdAt), users.displayName, closets.id);
   const newestReports = await listNewestReports(
     executor,
     rows.map((row) => row.closetId),

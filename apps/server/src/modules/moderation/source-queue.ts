@@ -6,6 +6,7 @@ import { researchStates, sources } from '../evidence/tables';
 import { pieces } from '../pieces/tables';
 
 const MAX_LISTED_SOURCE_COUNT = 100;
+const QUEUE_ORDER = [sql`is_unpriced, waiting_since, product_key`, sources.createdAt, sources.id];
 
 function toPendingSource({ source, piece }: PieceSource): PendingSource {
   const { name, brand, model, colorway, styleCode, category, size, condition } = piece;
@@ -25,21 +26,28 @@ export function countPendingSources(executor: Executor): Promise<number> {
 
 /** Products with a priced source come first: an import can leave thousands of unread links. */
 export async function listSourceQueue(executor: Executor): Promise<SourceQueue> {
-  const productKey = sql<string>`coalesce(${researchStates.productKeys}[1], ${pieces.id}::text)`;
-  const rows = await executor
-    .select({ source: sources, piece: pieces, productKey })
+  const productKey = sql<string>`coalesce(${researchStates.productKeys}[1], ${sources.pieceId}::text)`;
+  const productWindow = sql`over (partition by ${productKey})`;
+  // Only narrow rows are ranked, so that pieces are read for the listed sources alone.
+  const queue = executor
+    .select({
+      sourceId: sources.id,
+      productKey: productKey.as('product_key'),
+      isUnpriced: sql`bool_and(${sources.priceCents} is null) ${productWindow}`.as('is_unpriced'),
+      waitingSince: sql`min(${sources.createdAt}) ${productWindow}`.as('waiting_since'),
+    })
     .from(sources)
-    .innerJoin(pieces, eq(pieces.id, sources.pieceId))
-    .leftJoin(researchStates, eq(researchStates.pieceId, pieces.id))
+    .leftJoin(researchStates, eq(researchStates.pieceId, sources.pieceId))
     .where(eq(sources.status, 'pending'))
-    .orderBy(
-      sql`bool_and(${sources.priceCents} is null) over (partition by ${productKey})`,
-      sql`min(${sources.createdAt}) over (partition by ${productKey})`,
-      productKey,
-      sources.createdAt,
-      sources.id,
-    )
-    .limit(MAX_LISTED_SOURCE_COUNT);
+    .orderBy(...QUEUE_ORDER)
+    .limit(MAX_LISTED_SOURCE_COUNT)
+    .as('queue');
+  const rows = await executor
+    .select({ source: sources, piece: pieces, productKey: queue.productKey })
+    .from(queue)
+    .innerJoin(sources, eq(sources.id, queue.sourceId))
+    .innerJoin(pieces, eq(pieces.id, sources.pieceId))
+    .orderBy(...QUEUE_ORDER);
 
   const groups: SourceQueue['groups'] = [];
   for (const row of rows) {
