@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import { startLoopbackServer } from '../../dev/loopback-server';
 import { createSampleListingUrl, startSampleShop, type SampleListing } from '../../dev/sample-shop';
-import { listings } from '../../src/modules/market-index/tables';
+import { findProductsByStyleCode, listings } from '../../src/modules/market-index';
 import {
   addApprovedSource,
   buildApproval,
@@ -144,12 +144,23 @@ describe('an approval', () => {
     expect(result.outcome).toBe('decided');
   });
 
-  it("does not vouch for the piece's barcode, which the moderator does not see", async () => {
+  it("does not cover the piece's barcode, which the moderator does not see", async () => {
     const barcode = '4006381333931';
     await addApprovedSource(await createOwner({ ...buildProduct(), barcode }));
     const fixture = await createOwner({ ...buildProduct(), barcode });
 
     expect((await fixture.runJobsAndGetEvidence()).estimate?.exactCount).toBe(0);
+  });
+
+  it("does not show the piece's own name to other users", async () => {
+    const { product, url } = createListing();
+    const name = 'Dunk Low Panda from my wedding';
+    await addApprovedSource(await createOwner({ ...product, name, styleCode: null }), { url });
+    await server.runJobs();
+
+    const products = await findProductsByStyleCode(server.dependencies.database, product.styleCode);
+
+    expect(products).toMatchObject([{ name: product.name }]);
   });
 
   it('stops being exact when the piece gains a style code that the page contradicts', async () => {

@@ -63,6 +63,7 @@ describe('a listings row', () => {
     [{ date: '03/04/2025' }, 'pass --date-order'],
     [{ date: '2025-08-01' }, 'is in the future'],
     [{ url: 'javascript:alert(1)' }, 'url is not an http or https URL'],
+    [{ url: 'https://shop.example:99999/a' }, 'url is not an http or https URL'],
   ])('is an error with %j', async (fields, message) => {
     expect(await readRows(buildCsv([fields]))).toEqual([
       { error: expect.stringContaining(message) },

@@ -39,7 +39,7 @@ function saveListing(write: UserWrite, source: ApprovedSource): Promise<string> 
       priceDate,
       priceConfirmed,
     },
-    // The moderator does not see the piece's barcode, so the approval does not vouch for it.
+    // The moderator does not see the piece's barcode, so the approval does not cover it.
     confirmedProduct: match === 'exact' ? { ...product, barcode: null } : null,
   });
 }

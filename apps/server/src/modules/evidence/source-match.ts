@@ -138,7 +138,7 @@ export function deriveMatch(row: SourceRow, product: ProductDescription): MatchC
   if (row.approval && isApprovalOutdated(row, row.approval.product, product)) {
     return matchAfterProductChange(row, row.approval.product, product);
   }
-  // An approval vouches for the piece as the moderator saw it, so a changed piece is a new revision.
+  // An approval applies to the piece as the moderator saw it, so a changed piece is a new revision.
   const isChangedUnderReview = row.status === 'pending' && isMatchStale(row, product);
   return {
     ...matchSubmission(row, product),

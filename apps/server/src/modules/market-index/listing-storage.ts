@@ -96,7 +96,10 @@ export async function savePageListing(
   return listingId;
 }
 
-/** The piece's own name is stored only when no model or code says which product it is. */
+/**
+ * The piece's own name is used for matching only when no model or code says which product it is.
+ * It can be private, so it never becomes the product's name, which other users see.
+ */
 function buildConfirmedProduct(listing: ListingInput, piece: ProductDescription): NewProduct {
   const identity = {
     ...piece,
@@ -109,7 +112,8 @@ function buildConfirmedProduct(listing: ListingInput, piece: ProductDescription)
     return buildCatalogProduct(identity);
   }
   const hasIdentifier = Boolean(piece.styleCode ?? piece.barcode);
-  return buildProduct(hasIdentifier ? { ...identity, title: listing.title } : identity, true);
+  const description = hasIdentifier ? { ...identity, title: listing.title } : identity;
+  return { ...buildProduct(description, true), name: listing.title };
 }
 
 /**

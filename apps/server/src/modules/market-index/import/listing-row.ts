@@ -66,7 +66,9 @@ function readDate(text: string, dateOrder: DateOrder | undefined, now: Date): st
 function readUrl(text: string, originUrl: string | undefined): string {
   const url = text || originUrl;
   if (url === undefined) throw new RowError('url is empty; pass --origin-url');
-  if (!httpUrlSchema.safeParse(url).success) throw new RowError('url is not an http or https URL');
+  if (!httpUrlSchema.safeParse(url).success || !URL.canParse(url)) {
+    throw new RowError('url is not an http or https URL');
+  }
   return url;
 }
 
