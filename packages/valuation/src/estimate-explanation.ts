@@ -87,7 +87,7 @@ function describeImprovement(exactCount: number, basis: EstimateBasis): string |
 export function explainEstimate(estimate: Estimate | null, today: string): EstimateExplanation {
   if (!estimate?.basis) {
     return {
-      summary: 'No price counts for this piece yet.',
+      summary: 'This piece has no price evidence yet.',
       caveats: [],
       improvement: 'One approved listing or sale gives it a first estimate.',
     };
