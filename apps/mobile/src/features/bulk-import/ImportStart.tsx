@@ -4,6 +4,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 import { Button, DividedCard, InlineAlert, ListRow, Screen, Stack, Text } from '../../components';
+import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { RecentImports } from './RecentImports';
 import { describeFileError, useImportFile, type ImportFile } from './use-import-file';
 import { useShareCsv } from './use-share-csv';
@@ -35,6 +36,7 @@ export function ImportStart({
 
   return (
     <Screen title="Bulk import" footer={footer}>
+      <OfflineNotice message="Reconnect to import a file." />
       <Stack gap="xs">
         <Text role="heading" variant="heading">
           Bring the list you already keep
