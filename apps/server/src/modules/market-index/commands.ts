@@ -1,9 +1,11 @@
 import { httpUrlSchema } from '@worthrobe/contract';
+import { formatCount } from '@worthrobe/valuation';
 import { type Command, InvalidArgumentError, Option } from 'commander';
 import type { RunCommand } from '../../http/server-module';
 import { readListingRecords } from './import/listing-file';
 import { type ImportCounts, importListings } from './import/listing-import';
 import type { RowOptions } from './import/listing-row';
+import { removeListingsByUrl } from './listing-storage';
 import { addSite, listSites, removeSite } from './sites/site-list';
 import { MAX_PAGE_COUNT, MAX_SITEMAP_COUNT } from './sites/sitemap-refresh';
 
@@ -19,9 +21,20 @@ function formatCounts({ rowCount, addedCount, existingCount, errorCount }: Impor
 
 export function registerListingCommands(program: Command, runCommand: RunCommand): void {
   const writeErrorLine = (line: string): void => program.configureOutput().writeErr?.(`${line}\n`);
-  program
+  const listingsCommand = program
     .command('listings')
-    .description('Manage the listings of the market index')
+    .description('Manage the listings of the market index');
+  listingsCommand
+    .command('remove')
+    .description('Remove the listings with a URL; pieces drop them at their next refresh')
+    .argument('<url>', "a listing's URL, or the origin URL of an import", parseUrlArgument)
+    .action((url: string) =>
+      runCommand(
+        async ({ database }) =>
+          `Removed ${formatCount(await removeListingsByUrl(database, url), 'listing')}.`,
+      ),
+    );
+  listingsCommand
     .command('import')
     .description('Import listings from a CSV file; progress and row errors go to standard error')
     .argument('<file>', 'a CSV file, which may be gzipped')

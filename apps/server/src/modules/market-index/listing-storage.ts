@@ -1,6 +1,6 @@
 import { LIMITS, type PriceType } from '@worthrobe/contract';
 import { toUtcCalendarDate } from '@worthrobe/valuation';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import {
   getFitSize,
   getIdentityHint,
@@ -142,6 +142,18 @@ export async function removeApprovedListing(executor: Executor, listingId: strin
     .where(and(eq(listings.id, listingId), eq(listings.origin, 'approved')))
     .returning({ productId: listings.productId });
   if (removed !== undefined) await deleteProductIfUnused(executor, removed.productId);
+}
+
+/** Removes every listing with this URL, whatever its origin, and returns their number. */
+export async function removeListingsByUrl(executor: Executor, url: string): Promise<number> {
+  const removed = await executor
+    .delete(listings)
+    .where(or(eq(listings.url, url), eq(listings.urlHash, hashUrl(url))))
+    .returning({ productId: listings.productId });
+  for (const productId of new Set(removed.map((listing) => listing.productId))) {
+    await deleteProductIfUnused(executor, productId);
+  }
+  return removed.length;
 }
 
 export async function getListingImage(
