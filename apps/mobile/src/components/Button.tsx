@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import {
   CONTROL_HEIGHT,
@@ -11,7 +11,6 @@ import {
 } from '../theme';
 import { EqualColumns } from './EqualColumns';
 import { Icon, type IconComponent } from './Icon';
-import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -83,13 +82,10 @@ export function Button({
 /** Equal widths, except on a narrow phone, where each button keeps its label on one line. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const { isNarrow } = useBreakpoints();
-  if (!isNarrow) return <EqualColumns stackedGap="sm">{children}</EqualColumns>;
   return (
-    <Row gap="sm" wrap>
-      {Children.map(children, (child) =>
-        child ? <Stack style={styles.fitted}>{child}</Stack> : null,
-      )}
-    </Row>
+    <EqualColumns stackedGap="sm" isFitted={isNarrow}>
+      {children}
+    </EqualColumns>
   );
 }
 
@@ -110,5 +106,4 @@ const styles = StyleSheet.create({
   },
   small: { paddingHorizontal: SPACING.lg, borderRadius: MIN_TOUCH_SIZE / 2 },
   label: { flexShrink: 1 },
-  fitted: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -35,6 +35,14 @@ function Consequences(): ReactElement {
           title={`${closetCount} and ${pieceCount} are deleted`}
           subtitle="With their photos, notes, sales and history"
         />
+        {membership === 'member' ? (
+          <ListRow
+            isFlush
+            icon={CreditCard}
+            title="A subscription isn't cancelled"
+            subtitle="If you pay through an app store, cancel it there"
+          />
+        ) : null}
         <ListRow
           isFlush
           icon={Compass}
@@ -47,14 +55,6 @@ function Consequences(): ReactElement {
           title="Approved listings stay as evidence"
           subtitle="With no link to you"
         />
-        {membership === 'member' ? (
-          <ListRow
-            isFlush
-            icon={CreditCard}
-            title="A subscription isn't cancelled"
-            subtitle="If you pay through an app store, cancel it there"
-          />
-        ) : null}
       </Stack>
     </>
   );

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Row, Stack, Text, Touchable, useSheet } from '../../components';
 import { usePhotoUploads } from '../../sync';
-import { createStyles, RADII, SPACING } from '../../theme';
+import { createStyles, RADII, SPACING, useBreakpoints } from '../../theme';
 import { PhotoActionsSheet } from './PhotoActionsSheet';
 import { PhotoTile } from './PhotoTile';
 import { UploadFailureAlert } from './UploadFailureAlert';
@@ -16,6 +16,7 @@ const SLOT_INDEXES = Array.from({ length: LIMITS.maxPhotosPerPiece }, (_, index)
 export function PhotoSlots({ editor }: { editor: PhotoEditor }): ReactElement {
   const { photoKeys } = editor;
   const styles = useStyles();
+  const { isNarrow } = useBreakpoints();
   const sheet = useSheet();
   const [selectedKey, setSelectedKey] = useState('');
   const { failedPhotoKeys } = usePhotoUploads(photoKeys);
@@ -44,7 +45,7 @@ export function PhotoSlots({ editor }: { editor: PhotoEditor }): ReactElement {
       >
         <Icon icon={ImagePlus} size={22} color="textSecondary" />
         <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1}>
-          Add photo
+          {isNarrow ? 'Add' : 'Add photo'}
         </Text>
       </Touchable>
     ) : null;
