@@ -4,11 +4,14 @@ import Camera from 'lucide-react-native/icons/camera';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { Button, ButtonRow, EmptyState } from '../../components';
+import { useBreakpoints } from '../../theme';
 import { IllustrationFan } from '../pieces/IllustrationFan';
 import { PieceImage } from '../pieces/PieceImage';
 
 export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
   const navigation = useNavigation();
+  // On a small phone an illustration would push the buttons under the tab bar.
+  const { isNarrow } = useBreakpoints();
   const enterByHand = (formList: 'owned' | 'wishlist'): ReactElement => (
     <Button
       label="Enter by hand"
@@ -20,7 +23,9 @@ export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
   if (list === 'sold') {
     return (
       <EmptyState
-        illustration={<PieceImage piece={{ category: 'other', name: 'brown' }} size={84} />}
+        illustration={
+          isNarrow ? null : <PieceImage piece={{ category: 'other', name: 'brown' }} size={84} />
+        }
         title="Nothing sold yet"
         message="Open an owned piece and tap Mark sold to see what you really made."
       >
@@ -38,7 +43,11 @@ export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
   if (list === 'wishlist') {
     return (
       <EmptyState
-        illustration={<PieceImage piece={{ category: 'watch', name: 'navy gold' }} size={84} />}
+        illustration={
+          isNarrow ? null : (
+            <PieceImage piece={{ category: 'watch', name: 'navy gold' }} size={84} />
+          )
+        }
         title="Your wishlist is empty"
         message="Follow the price of a piece before you buy it."
       >
@@ -53,7 +62,7 @@ export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
 
   return (
     <EmptyState
-      illustration={<IllustrationFan />}
+      illustration={isNarrow ? null : <IllustrationFan />}
       title="Add your first piece"
       message="Start from a photo of its label, or from a link to a product page."
     >
