@@ -1,6 +1,19 @@
 import type { EndpointResponse, Endpoints, User, ValidatedRequest } from '@worthrobe/contract';
 import { CATEGORY_LABELS, toPublicPiece } from '@worthrobe/valuation';
-import { and, count, desc, eq, getTableColumns, gte, lt, not, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  lt,
+  not,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database';
 import { closets } from '../closets/tables';
 import {
@@ -32,9 +45,9 @@ type FeedRow = PieceRow & { groupKey: string; showPnlPublic: boolean; ownerDispl
 const GROUP_KEY = sql<string>`${pieces.closetId}::text || (${pieces.createdAt} at time zone 'UTC')::date`;
 
 /** Every search word must begin a word of the piece. */
-function matchesSearch(search: string): SQL {
+function matchesSearch(search: string, searchWords: Column = pieces.searchWords): SQL {
   const prefixes = splitSearchWords(search).map((word) => `'${word}':*`);
-  return sql`array_to_tsvector(${pieces.searchWords}) @@ ${prefixes.join(' & ')}::tsquery`;
+  return sql`array_to_tsvector(${searchWords}) @@ ${prefixes.join(' & ')}::tsquery`;
 }
 
 /** For the groups of the position's day, how many pieces the earlier pages covered. */
@@ -86,20 +99,28 @@ function selectNewestRows(
 async function selectBatch(
   executor: Executor,
   filter: SQL | undefined,
-  position: Position | undefined,
+  search: string,
 ): Promise<FeedRow[]> {
-  const isAfterPosition = position && isOlderThan(position);
-  const oldestRecentTime = executor
-    .select({ createdAt: pieces.createdAt })
+  if (search === '') return selectNewestRows(executor, filter);
+
+  const recent = executor
+    .select({ id: pieces.id, createdAt: pieces.createdAt, searchWords: pieces.searchWords })
     .from(pieces)
-    .where(isAfterPosition)
+    .innerJoin(closets, eq(closets.id, pieces.closetId))
+    .where(filter)
     .orderBy(...NEWEST_FIRST)
-    .offset(RECENT_PIECE_COUNT)
-    .limit(1);
-  const isRecent = sql`${pieces.createdAt} >= coalesce(${oldestRecentTime}, '-infinity')`;
-  const recentRows = await selectNewestRows(executor, and(filter, isAfterPosition, isRecent));
-  if (recentRows.length > PAGE_SIZE) return recentRows;
-  return selectNewestRows(executor, and(filter, isAfterPosition), UNINDEXED_NEWEST_FIRST);
+    .limit(RECENT_PIECE_COUNT)
+    .as('recent');
+  const recentMatches = await executor
+    .select({ id: recent.id })
+    .from(recent)
+    .where(matchesSearch(search, recent.searchWords))
+    .orderBy(desc(recent.createdAt), desc(recent.id))
+    .limit(PAGE_SIZE + 1);
+  const recentIds = recentMatches.map((match) => match.id);
+  const isMatch =
+    recentIds.length > PAGE_SIZE ? inArray(pieces.id, recentIds) : matchesSearch(search);
+  return selectNewestRows(executor, and(filter, isMatch), UNINDEXED_NEWEST_FIRST);
 }
 
 /**
@@ -109,9 +130,11 @@ async function selectBatch(
 async function collectRows(
   executor: Executor,
   filter: SQL | undefined,
+  search: string,
   start: Position | undefined,
 ): Promise<FeedRow[]> {
-  const pieceCountsByGroup = await countCoveredPieces(executor, filter, start);
+  const isMatch = search === '' ? undefined : matchesSearch(search);
+  const pieceCountsByGroup = await countCoveredPieces(executor, and(filter, isMatch), start);
   const rows: FeedRow[] = [];
   let position = start;
   let batch: FeedRow[];
@@ -120,7 +143,11 @@ async function collectRows(
       .filter(([, pieceCount]) => pieceCount >= MAX_FEED_PIECES_PER_CLOSET_PER_DAY)
       .map(([groupKey]) => groupKey);
     const isGroupOpen = sql`${GROUP_KEY} <> all(${sql.param(fullGroupKeys)}::text[])`;
-    batch = await selectBatch(executor, and(filter, isGroupOpen), position);
+    batch = await selectBatch(
+      executor,
+      and(filter, position && isOlderThan(position), isGroupOpen),
+      search,
+    );
 
     for (const row of batch) {
       const pieceCount = (pieceCountsByGroup.get(row.groupKey) ?? 0) + 1;
@@ -141,11 +168,10 @@ export async function listFeedPieces(
     isClosetVisibleTo(viewer),
     IS_PIECE_LISTED,
     category ? eq(pieces.category, category) : undefined,
-    // The category's label is among a piece's words, which lets the word index find a rare category.
-    category ? matchesSearch(CATEGORY_LABELS[category]) : undefined,
-    search ? matchesSearch(search) : undefined,
   );
-  const page = toPage(await collectRows(executor, filter, parsePosition(cursor)), PAGE_SIZE);
+  // The category's label is among a piece's words, which lets the word index find a rare category.
+  const words = [search, category && CATEGORY_LABELS[category]].filter(Boolean).join(' ');
+  const page = toPage(await collectRows(executor, filter, words, parsePosition(cursor)), PAGE_SIZE);
   return {
     pieces: page.rows.map((row) => ({
       ...toPublicPiece(toPiece(row), row.showPnlPublic),
