@@ -9,7 +9,7 @@ export function createPlainImage(width = 64, height = 48): Sharp {
 export function createPhotoForm(files: readonly Uint8Array[]): FormData {
   const form = new FormData();
   for (const file of files)
-    form.append('photos', new Blob([file], { type: 'image/jpeg' }), 'photo.jpg');
+    form.append('photos', new Blob([Buffer.from(file)], { type: 'image/jpeg' }), 'photo.jpg');
   return form;
 }
 

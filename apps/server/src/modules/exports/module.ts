@@ -1,4 +1,4 @@
-import { ReadableStream } from 'node:stream/web';
+import { ReadableStream as NodeReadableStream } from 'node:stream/web';
 import { endpoints } from '@worthrobe/contract';
 import { defineRoute } from '../../http/route';
 import type { ServerModule } from '../../http/server-module';
@@ -12,7 +12,7 @@ function createDownloadResponse(
   contentType: string,
   fileName: string,
 ): Response {
-  return new Response(ReadableStream.from(chunks), {
+  return new Response(NodeReadableStream.from(chunks) as ReadableStream, {
     headers: {
       'Content-Type': contentType,
       'Content-Disposition': `attachment; filename="${fileName}"`,

@@ -100,7 +100,7 @@ export async function createPhotoResponse(
   photo: PhotoReference,
   variant: PhotoVariant,
 ): Promise<Response> {
-  return new Response(await readPhotoBytes(dependencies, photo, variant), {
+  return new Response(Buffer.from(await readPhotoBytes(dependencies, photo, variant)), {
     headers: { 'Content-Type': MEDIA_TYPE, 'Cache-Control': 'private, max-age=604800, immutable' },
   });
 }
