@@ -83,7 +83,7 @@ function readUrl(reader: CellReader): string | null {
 }
 
 export function readQuantity(reader: CellReader): number | null {
-  const text = reader.readText('quantity') ?? '1';
+  const text = reader.readText('quantity')?.normalize('NFKC') ?? '1';
   const quantity = Number(/^x? ?(\d+)(?:[.,]00?)? ?(?:x|pairs?|pcs)?$/i.exec(text)?.[1]);
   if (quantity >= 1 && quantity <= MAX_QUANTITY) return quantity;
   return reader.rejectCell('quantity', `Use a whole number from 1 to ${MAX_QUANTITY}.`);

@@ -66,8 +66,8 @@ describe('rows', () => {
     expect((await previewFile(['name,price', 'Samba,90', 'Samba,90'])).pieces).toHaveLength(2);
   });
 
-  it('makes one piece for each unit of the quantity', async () => {
-    expect((await previewFile(['name,qty', 'Samba,3'])).pieces).toHaveLength(3);
+  it.each(['3', '3 pairs', 'x3', '３'])('makes three pieces of the quantity %s', async (cell) => {
+    expect((await previewFile(['name,qty', `Samba,${cell}`])).pieces).toHaveLength(3);
   });
 
   it("applies the file's category to a cell that is not understood", async () => {
