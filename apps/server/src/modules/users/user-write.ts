@@ -5,6 +5,7 @@ import { getFirstRow, type Transaction } from '../../infrastructure/database';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { toUser } from './queries';
 import { users, type UserRow } from './tables';
+import { queueUserWrite } from './write-queue';
 
 /**
  * An open write to one user's synced data. It holds the lock on the user's row, so that user's
@@ -39,11 +40,13 @@ export function runUserWrite<Result>(
   userId: string,
   action: (write: UserWrite) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction(async (transaction) => {
-    const write = await beginUserWrite(transaction, userId, clock.now());
-    if (write === null) throw new ApiError('not_found', `userId ${userId} does not exist`);
-    return action(write);
-  });
+  return queueUserWrite(userId, () =>
+    database.transaction(async (transaction) => {
+      const write = await beginUserWrite(transaction, userId, clock.now());
+      if (write === null) throw new ApiError('not_found', `userId ${userId} does not exist`);
+      return action(write);
+    }),
+  );
 }
 
 type UserColumns = Pick<UserRow, 'displayName' | 'appearance' | 'timeZone' | 'role' | 'membership'>;
