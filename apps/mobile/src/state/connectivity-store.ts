@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 interface ConnectivityState {
   /** The system reports a network link. */
   isConnected: boolean;
-  /** False from a sync that got no response until any request gets one. */
+  /** False from a sync that received no response until a request receives one. */
   isServerReachable: boolean;
 }
 

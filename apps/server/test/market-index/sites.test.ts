@@ -148,7 +148,7 @@ describe('fetchSitePages', () => {
     expect(await fetchPages()).toEqual({ paths: [PAGE_PATHS[0]], retryAt: getTimeAfter(20) });
   });
 
-  it('tries a page that timed out again within the hour', async () => {
+  it('retries a timed-out page within the hour', async () => {
     await addSite();
     await fetchPages(() => ({
       status: 'failed',

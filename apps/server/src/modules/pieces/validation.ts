@@ -32,7 +32,7 @@ export function assertValidSaleDate(
   }
 }
 
-/** Another user's photo is allowed only if the writer got it with a saved copy. */
+/** Another user's photo is allowed only if the writer received it with a saved copy. */
 export async function assertPhotosAllowed(write: UserWrite, photoKeys: string[]): Promise<void> {
   if (photoKeys.length === 0) return;
   const { transaction, user } = write;
