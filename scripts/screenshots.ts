@@ -34,20 +34,26 @@ async function captureGroup(
   for (const scene of scenes) {
     screenshots.push(...(await runScene(scene, { ...options, outputDirectory })));
   }
-  for (const path of await writeContactSheets(options.browser, screenshots, outputDirectory)) {
-    console.log(path);
+  for (const width of options.widths) {
+    const paths = await writeContactSheets(
+      options.browser,
+      screenshots.filter((screenshot) => screenshot.width === width),
+      `${outputDirectory}-${width}`,
+    );
+    console.log(paths.join('\n'));
   }
 }
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: {
-    widths: { type: 'string', default: '390' },
+    widths: { type: 'string', default: '320,390,430' },
     themes: { type: 'string', default: 'dark,light' },
     output: { type: 'string', default: 'screenshots' },
   },
 });
-const widths = z.array(z.int().min(240)).parse(values.widths.split(',').map(Number));
+const widthSchema = z.int().min(240);
+const widths = z.tuple([widthSchema], widthSchema).parse(values.widths.split(',').map(Number));
 const themes = z.array(z.enum(['dark', 'light'])).parse(values.themes.split(','));
 const allGroupNames = (await readdir(SCENE_DIRECTORY)).map((name) => basename(name, '.ts'));
 const filters = positionals.length > 0 ? positionals : allGroupNames;

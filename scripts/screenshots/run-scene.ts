@@ -3,6 +3,7 @@ import type { Browser, Page } from '@playwright/test';
 import { signInPreview } from '../../apps/mobile/test/preview/sign-in';
 import { signInAccount } from '../../apps/mobile/test/support/server-account';
 import type { ServerUrls } from '../../apps/mobile/test/support/server-process';
+import { emulateDevice, type SetDeviceWidth } from './devices';
 import type { Scene, SceneContext } from './scene';
 
 export type Theme = 'dark' | 'light';
@@ -13,46 +14,42 @@ export interface SceneOptions {
   previewUrl: string;
   outputDirectory: string;
   themes: Theme[];
-  widths: number[];
+  widths: [number, ...number[]];
 }
 
 export interface Screenshot {
   label: string;
   path: string;
+  width: number;
 }
 
 const ACTION_TIMEOUT_MS = 30_000;
 /** Longer than a sheet's or a screen's transition. */
-const SETTLE_DURATION_MS = 400;
-const MIN_HEIGHT = 568;
+const TRANSITION_WAIT_MS = 400;
+/** Long enough for layout callbacks and the renders that they cause. */
+const LAYOUT_WAIT_MS = 150;
 
-/** Below 360 the phone has no notch or home indicator. */
-async function emulatePhone(page: Page, width: number): Promise<void> {
-  const isSmall = width < 360;
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: isSmall ? { top: 20, bottom: 0 } : { top: 47, bottom: 34 },
-  });
-  await page.setViewportSize({ width, height: isSmall ? MIN_HEIGHT : Math.round(width * 2.164) });
-}
-
+/** Ends at the first width, at which the scene continues. */
 async function captureScreen(
   page: Page,
+  setDeviceWidth: SetDeviceWidth,
   name: string,
   options: SceneOptions,
 ): Promise<Screenshot[]> {
   const screenshots: Screenshot[] = [];
+  await page.waitForTimeout(TRANSITION_WAIT_MS);
   for (const width of options.widths) {
-    await emulatePhone(page, width);
+    await setDeviceWidth(width);
     for (const colorScheme of options.themes) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await page.waitForTimeout(LAYOUT_WAIT_MS);
       const label = `${name}-${colorScheme}-${width}`;
       const path = join(options.outputDirectory, `${label}.png`);
       await page.screenshot({ path });
-      screenshots.push({ label, path });
+      screenshots.push({ label, path, width });
     }
   }
+  await setDeviceWidth(options.widths[0]);
   return screenshots;
 }
 
@@ -62,11 +59,13 @@ export async function runScene(scene: Scene, options: SceneOptions): Promise<Scr
   const account = scene.account === null ? null : await signInAccount(urls, scene.account);
   const page = await browser.newPage({
     deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', (error) => console.error(`${scene.name}: ${error.stack ?? error.message}`));
 
+  const setDeviceWidth = await emulateDevice(page);
   const screenshots: Screenshot[] = [];
   const context: SceneContext = {
     page,
@@ -78,12 +77,12 @@ export async function runScene(scene: Scene, options: SceneOptions): Promise<Scr
     createAccount: (accountOptions) => signInAccount(urls, accountOptions),
     pressButton: (name) => page.getByRole('button', { name, exact: true }).last().click(),
     async capture(name) {
-      screenshots.push(...(await captureScreen(page, name, options)));
+      screenshots.push(...(await captureScreen(page, setDeviceWidth, name, options)));
     },
   };
   try {
     await scene.prepare?.(context);
-    await emulatePhone(page, options.widths[0] ?? 0);
+    await setDeviceWidth(options.widths[0]);
     await page.goto(previewUrl);
     if (account !== null) await signInPreview(page, urls, account.email);
     await scene.run(context);
