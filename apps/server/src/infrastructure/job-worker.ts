@@ -1,9 +1,17 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import { parseCronItems, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
+import {
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+  type Task,
+  type WorkerEvents,
+} from 'graphile-worker';
 import { createWorkerLogger } from './database';
 import type { Dependencies } from './dependencies';
 import type { JobHandler } from './job-queue';
+import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockJobsOfDeadWorkers } from './job-recovery';
 
 const RETRY_DELAY_MS = 1000;
 
@@ -34,7 +42,7 @@ function createTask(dependencies: Dependencies, handler: JobHandler): Task {
     );
     if (isComplete) return;
 
-    // A failure that the queue cannot record would leave the job locked for four hours.
+    // A failure that the queue cannot record would end the runner.
     await waitForDatabase(dependencies, abortSignal);
     // The queue stores and logs what a task throws, and the original can quote personal data.
     throw new Error(`Job ${job.id} failed; the log has the cause`);
@@ -55,6 +63,34 @@ export function createRunnerOptions(
   };
 }
 
+/** Reports `workerId` as alive and recovers the jobs of dead workers, until `signal` aborts. */
+async function runHeartbeatLoop(
+  { database, logger }: Dependencies,
+  workerId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await recordHeartbeat(database, workerId);
+      await unlockJobsOfDeadWorkers(database);
+    } catch (error) {
+      logger.warn({ error }, 'Job worker heartbeat failed');
+    }
+    await setTimeout(HEARTBEAT_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
+  }
+}
+
+/** The queue locks jobs in the name of its worker pool, so each pool has a heartbeat. */
+function createHeartbeatEvents(dependencies: Dependencies): WorkerEvents {
+  const events: WorkerEvents = new EventEmitter();
+  return events.on('pool:create', ({ workerPool }) => {
+    const endController = new AbortController();
+    const endHeartbeat = (): void => endController.abort();
+    void workerPool.promise.then(endHeartbeat, endHeartbeat);
+    void runHeartbeatLoop(dependencies, workerPool.id, endController.signal);
+  });
+}
+
 function startRunner(dependencies: Dependencies, handlers: readonly JobHandler[]): Promise<Runner> {
   const cronItems = handlers.flatMap(({ jobName, schedule }) =>
     schedule === undefined ? [] : { task: jobName, match: schedule, options: { maxAttempts: 3 } },
@@ -62,6 +98,7 @@ function startRunner(dependencies: Dependencies, handlers: readonly JobHandler[]
   return run({
     ...createRunnerOptions(dependencies, handlers),
     concurrency: dependencies.config.JOB_CONCURRENCY,
+    events: createHeartbeatEvents(dependencies),
     parsedCronItems: parseCronItems(cronItems),
     // With batching, a result that cannot be recorded ends the runner; without, the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },

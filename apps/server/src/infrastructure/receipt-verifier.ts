@@ -1,5 +1,9 @@
 /** Checks a purchase receipt with the store that issued it. */
 export interface ReceiptVerifier {
-  /** Resolves to true when `receipt` entitles the account `userId` to a membership now. */
+  /**
+   * Resolves to true when the subscription that `receipt` names, with its renewals, entitles the
+   * account `userId` to a membership now. Called again daily, when false ends the membership, so it
+   * must reject when the store does not answer.
+   */
   verifyReceipt(receipt: string, userId: string): Promise<boolean>;
 }
