@@ -1,8 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { LIMITS, type PhotoVariant } from '@worthrobe/contract';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createSession } from '../../src/modules/auth/sessions';
 import { findPhoto, getStoredSizeBytes } from '../../src/modules/media/queries';
 import { deletePhotos, readPhotoBytes, storeImage } from '../../src/modules/media/service';
@@ -168,6 +168,35 @@ describe('a refused upload', () => {
     expect(await getUploadErrorCode([file], await server.createAccount())).toBe(
       'photo_quota_exceeded',
     );
+  });
+});
+
+describe('an upload that fills the disk', () => {
+  /** The first photo fits, and the second leaves an empty file. */
+  async function uploadToFullDisk(): Promise<{ errorCode: string; ownerId: string }> {
+    const account = await server.createAccount();
+    const putFile = dependencies.storage.put.bind(dependencies.storage);
+    vi.spyOn(dependencies.storage, 'put')
+      .mockImplementationOnce(putFile)
+      .mockImplementationOnce(putFile)
+      .mockImplementationOnce(async (storageKey) => {
+        await putFile(storageKey, '');
+        throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+      });
+    return { errorCode: await getUploadErrorCode([jpeg, jpeg], account), ownerId: account.user.id };
+  }
+
+  afterEach(() => vi.restoreAllMocks());
+
+  it('is refused as an outage, which the app retries', async () => {
+    expect((await uploadToFullDisk()).errorCode).toBe('service_unavailable');
+  });
+
+  it('leaves no file', async () => {
+    const { ownerId } = await uploadToFullDisk();
+
+    const directory = `${dependencies.config.STORAGE_DIRECTORY}/users/${ownerId}/photos`;
+    expect(await readdir(directory)).toEqual([]);
   });
 });
 

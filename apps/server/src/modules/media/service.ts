@@ -4,7 +4,7 @@ import { inArray, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { BACKGROUND_PRIORITY, type Job } from '../../infrastructure/job-queue';
-import { getUserStoragePrefix } from '../../infrastructure/storage';
+import { getUserStoragePrefix, type Storage } from '../../infrastructure/storage';
 import { normalizeImage, WEB_FORMATS } from './image-normalization';
 import { enqueuePhotoJob, indexPhotoJob, type PhotoJobPayload } from './jobs';
 import { assertPhotoKeysUsable, getStoredSizeBytes } from './queries';
@@ -23,6 +23,33 @@ export interface NewPhoto {
 
 function getStorageKey({ key, ownerId }: PhotoReference, variant: PhotoVariant): string {
   return `${getUserStoragePrefix(ownerId)}/photos/${key}-${variant}.jpg`;
+}
+
+async function deletePhotoFiles(storage: Storage, photo: PhotoReference): Promise<void> {
+  await Promise.all(
+    photoVariantSchema.options.map((variant) => storage.delete(getStorageKey(photo, variant))),
+  );
+}
+
+/** After a failure, such as a full disk, no row names the files, so they are deleted here. */
+async function writePhotoFiles(
+  storage: Storage,
+  ownerId: string,
+  newPhotos: readonly NewPhoto[],
+): Promise<void> {
+  try {
+    for (const { key, variants } of newPhotos) {
+      for (const variant of photoVariantSchema.options) {
+        const storageKey = getStorageKey({ key, ownerId }, variant);
+        await storage.put(storageKey, variants[variant], { contentType: MEDIA_TYPE });
+      }
+    }
+  } catch (error) {
+    await Promise.allSettled(
+      newPhotos.map(({ key }) => deletePhotoFiles(storage, { key, ownerId })),
+    );
+    throw error;
+  }
 }
 
 /** Stores all of `newPhotos` or none, and enqueues `job` for each. A stored key is left as it is. */
@@ -61,13 +88,10 @@ export async function savePhotos(
       throw new ApiError('photo_quota_exceeded', message);
     }
 
-    for (const { key, variants } of newPhotos) {
-      for (const variant of photoVariantSchema.options) {
-        const storageKey = getStorageKey({ key, ownerId }, variant);
-        await storage.put(storageKey, variants[variant], { contentType: MEDIA_TYPE });
-      }
+    for (const { key } of newPhotos) {
       await enqueuePhotoJob(transaction, job, { ownerId, photoKey: key }, priority);
     }
+    await writePhotoFiles(storage, ownerId, newPhotos);
   });
 }
 
@@ -112,9 +136,7 @@ export async function deletePhotos(
 ): Promise<void> {
   const isListed = inArray(photos.key, [...photoKeys]);
   for (const photo of await database.select().from(photos).where(isListed)) {
-    await Promise.all(
-      photoVariantSchema.options.map((variant) => storage.delete(getStorageKey(photo, variant))),
-    );
+    await deletePhotoFiles(storage, photo);
   }
   await database.delete(photos).where(isListed);
 }
