@@ -1,20 +1,18 @@
-import { endpoints, type Membership, type User } from '@worthrobe/contract';
-import { ApiError } from '../../http/api-error';
+import { endpoints, type Membership } from '@worthrobe/contract';
 import { defineRoute } from '../../http/route';
 import type { ServerModule } from '../../http/server-module';
 import type { Dependencies } from '../../infrastructure/dependencies';
+import { handleJob, scheduleJob } from '../../infrastructure/job-queue';
 import { getUserByEmail } from '../users/queries';
-import { runUserWrite, updateUser } from '../users/user-write';
+import {
+  endLapsedMembership,
+  enqueueReceiptVerifications,
+  redeemReceipt,
+  setMembership,
+  verifyReceiptJob,
+} from './service';
 
 const RECEIPT_RATE_LIMIT = { name: 'redeem-receipt', maxCount: 20, windowSeconds: 3600 };
-
-function setMembership(
-  dependencies: Dependencies,
-  userId: string,
-  membership: Membership,
-): Promise<User> {
-  return runUserWrite(dependencies, userId, (write) => updateUser(write, { membership }));
-}
 
 async function setMembershipByEmail(
   dependencies: Dependencies,
@@ -30,13 +28,13 @@ export const membershipModule: ServerModule = {
   routes: [
     defineRoute(
       endpoints.redeemReceipt,
-      async ({ dependencies, user, body }) => {
-        const isValid = await dependencies.receiptVerifier?.verifyReceipt(body.receipt, user.id);
-        if (!isValid) throw new ApiError('invalid_receipt', 'No verifier accepts this receipt');
-        return setMembership(dependencies, user.id, 'member');
-      },
+      ({ dependencies, user, body }) => redeemReceipt(dependencies, user.id, body.receipt),
       { rateLimit: RECEIPT_RATE_LIMIT },
     ),
+  ],
+  jobs: [
+    scheduleJob('enqueue_receipt_verifications', '50 2 * * *', enqueueReceiptVerifications),
+    handleJob(verifyReceiptJob, endLapsedMembership),
   ],
   registerCommands(program, runCommand) {
     const membership = program.command('membership').description("Change an account's membership");
