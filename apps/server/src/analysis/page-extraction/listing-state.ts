@@ -19,7 +19,7 @@ function compileLinePattern(phrases: string): RegExp {
 /** Statements that this very item was bought. "Sold out", "sold by" and "37 sold" are none. */
 const SOLD_PATTERN = compileLinePattern(
   `(?:this )?(?:item|listing|lot) (?:has been |has |was |is )?sold(?:\\W*$| on | for | at ),
-  sold (?:on )?(?=(?:\\w{3},?\\s)?(?:${MONTH_PATTERN} \\d|\\d\\d? ${MONTH_PATTERN})|\\d+[-./]\\d+[-./]\\d+),
+  sold (?:on |at \\S*\\d\\S* on )?(?=(?:\\w{3},?\\s)?(?:${MONTH_PATTERN} \\d|\\d\\d? ${MONTH_PATTERN})|\\d+[-./]\\d+[-./]\\d+),
   dieses angebot wurde (?:am .+ )?verkauft,
   この商品は.{0,12}で売れました, 購入日時`,
 );
@@ -96,7 +96,10 @@ export function detectListingState(
   if (isSold && price !== undefined && !hasLine(UNSOLD_PATTERN)) {
     const saleDate =
       findDate(lines, today) ?? findSaleDate(getMarkupValue(markup, 'saleDate') ?? '', today);
-    const isPriceProvisional = hasLine(BEST_OFFER_PATTERN) || hasLine(OPEN_TO_OFFERS_PATTERN);
+    const isPriceProvisional =
+      siteRule?.hasPrivateOffers === true ||
+      hasLine(BEST_OFFER_PATTERN) ||
+      hasLine(OPEN_TO_OFFERS_PATTERN);
     return { state: 'sold', saleDate, isPriceProvisional };
   }
   // A dealer's "Sold" badge stands beside the last ask, which need not be what the buyer paid.

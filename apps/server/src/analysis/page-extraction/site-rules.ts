@@ -13,6 +13,8 @@ export interface SiteRule {
   isPeerToPeer?: boolean;
   /** On a peer-to-peer site, the markup's availability that only a purchase causes. */
   soldAvailability?: RegExp;
+  /** Any listing can sell by offer, and its page does not say whether it did. */
+  hasPrivateOffers?: boolean;
   /** The site's embedded data gives prices in dollars, not cents. */
   hasMajorUnitData?: boolean;
 }
@@ -45,7 +47,6 @@ const SITE_RULES: Record<string, SiteRule> = {
       'buyNewSection',
       'newBuyBoxPrice',
     ],
-
     titleNames: ['productTitle'],
     brandNames: ['bylineInfo'],
   },
@@ -58,9 +59,10 @@ const SITE_RULES: Record<string, SiteRule> = {
     soldAvailability: /SoldOut/,
   },
   grailed: { listingPath: /^\/listings\/\d+/, isPeerToPeer: true, hasMajorUnitData: true },
-  poshmark: { listingPath: /^\/listing\//, isPeerToPeer: true },
-  depop: { listingPath: /\/products\//, isPeerToPeer: true },
-  vestiairecollective: { listingPath: /-\d+\.shtml/, isPeerToPeer: true },
+  poshmark: { listingPath: /^\/listing\//, isPeerToPeer: true, hasPrivateOffers: true },
+  // Not peer-to-peer in this sense: Depop advises sellers to mark items as sold while they are away.
+  depop: { listingPath: /\/products\// },
+  vestiairecollective: { listingPath: /-\d+\.shtml/ },
   christies: { listingPath: /\/lot(?:finder)?\/|\/s\/.+\/\d+/i },
   liveauctioneers: { listingPath: /\/(?:item|price-result)\// },
 };
