@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { ProductDescription } from '../../src/analysis/product-matching';
 import {
+  createIndexReader,
   findProductsByBarcode,
   findProductsByStyleCode,
   hashUrl,
@@ -50,7 +51,7 @@ function select(
   piece = PIECE,
   options: Partial<SelectionOptions> = {},
 ): Promise<SelectedListing[]> {
-  return selectListings(database, piece, { today: TODAY, ...options });
+  return selectListings(createIndexReader(database), piece, { today: TODAY, ...options });
 }
 
 async function selectPrices(

@@ -30,7 +30,7 @@ export {
 export { getCodeLabel, getIdentityHint, isSameProduct } from './piece-identity';
 export { compareProducts } from './product-comparison';
 export { describePiece, type PieceIdentity, type ProductDescription } from './product-description';
-export { extractFeatures, type ProductFeatures } from './product-features';
+export { extractFeatures, type ProductFeatures, removeFitSize } from './product-features';
 export {
   buildSearchQuery,
   getWatchDescriptionKey,

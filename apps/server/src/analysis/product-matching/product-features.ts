@@ -163,3 +163,8 @@ export function extractFeatures(
     exclusion: findExclusion(title, category),
   };
 }
+
+/** The size that is worn does not tell products apart; a watch's case size does. */
+export function removeFitSize(features: ProductFeatures): ProductFeatures {
+  return features.category === 'watch' ? features : { ...features, size: null };
+}

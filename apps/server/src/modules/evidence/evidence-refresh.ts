@@ -1,121 +1,30 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Estimate, Evidence } from '@worthrobe/contract';
-import { computeEstimate, toUtcCalendarDate } from '@worthrobe/valuation';
+import { computeEstimate } from '@worthrobe/valuation';
 import { inArray } from 'drizzle-orm';
-import {
-  buildSearchQuery,
-  describePiece,
-  extractFeatures,
-  getIdentityHint,
-  type ProductDescription,
-} from '../../analysis/product-matching';
-import type { Executor } from '../../infrastructure/database';
+import { describePiece, getIdentityHint } from '../../analysis/product-matching';
+import { getFirstRow, type Executor } from '../../infrastructure/database';
 import { loadRateLookup } from '../exchange-rates/queries';
-import { selectListings, type SelectedListing } from '../market-index';
+import { createIndexReader, type IndexReader } from '../market-index';
 import { updatePieceRow } from '../pieces/queries';
 import type { PieceRow } from '../pieces/tables';
 import { getCalendarDateInTimeZone } from '../users/time-zones';
 import type { UserWrite } from '../users/user-write';
-import { rejectDuplicateSources } from './duplicate-sources';
-import { deriveMatch, describeListing } from './source-match';
-import { convertPrice, derivePrice } from './source-price';
+import { convertPrice } from './source-price';
 import {
-  findResearchState,
+  listResearchStates,
   listSourceRows,
   saveResearchState,
   toSource,
   updateSourceRow,
 } from './source-queries';
-import { createSourceRow, getLinkUrlHash, isIndexSource, listUrlHashes } from './source-rows';
+import { deriveStateChanges, selectSourceRows, type StoredResearch } from './source-selection';
 import { sources, type SourceRow } from './tables';
 
-/** Derives the columns of a submitted source or of the piece's own link. */
-export function deriveSourceRow(
-  { user, now }: UserWrite,
-  row: SourceRow,
-  product: ProductDescription,
-): SourceRow {
-  const { title, size = null, condition = null } = describeListing(row);
-  const dates = {
-    observedDate: getCalendarDateInTimeZone(row.observedAt, user.timeZone),
-    today: getCalendarDateInTimeZone(now, user.timeZone),
-  };
-  const matchedRow = { ...row, ...deriveMatch(row, product), matchedProduct: product };
-  return { ...matchedRow, title, size, condition, ...derivePrice(matchedRow, dates) };
-}
-
-function getListingColumns(listing: SelectedListing): Partial<SourceRow> & Pick<SourceRow, 'url'> {
-  return {
-    listingId: listing.listingId,
-    url: listing.url,
-    observedAt: listing.observedAt,
-    title: listing.title,
-    priceCents: listing.priceCents,
-    currency: listing.currency,
-    priceType: listing.priceType,
-    priceConfirmed: listing.priceConfirmed,
-    priceDate: listing.priceDate,
-    match: listing.match,
-    matchReason: listing.match === 'exact' ? null : listing.matchReason,
-    size: listing.size,
-    isOtherSize: listing.isOtherSize,
-    condition: listing.condition,
-  };
-}
-
-/** The piece's submitted sources and own link, then the market index's current selection. */
-async function selectSourceRows(
-  write: UserWrite,
-  piece: PieceRow,
-  storedRows: readonly SourceRow[],
-  today: string,
-): Promise<SourceRow[]> {
-  const product = describePiece(piece);
-  const linkUrlHash = getLinkUrlHash(piece);
-  const ownRows = rejectDuplicateSources(
-    storedRows
-      .filter((row) => (row.isPieceLink ? row.urlHash === linkUrlHash : !isIndexSource(row)))
-      .map((row) => deriveSourceRow(write, row, product)),
-  );
-
-  const state = await findResearchState(write.transaction, piece.id);
-  if (state?.linkUrlHash && state.linkUrlHash !== linkUrlHash) {
-    // The earlier link's source is dropped here, so restoring that link must fetch it again.
-    await saveResearchState(write.transaction, piece.id, {
-      linkUrlHash: null,
-      linkFetchedAt: null,
-    });
-  }
-  if (piece.status === 'pending_identification') return ownRows;
-
-  const productKeys = buildSearchQuery(extractFeatures(product)).identityKeys;
-  if (!isDeepStrictEqual(productKeys, state?.productKeys)) {
-    await saveResearchState(write.transaction, piece.id, { productKeys });
-  }
-
-  const utcToday = toUtcCalendarDate(write.now);
-  const listings = await selectListings(write.transaction, product, {
-    // An undated listing takes the UTC date, which can be the owner's tomorrow.
-    today: today > utcToday ? today : utcToday,
-    similarListingIds: state?.similarListingIds,
-    // An unread link must not displace the price that the index holds for the same page.
-    excludedUrlHashes: ownRows.filter((row) => row.priceCents !== null).flatMap(listUrlHashes),
-  });
-  const indexRows = listings.map((listing): SourceRow => {
-    const columns = getListingColumns(listing);
-    const storedRow = storedRows.find(
-      (row) => isIndexSource(row) && row.listingId === listing.listingId,
-    );
-    if (storedRow) return { ...storedRow, ...columns };
-    return createSourceRow({
-      ...columns,
-      pieceId: piece.id,
-      origin: 'research',
-      status: 'active',
-      createdAt: write.now,
-    });
-  });
-  return [...ownRows, ...indexRows];
+interface RefreshedEvidence {
+  rows: SourceRow[];
+  estimate: Estimate;
+  hasChanged: boolean;
 }
 
 /** Returns whether any row was written. */
@@ -144,19 +53,35 @@ function computePieceEstimate(piece: PieceRow, rows: readonly SourceRow[], now: 
   return identityHint === null ? estimate : { ...estimate, identityHint };
 }
 
-/**
- * Selects the piece's sources again, recomputes its estimate and marks it for the next sync.
- * With `skipsUnchanged`, a piece whose evidence is the same is not written.
- */
-export async function refreshEvidence(
+async function loadStoredResearch(
+  executor: Executor,
+  pieces: readonly PieceRow[],
+): Promise<StoredResearch[]> {
+  const pieceIds = pieces.map((piece) => piece.id);
+  const rows = await listSourceRows(executor, pieceIds);
+  const statesByPieceId = await listResearchStates(executor, pieceIds);
+  return pieces.map((piece) => ({
+    piece,
+    storedRows: rows.filter((row) => row.pieceId === piece.id),
+    state: statesByPieceId.get(piece.id),
+  }));
+}
+
+/** Writes the sources and the research state that changed. The caller saves the estimate. */
+async function refreshSources(
   write: UserWrite,
-  piece: PieceRow,
-  { skipsUnchanged = false } = {},
-): Promise<Evidence> {
+  indexReader: IndexReader,
+  research: StoredResearch,
+): Promise<RefreshedEvidence> {
   const { transaction, user, now } = write;
+  const { piece, storedRows } = research;
+  const stateChanges = deriveStateChanges(research);
+  if (Object.keys(stateChanges).length > 0) {
+    await saveResearchState(transaction, piece.id, stateChanges);
+  }
+
   const today = getCalendarDateInTimeZone(now, user.timeZone);
-  const storedRows = await listSourceRows(transaction, [piece.id]);
-  const selectedRows = await selectSourceRows(write, piece, storedRows, today);
+  const selectedRows = await selectSourceRows(write, indexReader, research, today);
   const getRate = await loadRateLookup(
     transaction,
     selectedRows.map(({ currency }) => ({ currency, date: today })),
@@ -165,12 +90,29 @@ export async function refreshEvidence(
 
   const haveSourcesChanged = await saveSourceRows(transaction, storedRows, rows);
   const estimate = computePieceEstimate(piece, rows, now);
-  const isUnchanged =
-    !haveSourcesChanged &&
-    isDeepStrictEqual({ ...piece.estimate, computedAt: estimate.computedAt }, estimate);
-  if (skipsUnchanged && isUnchanged)
-    return { sources: rows.map(toSource), estimate: piece.estimate };
+  const hasChanged =
+    haveSourcesChanged ||
+    !isDeepStrictEqual({ ...piece.estimate, computedAt: estimate.computedAt }, estimate);
+  return { rows, estimate, hasChanged };
+}
 
+/** Selects the piece's sources again, recomputes its estimate and marks it for the next sync. */
+export async function refreshEvidence(write: UserWrite, piece: PieceRow): Promise<Evidence> {
+  const { transaction } = write;
+  const research = getFirstRow(await loadStoredResearch(transaction, [piece]));
+  const { rows, estimate } = await refreshSources(write, createIndexReader(transaction), research);
   await updatePieceRow(write, piece.id, { estimate });
   return { sources: rows.map(toSource), estimate };
+}
+
+/** Like `refreshEvidence`, but a piece whose evidence is the same is not written. */
+export async function refreshChangedEvidence(
+  write: UserWrite,
+  pieces: readonly PieceRow[],
+): Promise<void> {
+  const indexReader = createIndexReader(write.transaction);
+  for (const research of await loadStoredResearch(write.transaction, pieces)) {
+    const { estimate, hasChanged } = await refreshSources(write, indexReader, research);
+    if (hasChanged) await updatePieceRow(write, research.piece.id, { estimate });
+  }
 }

@@ -7,11 +7,11 @@ import { removeApprovedListing, saveApprovedListing } from '../market-index';
 import { researchPiecesJob } from '../pieces/jobs';
 import { pieces } from '../pieces/tables';
 import type { UserWrite } from '../users/user-write';
-import { deriveSourceRow } from './evidence-refresh';
 import { propagateListingJob } from './jobs';
 import { describeListing } from './source-match';
 import { findResearchState, updateSourceRow } from './source-queries';
 import { getPageUrlHash } from './source-rows';
+import { deriveSourceRow } from './source-selection';
 import { researchStates, sources, type Approval, type SourceRow } from './tables';
 
 const PIECES_PER_JOB = 100;

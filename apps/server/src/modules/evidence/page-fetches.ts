@@ -1,5 +1,3 @@
-import { and, eq } from 'drizzle-orm';
-import type { Executor } from '../../infrastructure/database';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { enqueueJob } from '../../infrastructure/job-queue';
 import {
@@ -10,7 +8,7 @@ import {
 import { hashUrl } from '../market-index';
 import type { PieceRow } from '../pieces/tables';
 import { beginUserWrite, type UserWrite } from '../users/user-write';
-import { refreshEvidence } from './evidence-refresh';
+import { refreshChangedEvidence, refreshEvidence } from './evidence-refresh';
 import { shareListing, unshareListing } from './index-sharing';
 import { extractSourceJob } from './jobs';
 import {
@@ -21,7 +19,7 @@ import {
   saveResearchState,
   updateSourceRow,
 } from './source-queries';
-import { createSourceRow, getLinkUrlHash, getPageUrlHash, isIndexSource } from './source-rows';
+import { createSourceRow, getPageUrlHash, isIndexSource } from './source-rows';
 import { sources, type SourceRow } from './tables';
 
 /** Runs nothing for a user who was deleted after the job was enqueued. */
@@ -87,25 +85,6 @@ export async function extractSource(
   });
 }
 
-export async function isLinkFetchDue(
-  executor: Executor,
-  piece: PieceRow,
-  fetchedBefore: Date,
-): Promise<boolean> {
-  const urlHash = getLinkUrlHash(piece);
-  if (urlHash === null) return false;
-  const state = await findResearchState(executor, piece.id);
-  if (state?.linkUrlHash !== urlHash || state.linkFetchedAt === null) return true;
-  if (state.linkFetchedAt > fetchedBefore) return false;
-
-  // A completed sale is final. The page can later show another item or a new offer.
-  const saleCount = await executor.$count(
-    sources,
-    and(eq(sources.pieceId, piece.id), eq(sources.urlHash, urlHash), eq(sources.priceType, 'sold')),
-  );
-  return saleCount === 0;
-}
-
 /** A failed fetch, or a page that has lost its price, never erases or re-dates a price. */
 async function storeLinkResult(
   { transaction, now }: UserWrite,
@@ -167,7 +146,7 @@ export async function fetchPieceLink(
     const [currentPiece] = await listOwnedPieces(write.transaction, ownerId, [pieceId]);
     if (currentPiece?.sourceUrl !== url) return;
     await storeLinkResult(write, { pieceId, url }, result);
-    await refreshEvidence(write, currentPiece, { skipsUnchanged: true });
+    await refreshChangedEvidence(write, [currentPiece]);
   });
   return null;
 }

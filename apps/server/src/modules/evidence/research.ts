@@ -10,29 +10,23 @@ import {
 } from '../../infrastructure/job-queue';
 import { writeDailySnapshot } from '../history/snapshots';
 import { fetchListing, RESEARCH_HOST_RATE_LIMIT } from '../link-import/fetch-listing';
-import { fetchSitePages, hasSitePagesToFetch } from '../market-index';
+import { fetchSitePages } from '../market-index';
 import { getOwnedPiece } from '../pieces/queries';
 import type { PieceRow } from '../pieces/tables';
 import { runUserWrite } from '../users/user-write';
-import { refreshEvidence } from './evidence-refresh';
+import { listDueFetches, type DueFetch } from './due-fetches';
+import { refreshChangedEvidence, refreshEvidence } from './evidence-refresh';
 import { fetchPiecePagesJob } from './jobs';
-import { fetchPieceLink, isLinkFetchDue, runOwnerWrite } from './page-fetches';
+import { fetchPieceLink, runOwnerWrite } from './page-fetches';
 import { listOwnedPieces } from './source-queries';
 
 /** Leaves half of the app's 10 s timeout for the queries and the network. */
 const FETCH_DEADLINE_MS = 5000;
-/** Under a day, so that each daily refresh reads the link again. */
-const MAX_LINK_AGE_MS = 20 * 60 * 60 * 1000;
 const MAX_LINK_AGE_ON_REQUEST_MS = 5 * 60 * 1000;
 /** A transaction holds the owner's lock, so their own writes wait for at most this many pieces. */
-const PIECES_PER_TRANSACTION = 20;
+export const PIECES_PER_TRANSACTION = 50;
 const BACKOFF_UNIT_MS = 60_000;
 const MAX_BACKOFF_EXPONENT = 6;
-
-interface DueFetches {
-  hasLink: boolean;
-  hasSitePages: boolean;
-}
 
 function enqueuePageFetch(
   executor: Executor,
@@ -48,20 +42,6 @@ function enqueuePageFetch(
   );
 }
 
-async function findDueFetches(
-  executor: Executor,
-  piece: PieceRow,
-  now: Date,
-  maxLinkAgeMs = MAX_LINK_AGE_MS,
-): Promise<DueFetches> {
-  return {
-    hasLink: await isLinkFetchDue(executor, piece, new Date(now.getTime() - maxLinkAgeMs)),
-    hasSitePages:
-      piece.status !== 'pending_identification' &&
-      (await hasSitePagesToFetch(executor, describePiece(piece), now)),
-  };
-}
-
 /** Spreads the retries, or every link of a large import would retry in each rate limit window. */
 function addBackoff(retryAt: Date, deferralCount: number): Date {
   const maxDelayMs = (2 ** Math.min(deferralCount, MAX_BACKOFF_EXPONENT) - 1) * BACKOFF_UNIT_MS;
@@ -69,10 +49,9 @@ function addBackoff(retryAt: Date, deferralCount: number): Date {
 }
 
 /** Resolves to false when a host's request limit or crawl delay left pages for a later job. */
-async function fetchPages(
+export async function fetchPages(
   dependencies: Dependencies,
-  piece: PieceRow,
-  { hasLink, hasSitePages }: DueFetches,
+  { piece, hasLink, hasSitePages }: DueFetch,
   deferralCount = 0,
 ): Promise<boolean> {
   const linkRetryAt = hasLink ? await fetchPieceLink(dependencies, piece) : null;
@@ -105,13 +84,25 @@ export async function researchPieces(
   const priority = pieceIds.length > 1 ? BACKGROUND_PRIORITY : 0;
   for (const batch of splitIntoBatches(pieceIds, PIECES_PER_TRANSACTION)) {
     await runOwnerWrite(dependencies, ownerId, async (write) => {
-      for (const piece of await listOwnedPieces(write.transaction, ownerId, batch)) {
-        await refreshEvidence(write, piece, { skipsUnchanged: true });
-        const { hasLink, hasSitePages } = await findDueFetches(write.transaction, piece, write.now);
-        if (hasLink || hasSitePages) await enqueuePageFetch(write.transaction, piece, { priority });
+      const { transaction, now } = write;
+      const pieces = await listOwnedPieces(transaction, ownerId, batch);
+      await refreshChangedEvidence(write, pieces);
+      for (const { piece } of await listDueFetches(transaction, pieces, now)) {
+        await enqueuePageFetch(transaction, piece, { priority });
       }
     });
   }
+}
+
+/** Researches pieces from the market index, in one transaction. Fetches no page. */
+export function researchWithoutFetches(
+  dependencies: Dependencies,
+  ownerId: string,
+  pieceIds: readonly string[],
+): Promise<void> {
+  return runOwnerWrite(dependencies, ownerId, async (write) =>
+    refreshChangedEvidence(write, await listOwnedPieces(write.transaction, ownerId, pieceIds)),
+  );
 }
 
 /** Researches one piece and waits for its page fetches. Writes no snapshot. */
@@ -120,25 +111,21 @@ export async function researchPieceWithFetches(
   { ownerId, pieceId, deferralCount }: { ownerId: string; pieceId: string; deferralCount?: number },
 ): Promise<void> {
   const { database, clock } = dependencies;
-  const [piece] = await listOwnedPieces(database, ownerId, [pieceId]);
-  if (!piece) return;
+  const pieces = await listOwnedPieces(database, ownerId, [pieceId]);
+  if (pieces.length === 0) return;
 
-  const dueFetches = await findDueFetches(database, piece, clock.now());
-  await fetchPages(dependencies, piece, dueFetches, deferralCount);
-  await runOwnerWrite(dependencies, ownerId, async (write) => {
-    const [currentPiece] = await listOwnedPieces(write.transaction, ownerId, [pieceId]);
-    if (currentPiece) await refreshEvidence(write, currentPiece, { skipsUnchanged: true });
-  });
+  const [dueFetch] = await listDueFetches(database, pieces, clock.now());
+  if (dueFetch) await fetchPages(dependencies, dueFetch, deferralCount);
+  await researchWithoutFetches(dependencies, ownerId, [pieceId]);
 }
 
 /** Resolves to false when the fetches fail, are deferred or outlast the deadline. They are not cancelled. */
 function fetchPagesWithinDeadline(
   dependencies: Dependencies,
-  piece: PieceRow,
-  dueFetches: DueFetches,
+  dueFetch: DueFetch,
 ): Promise<boolean> {
-  const completion = fetchPages(dependencies, piece, dueFetches).catch((error: unknown) => {
-    dependencies.logger.error({ error, pieceId: piece.id }, 'Research fetch failed');
+  const completion = fetchPages(dependencies, dueFetch).catch((error: unknown) => {
+    dependencies.logger.error({ error, pieceId: dueFetch.piece.id }, 'Research fetch failed');
     return false;
   });
   return Promise.race([completion, setTimeout(FETCH_DEADLINE_MS, false, { ref: false })]);
@@ -151,8 +138,10 @@ export async function researchPieceOnRequest(
 ): Promise<Evidence & { isFetching: boolean }> {
   const { database, clock } = dependencies;
   const piece = await getOwnedPiece(database, ownerId, pieceId);
-  const dueFetches = await findDueFetches(database, piece, clock.now(), MAX_LINK_AGE_ON_REQUEST_MS);
-  const isFetching = !(await fetchPagesWithinDeadline(dependencies, piece, dueFetches));
+  const [dueFetch] = await listDueFetches(database, [piece], clock.now(), {
+    maxLinkAgeMs: MAX_LINK_AGE_ON_REQUEST_MS,
+  });
+  const isFetching = dueFetch ? !(await fetchPagesWithinDeadline(dependencies, dueFetch)) : false;
 
   const evidence = await runUserWrite(dependencies, ownerId, async (write) => {
     const currentPiece = await getOwnedPiece(write.transaction, ownerId, pieceId);

@@ -106,15 +106,29 @@ export async function updateSourceRow(
   await executor.update(sources).set(columns).where(eq(sources.id, sourceId));
 }
 
+const getResearchStatesQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(researchStates)
+    .where(sql`${researchStates.pieceId} = any(${sql.placeholder('pieceIds')})`)
+    .prepare('select_research_states'),
+);
+
+/** By piece id. A piece that was never researched has none. */
+export async function listResearchStates(
+  executor: Executor,
+  pieceIds: readonly string[],
+): Promise<Map<string, ResearchState>> {
+  if (pieceIds.length === 0) return new Map();
+  const rows = await getResearchStatesQuery(executor).execute({ pieceIds });
+  return new Map(rows.map((row) => [row.pieceId, row]));
+}
+
 export async function findResearchState(
   executor: Executor,
   pieceId: string,
 ): Promise<ResearchState | null> {
-  const [row] = await executor
-    .select()
-    .from(researchStates)
-    .where(eq(researchStates.pieceId, pieceId));
-  return row ?? null;
+  return (await listResearchStates(executor, [pieceId])).get(pieceId) ?? null;
 }
 
 export async function saveResearchState(

@@ -50,7 +50,9 @@ export function registerListingCommands(program: Command, runCommand: RunCommand
         const counts = await importListings(dependencies, readListingRecords(filePath), {
           ...options,
           onRowError: (rowNumber, message) => writeErrorLine(`Row ${rowNumber}: ${message}`),
-          onProgress: ({ rowCount }) => writeErrorLine(`${rowCount} rows read`),
+          onProgress({ rowCount }) {
+            if (process.stderr.isTTY) writeErrorLine(`${rowCount} rows read`);
+          },
         });
         const summary = `Read ${formatCounts(counts)}`;
         if (counts.errorCount > 0) throw new Error(summary);

@@ -4,6 +4,7 @@ export {
   getProductsByIds,
   searchProducts,
 } from './catalog-queries';
+export { createIndexReader, type IndexReader } from './index-reader';
 export { listingImageJob } from './jobs';
 export {
   getListingImage,
@@ -16,4 +17,4 @@ export { NOT_MY_PIECE_REASON, type SelectedListing, selectListings } from './sel
 export { fetchSitePages, hasSitePagesToFetch } from './sites/page-fetching';
 export { listings, products } from './tables';
 export { hashUrl } from './urls';
-export { addSite } from './sites/site-list';
+export { addSite, hasListedSites } from './sites/site-list';

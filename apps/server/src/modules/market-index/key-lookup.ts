@@ -20,7 +20,10 @@ export function matchSearchKeys(
   const lookups = LOOKUPS.flatMap(({ keyType, operator, limit }) => {
     const keys = searchQuery[keyType] ?? [];
     if (keys.length === 0) return [];
-    return sql`(select ${idColumn} from ${idColumn.table} where ${operator(keysColumn, keys)} limit ${limit})`;
+    // The subquery hides the keys from the planner. It overestimates the matches of a long list of
+    // keys, and would then scan the table in the hope of reaching the limit early.
+    const hasKeys = operator(keysColumn, sql`(select ${sql.param(keys)}::text[])`);
+    return sql`(select ${idColumn} from ${idColumn.table} where ${hasKeys} limit ${limit})`;
   });
   if (lookups.length === 0) return sql`false`;
   return sql`${idColumn} = any(array(${sql.join(lookups, sql` union all `)}))`;

@@ -7,6 +7,7 @@ import {
   listIndexKeys,
   type ProductDescription,
   type ProductFeatures,
+  removeFitSize,
   resolveBrand,
   tokenizeText,
 } from '../../analysis/product-matching';
@@ -28,7 +29,7 @@ function hashIdentity(features: ProductFeatures, keepsName: boolean): string {
   // The size that is worn belongs to the listing, and so do the candidate codes that it yields.
   const identity = isIdentifiedByCode
     ? [category, brandKeys[0], codeKeys, features.barcode, watch, alterations, exclusion]
-    : { ...features, size: category === 'watch' ? features.size : null, keepsName };
+    : { ...removeFitSize(features), keepsName };
   return hashText(JSON.stringify(identity));
 }
 

@@ -8,7 +8,7 @@ import {
   listNeighboringSizes,
   type ProductDescription,
 } from '../../analysis/product-matching';
-import type { Executor } from '../../infrastructure/database';
+import type { IndexReader } from './index-reader';
 import {
   type ChoiceContext,
   chooseListings,
@@ -18,8 +18,7 @@ import {
   MAX_SALE_COUNT,
   removeDuplicatePages,
 } from './listing-choice';
-import { listNewestListings } from './listing-queries';
-import { findMatchingProducts, type MatchedProduct } from './product-search';
+import type { MatchedProduct } from './product-search';
 import type { ListingRow } from './tables';
 
 export interface SelectionOptions {
@@ -45,18 +44,18 @@ const MAX_SIMILAR_PRODUCT_COUNT = 5;
 const MAX_SIMILAR_LISTING_COUNT = 5;
 export const NOT_MY_PIECE_REASON = 'You said this is not your piece';
 
-async function loadListings(
-  executor: Executor,
+function loadListings(
+  indexReader: IndexReader,
   products: readonly MatchedProduct[],
   { today, fitSize }: ChoiceContext,
-): Promise<ListingRow[]> {
+): Promise<readonly ListingRow[]> {
   const listIds = (matched: readonly MatchedProduct[]): string[] =>
     matched.map(({ productId }) => productId);
   const sameProducts = products.filter(
     ({ match, comparison }) => match === 'exact' || comparison.isSameProduct,
   );
   const otherProducts = products.filter((product) => !sameProducts.includes(product));
-  return listNewestListings(executor, {
+  return indexReader.listNewestListings({
     latestDate: today,
     deepProductIds: listIds(sameProducts),
     deepLimit: MAX_SALE_COUNT,
@@ -85,7 +84,7 @@ function chooseSimilarListings(
 
 /** The index's evidence for a piece: its best exact listings, then the closest similar ones. */
 export async function selectListings(
-  executor: Executor,
+  indexReader: IndexReader,
   piece: ProductDescription,
   { today, excludedUrlHashes = [], similarListingIds = [] }: SelectionOptions,
 ): Promise<SelectedListing[]> {
@@ -93,7 +92,7 @@ export async function selectListings(
   const fitSize = getFitSize(piece, features.category);
   const context = { today, fitSize, condition: piece.condition ?? null };
 
-  const matched = await findMatchingProducts(executor, features);
+  const matched = await indexReader.findMatchingProducts(features);
   const exactProducts = matched.filter(({ match }) => match === 'exact');
   const similarProducts = matched
     .filter(({ match }) => match === 'similar')
@@ -101,7 +100,7 @@ export async function selectListings(
   const products = [...exactProducts, ...similarProducts];
   if (products.length === 0) return [];
 
-  const loaded = await loadListings(executor, products, context);
+  const loaded = await loadListings(indexReader, products, context);
   const listings = removeDuplicatePages(loaded, excludedUrlHashes);
   // The owner's mark follows a page to the listing that replaces it, such as an approved one.
   const disownedPages = loaded

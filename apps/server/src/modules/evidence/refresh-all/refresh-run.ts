@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { idSchema, type ClosetRefresh, type User } from '@worthrobe/contract';
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { ApiError } from '../../../http/api-error';
+import type { Executor } from '../../../infrastructure/database';
 import type { Dependencies } from '../../../infrastructure/dependencies';
 import { defineJob, enqueueJob } from '../../../infrastructure/job-queue';
 import { writeDailySnapshot } from '../../history/snapshots';
-import { isAfterCursor, NEWEST_FIRST, toPage } from '../../pieces/pagination';
 import { pieces } from '../../pieces/tables';
 import { getCalendarDateInTimeZone } from '../../users/time-zones';
-import { researchPieceWithFetches } from '../research';
+import { PIECES_PER_TRANSACTION } from '../research';
+import { researchBatch } from './batch-research';
 import { closetRefreshes } from './tables';
 
-/** The pieces of a batch fetch their pages concurrently. */
-const BATCH_SIZE = 4;
 /** A crashed worker keeps its job locked for hours, so the owner is told to start again. */
 const STALL_TIMEOUT_MS = 120_000;
 
@@ -21,7 +20,6 @@ const batchPayloadSchema = z.object({
   ownerId: idSchema,
   closetId: idSchema,
   runId: idSchema,
-  cursor: z.string().optional(),
   completedCount: z.int(),
   priority: z.int(),
 });
@@ -32,8 +30,14 @@ export const refreshBatchJob = defineJob({
   payloadSchema: batchPayloadSchema,
 });
 
-function isUnsoldPieceOf(closetId: string): SQL | undefined {
-  return and(eq(pieces.closetId, closetId), ne(pieces.list, 'sold'));
+/** Ordered by name, so that the pieces of one product share a batch, and with it their research. */
+async function listUnsoldPieceIds(executor: Executor, closetId: string): Promise<string[]> {
+  const rows = await executor
+    .select({ id: pieces.id })
+    .from(pieces)
+    .where(and(eq(pieces.closetId, closetId), ne(pieces.list, 'sold')))
+    .orderBy(pieces.name);
+  return rows.map((row) => row.id);
 }
 
 export function startClosetRefresh(
@@ -43,13 +47,15 @@ export function startClosetRefresh(
   priority = 0,
 ): Promise<ClosetRefresh> {
   return database.transaction(async (transaction) => {
+    const pieceIds = await listUnsoldPieceIds(transaction, closetId);
     const run = {
       closetId,
       runId: randomUUID(),
       startDate: getCalendarDateInTimeZone(clock.now(), owner.timeZone),
       status: 'running' as const,
       completedCount: 0,
-      totalCount: await transaction.$count(pieces, isUnsoldPieceOf(closetId)),
+      totalCount: pieceIds.length,
+      pieceIds,
       updatedAt: clock.now(),
     };
     await transaction
@@ -68,43 +74,38 @@ export async function refreshBatch(
   dependencies: Dependencies,
   payload: z.infer<typeof batchPayloadSchema>,
 ): Promise<void> {
-  const { database, clock, logger } = dependencies;
-  const { ownerId, closetId, runId, cursor, priority } = payload;
+  const { database, clock } = dependencies;
+  const { ownerId, closetId, runId, priority } = payload;
   const isActiveRun = and(
     eq(closetRefreshes.closetId, closetId),
     eq(closetRefreshes.runId, runId),
     eq(closetRefreshes.status, 'running'),
   );
-  if ((await database.$count(closetRefreshes, isActiveRun)) === 0) return;
+  const startIndex = payload.completedCount;
+  const [run] = await database
+    .select({
+      pieceCount: sql<number>`cardinality(${closetRefreshes.pieceIds})`,
+      // A slice in SQL starts at 1 and includes its end.
+      nextPieceIds: sql<
+        string[]
+      >`${closetRefreshes.pieceIds}[${startIndex + 1}:${startIndex + PIECES_PER_TRANSACTION}]`,
+    })
+    .from(closetRefreshes)
+    .where(isActiveRun);
+  if (run === undefined) return;
 
-  const rows = await database
-    .select({ id: pieces.id, createdAt: pieces.createdAt })
-    .from(pieces)
-    .where(and(isUnsoldPieceOf(closetId), isAfterCursor(cursor)))
-    .orderBy(...NEWEST_FIRST)
-    .limit(BATCH_SIZE + 1);
-  const { rows: batch, nextCursor } = toPage(rows, BATCH_SIZE);
-  await Promise.all(
-    batch.map(({ id: pieceId }) =>
-      // A piece that fails keeps its previous estimate, and must not cost the closet its snapshot.
-      researchPieceWithFetches(dependencies, { ownerId, pieceId }).catch((error: unknown) => {
-        logger.error({ error, pieceId }, 'Research failed during a closet refresh');
-      }),
-    ),
-  );
-
-  const isLastBatch = nextCursor === null;
+  const completedCount =
+    startIndex + (await researchBatch(dependencies, ownerId, run.nextPieceIds));
+  const isLastBatch = completedCount >= run.pieceCount;
   if (isLastBatch) await writeDailySnapshot(database, closetId, clock.now());
 
-  const completedCount = payload.completedCount + batch.length;
   await database.transaction(async (transaction) => {
     await transaction
       .update(closetRefreshes)
       .set({ status: isLastBatch ? 'finished' : 'running', completedCount, updatedAt: clock.now() })
       .where(isActiveRun);
     if (isLastBatch) return;
-    const nextPayload = { ...payload, cursor: nextCursor, completedCount };
-    await enqueueJob(transaction, refreshBatchJob, nextPayload, { priority });
+    await enqueueJob(transaction, refreshBatchJob, { ...payload, completedCount }, { priority });
   });
 }
 
@@ -112,8 +113,9 @@ export async function getClosetRefresh(
   { database, clock }: Dependencies,
   closetId: string,
 ): Promise<ClosetRefresh> {
+  const { status, completedCount, totalCount, updatedAt } = closetRefreshes;
   const [run] = await database
-    .select()
+    .select({ status, completedCount, totalCount, updatedAt })
     .from(closetRefreshes)
     .where(eq(closetRefreshes.closetId, closetId));
   if (run === undefined) throw new ApiError('not_found', `closetId ${closetId} has no refresh`);
@@ -122,8 +124,7 @@ export async function getClosetRefresh(
   return {
     status: run.status === 'running' && idleMs > STALL_TIMEOUT_MS ? 'stalled' : run.status,
     completedCount: run.completedCount,
-    // Pieces can be added during the run.
-    totalCount: Math.max(run.totalCount, run.completedCount),
+    totalCount: run.totalCount,
   };
 }
 

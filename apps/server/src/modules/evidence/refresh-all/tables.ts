@@ -13,6 +13,8 @@ export const closetRefreshes = pgTable('closet_refreshes', {
   /** In the owner's time zone. */
   startDate: date().notNull(),
   status: text().$type<Exclude<ClosetRefresh['status'], 'stalled'>>().notNull(),
+  /** The unsold pieces when the run started, in the order of their research. */
+  pieceIds: uuid().array().notNull().default([]),
   completedCount: integer().notNull(),
   totalCount: integer().notNull(),
   updatedAt: timestampColumn().notNull(),

@@ -85,3 +85,7 @@ export async function removeSite(executor: Executor, urlText: string): Promise<s
   });
   return origin;
 }
+
+export async function hasListedSites(executor: Executor): Promise<boolean> {
+  return (await executor.$count(sites)) > 0;
+}
