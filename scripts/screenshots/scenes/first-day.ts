@@ -2,6 +2,7 @@ import { signInPreview } from '../../../apps/mobile/test/preview/sign-in';
 import { drawLabelPhoto } from '../../../apps/server/test/support/label-photo';
 import { chooseImportFile, choosePhotos } from '../choose-files';
 import { IDENTIFICATION_WAIT, type Scene, type SceneContext } from '../scene';
+import { openSetting } from '../settings-tab';
 
 const EMAIL = 'first.day@example.com';
 const IMPORT_FILE_TEXT = [
@@ -9,14 +10,6 @@ const IMPORT_FILE_TEXT = [
   'Black Bay 58 Blue,Tudor,watch,39 mm,good,3450,2022-02-01',
   'Green varsity jacket,Supreme,apparel,L,good,420,2023-10-14',
 ].join('\n');
-
-async function openSetting(
-  { page, pressButton }: SceneContext,
-  name: string | RegExp,
-): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(name);
-}
 
 async function savePiece({ page, pressButton }: SceneContext, price: string): Promise<void> {
   await page.getByLabel('Condition').selectOption('new');
@@ -134,6 +127,8 @@ async function editOffline({ page, pressButton, capture }: SceneContext): Promis
   await pressButton('Back');
   await capture('closet-offline');
   await page.context().setOffline(false);
+  await page.getByText('Not synced yet').waitFor({ state: 'detached' });
+  await capture('closet-synced');
 }
 
 async function deleteAccount(context: SceneContext): Promise<void> {

@@ -1,19 +1,6 @@
-import { chooseImportFile } from '../choose-files';
-import type { Scene, SceneContext } from '../scene';
-
-const IMPORT_FILE_TEXT = [
-  'Item;Brand;Type;Size;Condition;Cost;Bought on;Qty',
-  'Air Jordan 4 White Cement;Jordan;Sneakers;10;DS;$215;03/04/2024;2',
-  'Kelly 28 in burgundy Togo leather with gold hardware;Hermès;Handbag;28;Excellent;9.800,00 €;05/06/2023;1',
-  'Black Bay 58 Blue;Tudor;Watch;39 mm;Used;$3,450;01/02/2022;1',
-  'Green varsity jacket;Supreme;Jacket;L;Good;gift;;1',
-  'Love ring;Cartier;Jewelry;52;Good;ask mum;;1',
-].join('\n');
-
-async function openSetting({ page, pressButton }: SceneContext, name: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(name);
-}
+import { SERVER_ERROR_RESPONSE } from '../request-states';
+import type { Scene } from '../scene';
+import { openSetting } from '../settings-tab';
 
 export const scenes: Scene[] = [
   {
@@ -33,32 +20,42 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'import',
-    account: { membership: 'member' },
+    name: 'purchase',
     async run(context) {
       const { page, pressButton, capture } = context;
-      await openSetting(context, 'Bulk import');
-      await chooseImportFile(context, 'DUNK LOW,90\n10\n11\n12');
-      await capture('file-error');
-      await chooseImportFile(context, IMPORT_FILE_TEXT);
-      await capture('date-question');
-      await pressButton('Mar 4, 2024');
-      await capture('preview');
-      await page.getByRole('tab', { name: /^Errors/ }).click();
-      await capture('errors');
-      await page.getByRole('tab', { name: /^Columns/ }).click();
-      await capture('columns');
-      await pressButton('Import 5 pieces');
-      await page.getByText('Imported 5 pieces').waitFor();
-      await capture('result');
+      await openSetting(context, 'Membership');
+      await page.context().setOffline(true);
+      await capture('paywall-offline');
+      await page.context().setOffline(false);
+      await page.route('**/membership/receipts', (route) => route.fulfill(SERVER_ERROR_RESPONSE), {
+        times: 1,
+      });
+      await pressButton('Purchase');
+      await page.getByText(/^Your purchase is safe/).waitFor();
+      await capture('paywall-failed');
+      await pressButton('Restore');
+      await openSetting(context, 'Membership');
+      await capture('member');
     },
   },
   {
     name: 'export',
     account: { membership: 'member' },
     async run(context) {
+      const { page, pressButton, capture } = context;
       await openSetting(context, 'Export');
-      await context.capture('options');
+      await capture('export');
+      await page.route('**/exports/pieces*', (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+      await pressButton('Export CSV');
+      await page.getByRole('alert').waitFor();
+      await capture('export-failed');
+      await page.route('**/exports/insurance-report*', () => {});
+      await pressButton('Export PDF');
+      await capture('export-loading');
+      await pressButton('Back');
+      await page.context().setOffline(true);
+      await openSetting(context, 'Export');
+      await capture('export-offline');
     },
   },
 ];

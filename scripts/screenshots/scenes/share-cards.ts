@@ -43,6 +43,41 @@ export const scenes: Scene[] = [
       await context.capture('share-card');
       await context.pressButton(/^Swing tag/);
       await context.capture('locked-style');
+      await context.pressButton('Spotlight');
+      await context.page.getByRole('radio', { name: 'Whole closet' }).click();
+      await context.page.context().setOffline(true);
+      await context.capture('closet-offline');
+    },
+  },
+  {
+    name: 'no-difference',
+    async prepare({ getAccount }) {
+      const account = getAccount();
+      await account.createPiece({ name: 'Green suede runner', purchasePriceCents: 12_000 });
+      const fields = {
+        name: 'Gold signet',
+        category: 'jewelry',
+        purchasePriceCents: 64_000,
+      } as const;
+      const { id: pieceId } = await account.createPiece(fields);
+      const body = {
+        salePriceCents: 90_000,
+        feesCents: 4500,
+        currency: 'USD',
+        saleDate: '2026-01-05',
+      };
+      await account.call('saveSale', { params: { pieceId }, body });
+    },
+    async run({ page, pressButton, capture }) {
+      await pressButton(/^Green suede runner,/);
+      await pressButton('Share card');
+      await capture('no-estimate');
+      await pressButton('Back');
+      await pressButton('Back');
+      await page.getByRole('tab', { name: /^Sold/ }).click();
+      await pressButton(/^Gold signet,/);
+      await pressButton('Share card');
+      await capture('sold');
     },
   },
   {
