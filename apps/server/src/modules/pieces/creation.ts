@@ -9,7 +9,7 @@ import { loadRateLookup } from '../exchange-rates/queries';
 import type { UserWrite } from '../users/user-write';
 import { researchPiecesJob } from './jobs';
 import { toPiece } from './queries';
-import { listSearchWords } from './search-words';
+import { saveSearchEntries } from './search-words';
 import { pieces, pieceTombstones, type PieceRow } from './tables';
 import { assertPhotosAllowed, assertValidPurchaseDate, getOwnerToday } from './validation';
 
@@ -62,7 +62,6 @@ async function buildRows(write: UserWrite, inputs: PieceInput[]): Promise<NewPie
       ownerId: user.id,
       paidUsd:
         cents === null ? null : computeUsdValue({ cents, currency, date, usdOverrideCents }, rate),
-      searchWords: listSearchWords(fields),
       changeCounter,
       createdAt: now,
       updatedAt: now,
@@ -83,6 +82,7 @@ export async function createPieces(write: UserWrite, inputs: PieceInput[]): Prom
   for (const batch of batches) {
     const rows = await transaction.insert(pieces).values(batch).onConflictDoNothing().returning();
     if (rows.length < batch.length) throw new ApiError('conflict', 'The piece id already exists');
+    await saveSearchEntries(transaction, rows);
 
     const pieceIds = rows.map((row) => row.id);
     await transaction

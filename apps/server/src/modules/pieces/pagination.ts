@@ -1,5 +1,5 @@
 import { idSchema, timestampSchema, type Piece } from '@worthrobe/contract';
-import { and, desc, sql, type SQL } from 'drizzle-orm';
+import { and, desc, sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { parseRequestPart } from '../../http/request-parsing';
 import type { Executor } from '../../infrastructure/database';
@@ -21,8 +21,11 @@ export function parsePosition(cursor: string | undefined): Position | undefined 
 }
 
 /** The rows after the position, in the order NEWEST_FIRST. */
-export function isOlderThan({ createdAt, id }: Position): SQL {
-  return sql`(${pieces.createdAt}, ${pieces.id}) < (${createdAt.toISOString()}::timestamptz, ${id}::uuid)`;
+export function isOlderThan(
+  { createdAt, id }: Position,
+  columns: Record<keyof Position, Column> = pieces,
+): SQL {
+  return sql`(${columns.createdAt}, ${columns.id}) < (${createdAt.toISOString()}::timestamptz, ${id}::uuid)`;
 }
 
 export function isAfterCursor(cursor: string | undefined): SQL | undefined {

@@ -7,7 +7,7 @@ import type {
   Sale,
   UsdValue,
 } from '@worthrobe/contract';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   check,
   date,
@@ -58,8 +58,6 @@ export const pieces = pgTable(
     savedFromPieceId: uuid().references((): AnyPgColumn => pieces.id, { onDelete: 'set null' }),
     /** The key in `photoKeys` that belongs to the original of a saved copy. */
     savedPhotoKey: uuid(),
-    /** The normalized words of the public identity fields, for Discover's search. */
-    searchWords: text().array().notNull(),
     /** The owner's change counter at the last write to the piece, its sources or its estimate. */
     changeCounter: bigintColumn().notNull(),
     createdAt: timestampColumn().notNull(),
@@ -70,7 +68,6 @@ export const pieces = pgTable(
     index().on(table.closetId, table.createdAt, table.id),
     index().on(table.createdAt, table.id),
     index().using('gin', table.photoKeys),
-    index('pieces_search_words_index').using('gin', sql`array_to_tsvector(${table.searchWords})`),
     uniqueIndex()
       .on(table.savedFromPieceId, table.ownerId)
       .where(sql`${table.savedFromPieceId} is not null`),
@@ -78,6 +75,32 @@ export const pieces = pgTable(
   ],
 );
 export type PieceRow = typeof pieces.$inferSelect;
+
+/** What the search index holds for a piece. The migration `search_entries` defines the functions. */
+export function toSearchKeys(words: AnyPgColumn): SQL {
+  return sql`(list_word_prefixes(${words}) || list_prefix_pairs(${words}))`;
+}
+
+/** For Discover's search. Apart from `pieces`, so that a new estimate does not rewrite its index. */
+export const searchEntries = pgTable(
+  'search_entries',
+  {
+    pieceId: uuid()
+      .primaryKey()
+      .references(() => pieces.id, { onDelete: 'cascade' }),
+    /** The piece's `createdAt`. */
+    createdAt: timestampColumn().notNull(),
+    /** The normalized words of the piece's public identity fields. */
+    words: text().array().notNull(),
+  },
+  (table) => [
+    index().on(table.createdAt, table.pieceId),
+    // Every lookup reads the whole pending list, whose default limit is 4,096 kB.
+    index('search_entries_keys_index')
+      .using('gin', toSearchKeys(table.words))
+      .with({ gin_pending_list_limit: 256 }),
+  ],
+);
 
 export const pieceTombstones = pgTable(
   'piece_tombstones',

@@ -6,7 +6,7 @@ import type { UserWrite } from '../users/user-write';
 import { researchPiecesJob } from './jobs';
 import { getOwnerUsdCents, resolveUsdValue, type Payment } from './payments';
 import { getWritablePiece, toPiece, updatePieceRow } from './queries';
-import { listSearchWords } from './search-words';
+import { saveSearchEntries } from './search-words';
 import type { PieceRow } from './tables';
 import { assertPhotosAllowed, assertValidPurchaseDate, getOwnerToday } from './validation';
 
@@ -83,11 +83,11 @@ export async function updatePiece(
   const row = await updatePieceRow(write, pieceId, {
     ...columns,
     paidUsd: await resolvePaidUsd(write, { before, after }, paidUsdOverrideCents),
-    searchWords: listSearchWords(after),
     updatedAt: write.now,
   });
 
   if (RESEARCH_FIELDS.some((field) => after[field] !== before[field])) {
+    await saveSearchEntries(write.transaction, [row]);
     const payload = { ownerId: write.user.id, pieceIds: [pieceId] };
     await enqueueJob(write.transaction, researchPiecesJob, payload);
   }
