@@ -38,7 +38,12 @@ export function formatPercent(percent: number | null): string {
   return `${getSign(percent)}${Math.abs(percent).toFixed(1).replace(/^\d+/, groupThousands)}%`;
 }
 
+/** "1,200". */
+export function formatInteger(value: number): string {
+  return groupThousands(String(value));
+}
+
 /** "1 sale", "1,200 sales". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${groupThousands(String(count))} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }

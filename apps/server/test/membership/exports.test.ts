@@ -10,6 +10,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { addApprovedSource, buildProduct } from '../support/evidence';
 import { buildBatchRequest, buildImportedPiece } from '../support/import-batch';
 import { createPlainImage, uploadPhotos } from '../support/photo-upload';
+import { createPublicAccount, storePhoto } from '../support/public-closet';
 import type { TestAccount } from '../support/test-account';
 import { startTestServer } from '../support/test-server';
 
@@ -112,11 +113,35 @@ describe('the insurance report', () => {
     expect(report.text).not.toContain('Wishlist only');
   });
 
+  it.each([
+    ['a name in another script', { name: 'ナイキ ダンク Low' }, '[6 characters not printed] Low'],
+    ['an emoji', { name: 'Dunk 👟' }, 'Dunk [1 character not printed]'],
+    ['a full-width serial number', { serialNumber: 'ＡＢ１２' }, 'Serial AB12'],
+    ['a price in won', { purchasePriceCents: 330_000, currency: 'KRW' }, 'Paid KRW 330,000'],
+  ])('accounts for %s, which its font lacks', async (_name, fields, expected) => {
+    const owner = await createMember();
+    await owner.createPiece(fields);
+
+    expect((await downloadReport(owner)).text).toContain(expected);
+  });
+
+  it("leaves out the photo of a saved copy, which is another collector's", async () => {
+    const collector = await createPublicAccount(server);
+    const original = await collector.createPiece({
+      photoKeys: [await storePhoto(server, collector)],
+    });
+    const owner = await createMember();
+    const copy = await owner.call('saveToWishlist', { params: { pieceId: original.id }, body: {} });
+    await owner.call('updatePiece', { params: { pieceId: copy.id }, body: { list: 'owned' } });
+
+    expect((await downloadReport(owner)).text).toContain('No photo');
+  });
+
   it('lists every piece of a closet that spans many pages', async () => {
     const owner = await createMember();
-    const pieces = Array.from({ length: 45 }, () => buildImportedPiece());
+    const pieces = Array.from({ length: 105 }, () => buildImportedPiece());
     await owner.call('saveImportBatch', buildBatchRequest(owner.closetId, pieces));
 
-    expect((await downloadReport(owner)).text.match(/Samba OG/g)).toHaveLength(45);
+    expect((await downloadReport(owner)).text.match(/Samba OG/g)).toHaveLength(105);
   });
 });

@@ -1,9 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Piece } from '@worthrobe/contract';
 import { computeEstimateTotals, formatDate } from '@worthrobe/valuation';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { listSourcesOfPieces } from '../evidence/source-queries';
-import { findPhoto } from '../media/queries';
+import { listOwnedPhotoKeys } from '../media/queries';
 import { readPhotoBytes } from '../media/service';
 import { pieces } from '../pieces/tables';
 import { getCalendarDateInTimeZone } from '../users/time-zones';
@@ -12,22 +13,25 @@ import { createReportDocument, type ReportDocument } from './report-document';
 import { buildReportEntry } from './report-entry';
 import { drawClosetHeading, drawEntry, drawSummary } from './report-sections';
 
-/** Small, because drawing a page of pieces blocks the event loop. */
-const PAGE_SIZE = 20;
+/** The thumbnails of one page of pieces are in memory together. */
+const PAGE_SIZE = 50;
 
 const isOwned = eq(pieces.list, 'owned');
 
 /** A saved copy can name another collector's photo, which proves nothing about this piece. */
-async function readOwnThumbnail(
+async function readOwnThumbnails(
   dependencies: Dependencies,
   ownerId: string,
-  piece: Piece,
-): Promise<Uint8Array | null> {
-  for (const photoKey of piece.photoKeys) {
-    const photo = await findPhoto(dependencies.database, photoKey);
-    if (photo?.ownerId === ownerId) return readPhotoBytes(dependencies, photo, 'thumbnail');
-  }
-  return null;
+  page: Piece[],
+): Promise<(Uint8Array | null)[]> {
+  const photoKeys = page.flatMap((piece) => piece.photoKeys);
+  const ownKeys = await listOwnedPhotoKeys(dependencies.database, ownerId, photoKeys);
+  return Promise.all(
+    page.map(async (piece) => {
+      const key = piece.photoKeys.find((photoKey) => ownKeys.includes(photoKey));
+      return key === undefined ? null : readPhotoBytes(dependencies, { key, ownerId }, 'thumbnail');
+    }),
+  );
 }
 
 async function drawPieces(
@@ -41,13 +45,16 @@ async function drawPieces(
     dependencies.database,
     page.map((piece) => piece.id),
   );
-  for (const piece of page) {
+  const thumbnails = await readOwnThumbnails(dependencies, ownerId, page);
+  for (const [index, piece] of page.entries()) {
     const entry = buildReportEntry(
       piece,
       sources.filter((source) => source.pieceId === piece.id),
       today,
     );
-    drawEntry(document, entry, await readOwnThumbnail(dependencies, ownerId, piece));
+    drawEntry(document, entry, thumbnails[index] ?? null);
+    // Drawing is synchronous, so other requests run between pieces.
+    await setImmediate();
   }
 }
 

@@ -1,5 +1,5 @@
-import { createRequire } from 'node:module';
 import PDFDocument from 'pdfkit';
+import { FONT_PATHS, toPrintableText } from './report-font';
 
 export const PAGE = { width: 612, height: 792, margin: 48, footerHeight: 28 };
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
@@ -32,11 +32,6 @@ export const FULL_WIDTH: Column = { x: PAGE.margin, width: CONTENT_WIDTH };
 
 const LINE_GAP = 2;
 
-// PDF's built-in fonts cover Western European text only.
-const resolveFile = createRequire(import.meta.url).resolve;
-const REGULAR_FONT_FILE = '@expo-google-fonts/geist/400Regular/Geist_400Regular.ttf';
-const BOLD_FONT_FILE = '@expo-google-fonts/geist/600SemiBold/Geist_600SemiBold.ttf';
-
 export function applyTextStyle(
   document: ReportDocument,
   { size, isBold, color = COLORS.text }: Omit<TextBlock, 'text'>,
@@ -55,7 +50,10 @@ export function measureBlocks(
   return blocks.reduce(
     (height, block) =>
       height +
-      applyTextStyle(document, block).heightOfString(block.text, { width, lineGap: LINE_GAP }),
+      applyTextStyle(document, block).heightOfString(toPrintableText(block.text), {
+        width,
+        lineGap: LINE_GAP,
+      }),
     0,
   );
 }
@@ -69,7 +67,7 @@ export function drawBlocks(
 ): void {
   document.y = top;
   for (const block of blocks) {
-    applyTextStyle(document, block).text(block.text, x, document.y, {
+    applyTextStyle(document, block).text(toPrintableText(block.text), x, document.y, {
       width,
       align,
       lineGap: LINE_GAP,
@@ -89,8 +87,8 @@ export function createReportDocument(footerText: string): ReportDocument {
     lang: 'en-US',
     info: { Title: 'Insurance report', Creator: 'Worthrobe' },
   });
-  document.registerFont('regular', resolveFile(REGULAR_FONT_FILE));
-  document.registerFont('bold', resolveFile(BOLD_FONT_FILE));
+  document.registerFont('regular', FONT_PATHS.regular);
+  document.registerFont('bold', FONT_PATHS.bold);
 
   let pageNumber = 0;
   document.on('pageAdded', () => {

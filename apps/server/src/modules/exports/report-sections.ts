@@ -1,6 +1,7 @@
 import {
   formatCount,
   formatDate,
+  formatInteger,
   formatMoney,
   MISSING_VALUE,
   type ListTotals,
@@ -19,6 +20,7 @@ import {
   type TextBlock,
 } from './report-document';
 import type { EvidenceLine, ReportEntry } from './report-entry';
+import { toPrintableText } from './report-font';
 
 const PHOTO_SIZE = 84;
 const GAP = 14;
@@ -45,7 +47,7 @@ function describeCoverage({
   unconfirmedCount,
 }: ListTotals): string {
   return [
-    `Covers ${valuedCount} of ${formatCount(pieceCount, 'owned piece')}.`,
+    `Covers ${formatInteger(valuedCount)} of ${formatCount(pieceCount, 'owned piece')}.`,
     limitedCount > 0 && `Limited evidence: ${formatCount(limitedCount, 'piece')}.`,
     unconfirmedCount > 0 && `Unconfirmed price: ${formatCount(unconfirmedCount, 'piece')}.`,
   ]
@@ -124,7 +126,7 @@ function drawEvidenceLine(document: ReportDocument, line: EvidenceLine, top: num
   const descriptionWidth = BODY.width - DATE_WIDTH - PRICE_WIDTH;
   applyTextStyle(document, { size: 8, color: COLORS.secondary })
     .text(line.date, BODY.x, top, { width: DATE_WIDTH })
-    .text(line.description, BODY.x + DATE_WIDTH, top, {
+    .text(toPrintableText(line.description), BODY.x + DATE_WIDTH, top, {
       width: descriptionWidth,
       height: EVIDENCE_LINE_HEIGHT,
       ellipsis: true,

@@ -8,6 +8,18 @@ export async function findPhoto(executor: Executor, photoKey: string): Promise<P
   return photo ?? null;
 }
 
+export async function listOwnedPhotoKeys(
+  executor: Executor,
+  ownerId: string,
+  photoKeys: readonly string[],
+): Promise<string[]> {
+  const rows = await executor
+    .select({ key: photos.key })
+    .from(photos)
+    .where(and(inArray(photos.key, [...photoKeys]), eq(photos.ownerId, ownerId)));
+  return rows.map((row) => row.key);
+}
+
 /** An unknown key passes, because a piece can name a photo that is still waiting to upload. */
 export async function assertPhotoKeysUsable(
   executor: Executor,
