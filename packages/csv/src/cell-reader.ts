@@ -7,6 +7,7 @@ import {
   type DecimalSeparator,
 } from '@worthrobe/valuation';
 import { getCellText } from './cell-text';
+import { resolveHeaderCurrency } from './header-currency';
 import type { ColumnMapping, ImportField } from './import-fields';
 import type { CsvRow } from './row-parsing';
 
@@ -14,6 +15,7 @@ const GIFT_PATTERN = /^(gift(ed)?|free)$/i;
 const SHORTENED_NUMBER_PATTERN = /^\d[.,]\d+e\+\d+$/i;
 
 export interface ReaderContext {
+  headers: readonly string[];
   mapping: ColumnMapping;
   dateOrder: DateOrder | undefined;
   decimalSeparator: DecimalSeparator | undefined;
@@ -62,10 +64,19 @@ export class CellReader {
     );
   }
 
-  readCurrency(field: ImportField): string | null {
+  /** The currency that the column's header names, for a cell that has a value. */
+  getColumnCurrency(field: ImportField, defaultCurrency: string): string {
+    if (this.readText(field) === null) return defaultCurrency;
+    const { headers, mapping } = this.context;
+    return resolveHeaderCurrency(headers[mapping[field] ?? -1] ?? '', defaultCurrency);
+  }
+
+  /** A symbol such as "$" or "kr" means `defaultCurrency` when it can. */
+  readCurrency(field: ImportField, defaultCurrency: string): string | null {
     const text = this.readText(field);
     if (text === null) return null;
-    const code = getMarkerCurrencies(text)[0] ?? getMarkerCurrencies(text.toUpperCase())[0];
+    const codes = getMarkerCurrencies(text);
+    const code = codes.includes(defaultCurrency) ? defaultCurrency : codes[0];
     return code ?? this.rejectCell(field, 'Use a currency code such as USD or EUR.');
   }
 

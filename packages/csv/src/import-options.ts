@@ -1,6 +1,7 @@
 import type { Category, Condition } from '@worthrobe/contract';
-import { parseCategory, parsePrice, type DateOrder } from '@worthrobe/valuation';
+import { parseCategory, type DateOrder } from '@worthrobe/valuation';
 import { suggestColumnMapping } from './column-mapping';
+import { resolveHeaderCurrency } from './header-currency';
 import type { ColumnMapping } from './import-fields';
 import type { ImportTable } from './import-table';
 
@@ -19,18 +20,6 @@ export interface ImportOptions {
 export const DEFAULT_CATEGORY: Category = 'other';
 export const DEFAULT_CONDITION: Condition = 'good';
 
-/** Finds the currency in a header such as "Price (EUR)", "Cost €" or "price_gbp". */
-function findHeaderCurrency(header: string): string | undefined {
-  const markers = header.match(/[A-Z]{0,2}[$€£¥]|\b[A-Z]{3}\b/g) ?? [
-    header.split('_').pop()?.toUpperCase() ?? '',
-  ];
-  for (const marker of markers) {
-    const result = parsePrice(`1 ${marker}`);
-    if (result.status === 'parsed' && result.hasCurrencyMarker) return result.currency;
-  }
-  return undefined;
-}
-
 export function suggestImportOptions(table: ImportTable): ImportOptions {
   const mapping = suggestColumnMapping(table);
   // A name or first header such as "Shoe Name" or "watch_id" says what the whole file holds.
@@ -40,7 +29,7 @@ export function suggestImportOptions(table: ImportTable): ImportOptions {
     mapping,
     category: headerCategory,
     condition: null,
-    currency: findHeaderCurrency(table.headers[mapping.price ?? -1] ?? '') ?? 'USD',
+    currency: resolveHeaderCurrency(table.headers[mapping.price ?? -1] ?? '', 'USD'),
     dateOrder: null,
   };
 }

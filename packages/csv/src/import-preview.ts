@@ -90,6 +90,7 @@ export async function buildImportPreview(
     collectConventionEvidence(row, options.mapping, evidence),
   );
   const context: ReaderContext = {
+    headers: table.headers,
     mapping: options.mapping,
     dateOrder: options.dateOrder ?? getProvenValue(evidence.dateOrders),
     decimalSeparator: getProvenValue(evidence.decimalSeparators),

@@ -49,12 +49,29 @@ function readChoice<Value>(
   );
 }
 
+function readFeesCents(reader: CellReader, saleCurrency: string): number {
+  const fees = reader.readAmount(
+    'saleFees',
+    null,
+    reader.getColumnCurrency('saleFees', saleCurrency),
+  );
+  if (fees !== null && fees.cents > 0 && fees.currency !== saleCurrency) {
+    reader.rejectCell(
+      'saleFees',
+      `These fees are in ${fees.currency}, but the sale is in ${saleCurrency}.`,
+    );
+  }
+  return fees?.cents ?? 0;
+}
+
 function readSale(
   reader: CellReader,
   purchaseDate: string | null,
   rowCurrency: string,
 ): SaleInput | null {
-  const price = reader.readAmount('salePrice', reader.readCurrency('saleCurrency'), rowCurrency);
+  const columnCurrency = reader.getColumnCurrency('salePrice', rowCurrency);
+  const statedCurrency = reader.readCurrency('saleCurrency', columnCurrency);
+  const price = reader.readAmount('salePrice', statedCurrency, columnCurrency);
   // Inventory apps write 0 in the sale price of an unsold item.
   if (price === null || (price.cents === 0 && readList(reader) !== 'sold')) return null;
 
@@ -65,7 +82,7 @@ function readSale(
   }
   return {
     salePriceCents: price.cents,
-    feesCents: reader.readAmount('saleFees', price.currency, price.currency)?.cents ?? 0,
+    feesCents: readFeesCents(reader, price.currency),
     currency: price.currency,
     saleDate,
     netUsdOverrideCents: reader.readAmount('saleNetUsd', 'USD', 'USD')?.cents ?? null,
@@ -91,7 +108,7 @@ export function readQuantity(reader: CellReader): number | null {
 
 /** The result is valid only when `reader` holds no error and no ambiguous date afterwards. */
 export function readPiece(reader: CellReader, options: ImportOptions): ImportedPiece | null {
-  const statedCurrency = reader.readCurrency('currency');
+  const statedCurrency = reader.readCurrency('currency', options.currency);
   const price = reader.readAmount('price', statedCurrency, options.currency);
   const purchaseDate = reader.readDate('date');
   const sale = readSale(reader, purchaseDate, statedCurrency ?? options.currency);

@@ -32,6 +32,41 @@ describe('prices', () => {
   });
 });
 
+describe('currencies', () => {
+  it("reads a symbol in the currency column as the file's currency", async () => {
+    const { pieces } = await previewFile(['name,price,currency', 'Samba,900,kr'], {
+      currency: 'NOK',
+    });
+
+    expect(pieces[0]?.currency).toBe('NOK');
+  });
+
+  it.each([
+    ['Price (USD)', 'Sale price (EUR)', 'EUR'],
+    ['Price (EUR)', 'Sale price', 'EUR'],
+    ['Price (CAD)', 'Sale price ($)', 'CAD'],
+  ])('gives a sale under "%s" and "%s" the currency %s', async (price, salePrice, expected) => {
+    const { pieces } = await previewFile([
+      `name,${price},${salePrice},Sale date`,
+      'Samba,90,120,2024-03-31',
+    ]);
+
+    expect(pieces[0]?.sale).toMatchObject({ salePriceCents: 12000, currency: expected });
+  });
+
+  it.each([
+    ['Fees (USD)', '12'],
+    ['Fees', '$12'],
+  ])('rejects fees in another currency than the sale: %s %s', async (header, cell) => {
+    const { errors } = await previewFile([
+      `name,Sale price (EUR),Sale date,${header}`,
+      `Samba,120,2024-03-31,${cell}`,
+    ]);
+
+    expect(errors).toMatchObject([{ message: 'These fees are in USD, but the sale is in EUR.' }]);
+  });
+});
+
 describe('dates', () => {
   const lines = ['name,date', 'Samba,01/02/2024', 'Dunk,03/04/2024'];
 
