@@ -43,8 +43,11 @@ function describeDates({ earliestDate, latestDate }: EstimateBasis, today: strin
 }
 
 function describeBasis(basis: EstimateBasis, today: string): string {
-  const opening = countPrices(basis) === 1 ? 'Based on' : 'Median of';
-  const subject = basis.kind === 'similar_prices' ? ' of similar products' : '';
+  const [opening, products] =
+    countPrices(basis) === 1
+      ? ['Based on', 'a similar product']
+      : ['Median of', 'similar products'];
+  const subject = basis.kind === 'similar_prices' ? ` of ${products}` : '';
   return `${opening} ${describePrices(basis)}${subject}, ${describeDates(basis, today)}.`;
 }
 
@@ -54,7 +57,9 @@ function listCaveats(basis: EstimateBasis, today: string): string[] {
   if (basis.unconfirmedCount > 0) {
     caveats.push(`${formatCount(basis.unconfirmedCount, 'price is', 'prices are')} unconfirmed.`);
   }
-  if (basis.askCount > halfPriceCount) {
+  if (basis.askCount === countPrices(basis)) {
+    caveats.push('Asking prices may differ from sales.');
+  } else if (basis.askCount > halfPriceCount) {
     caveats.push('It rests mostly on asking prices, which may differ from sales.');
   }
   if (basis.otherSizeCount > halfPriceCount) caveats.push('It rests mostly on other sizes.');

@@ -15,7 +15,11 @@ describe('explainEstimate', () => {
     [[createSources([250, 300, 280])], 'Median of 3 completed sales, Jan 3.'],
     [
       [createAsks([180], { match: 'similar' })],
-      'Based on 1 asking price of similar products, Jan 3.',
+      'Based on 1 asking price of a similar product, Jan 3.',
+    ],
+    [
+      [createAsks([180, 200], { match: 'similar' })],
+      'Median of 2 asking prices of similar products, Jan 3.',
     ],
     [[createSources([5], { priceDate: '2019-02-01' })], 'Based on 1 sale, Feb 1, 2019.'],
     [
@@ -27,7 +31,11 @@ describe('explainEstimate', () => {
   });
 
   it.each([
-    [createAsks([1, 2]), 'It rests mostly on asking prices, which may differ from sales.'],
+    [createAsks([1, 2]), 'Asking prices may differ from sales.'],
+    [
+      [...createAsks([1, 2]), ...createSources([3])],
+      'It rests mostly on asking prices, which may differ from sales.',
+    ],
     [createSources([1], { isOtherSize: true }), 'It rests mostly on other sizes.'],
     [createSources([1], { priceDate: '2026-10-11' }), 'Most of the evidence is over 90 days old.'],
     [createSources([1], { priceConfirmed: false }), '1 price is unconfirmed.'],
