@@ -23,3 +23,9 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** The sessions of deleted accounts, so that a phone can tell a deletion from an expired session. */
+export const deletedSessions = pgTable('deleted_sessions', {
+  id: uuid().primaryKey(),
+  expiresAt: timestampColumn().notNull(),
+});
