@@ -1,4 +1,5 @@
 import { authEndpoints } from './auth';
+import { closetModerationEndpoints } from './closet-moderation';
 import { closetEndpoints } from './closets';
 import { discoverEndpoints } from './discover';
 import { exchangeRateEndpoints } from './exchange-rates';
@@ -22,6 +23,7 @@ export const endpoints = {
   ...authEndpoints,
   ...closetEndpoints,
   ...discoverEndpoints,
+  ...closetModerationEndpoints,
   ...exchangeRateEndpoints,
   ...exportEndpoints,
   ...historyEndpoints,

@@ -57,6 +57,8 @@ export const errorResponseSchema = z.object({
     code: errorCodeSchema,
     message: z.string(),
     fields: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
+    /** Only `refreshSession` sets it, with the code `unauthenticated`. */
+    isAccountDeleted: z.boolean().optional(),
   }),
 });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;

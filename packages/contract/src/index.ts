@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './closet-moderation';
 export * from './closets';
 export * from './discover';
 export * from './endpoint';

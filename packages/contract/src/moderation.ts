@@ -9,6 +9,7 @@ import {
   currencySchema,
   idSchema,
   matchSchema,
+  nextCursorSchema,
   pageQuerySchema,
   priceTypeSchema,
   timestampSchema,
@@ -150,6 +151,6 @@ export const moderationEndpoints = {
     summary: 'List moderation actions, newest first',
     access: 'moderator',
     query: pageQuerySchema,
-    response: z.object({ entries: z.array(auditEntrySchema), nextCursor: z.string().nullable() }),
+    response: z.object({ entries: z.array(auditEntrySchema), nextCursor: nextCursorSchema }),
   }),
 };

@@ -16,6 +16,7 @@ import {
   emptyResponseSchema,
   httpUrlSchema,
   idSchema,
+  nextCursorSchema,
   pageQuerySchema,
   timestampSchema,
 } from './primitives';
@@ -145,7 +146,7 @@ export const pieceEndpoints = {
     access: 'user',
     params: closetParamsSchema,
     query: pageQuerySchema,
-    response: z.object({ pieces: z.array(pieceSchema), nextCursor: z.string().nullable() }),
+    response: z.object({ pieces: z.array(pieceSchema), nextCursor: nextCursorSchema }),
   }),
   createPiece: defineEndpoint({
     method: 'post',

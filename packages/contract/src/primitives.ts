@@ -48,6 +48,9 @@ export const httpUrlSchema = z
 
 export const pageQuerySchema = z.object({ cursor: createTextSchema(200).optional() });
 
+/** Null on the last page. */
+export const nextCursorSchema = z.string().nullable();
+
 export const categorySchema = z.enum([
   'sneakers',
   'watch',

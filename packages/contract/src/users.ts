@@ -52,7 +52,6 @@ export const serverInfoSchema = z.object({
   termsUrl: z.string().nullable(),
   privacyUrl: z.string().nullable(),
 });
-export type ServerInfo = z.infer<typeof serverInfoSchema>;
 
 export const userEndpoints = {
   getServerInfo: defineEndpoint({
