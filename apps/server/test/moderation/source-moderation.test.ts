@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { NewPiece, SourceDecision } from '@worthrobe/contract';
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { sources } from '../../src/modules/evidence/tables';
+import { users } from '../../src/modules/users/tables';
 import { buildApproval, buildProduct, sendDecision, submitSource } from '../support/evidence';
 import { startTestServer } from '../support/test-server';
 
@@ -185,6 +187,22 @@ describe('the queue e-mail', () => {
     expect(
       await countMailsAt('2030-02-01T08:00:00Z', '2030-02-01T20:00:00Z', '2030-02-02T08:00:00Z'),
     ).toBe(2);
+  });
+
+  it('reaches the other moderators when one address is rejected', async () => {
+    await createSubmission();
+    await server.createAccount({ role: 'moderator' });
+    const moderatorCount = await server.dependencies.database.$count(
+      users,
+      eq(users.role, 'moderator'),
+    );
+    server.sentMails.length = 0;
+    server.setTime('2030-03-01T08:00:00Z');
+    vi.spyOn(server.dependencies.mailer, 'sendMail').mockRejectedValueOnce(new Error('550'));
+
+    await expect(server.runScheduledJob('send_queue_reminders')).rejects.toThrow('550');
+
+    expect(server.sentMails).toHaveLength(moderatorCount - 1);
   });
 });
 

@@ -2,7 +2,7 @@ import { formatCount, toUtcCalendarDate } from '@worthrobe/valuation';
 import { eq, lt } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database';
 import type { Dependencies } from '../../infrastructure/dependencies';
-import { users } from '../users/tables';
+import { users, type UserRow } from '../users/tables';
 import { countReportedClosets } from './report-queue';
 import { countPendingSources } from './source-queue';
 import { queueReminders } from './tables';
@@ -17,30 +17,41 @@ async function describeQueue(executor: Executor): Promise<string[]> {
     .map(({ count, noun }) => formatCount(count, noun));
 }
 
-/** Sends each moderator at most one e-mail in a UTC day, and none while the queue is empty. */
-export async function sendQueueReminders({ database, clock, mailer }: Dependencies): Promise<void> {
-  const queueParts = await describeQueue(database);
-  if (queueParts.length === 0) return;
-
+/** A failed send rolls back the day's row, so that the job's retry sends it. */
+function sendReminderOnce(
+  { database, clock, mailer }: Dependencies,
+  moderator: UserRow,
+  summary: string,
+): Promise<void> {
   const sentDate = toUtcCalendarDate(clock.now());
-  const summary = queueParts.join(' and ');
-  for (const moderator of await database.select().from(users).where(eq(users.role, 'moderator'))) {
-    // A failed send rolls the day's claim back, so that the job's retry can send it.
-    await database.transaction(async (transaction) => {
-      const { rowCount } = await transaction
-        .insert(queueReminders)
-        .values({ moderatorId: moderator.id, sentDate })
-        .onConflictDoUpdate({
-          target: queueReminders.moderatorId,
-          set: { sentDate },
-          setWhere: lt(queueReminders.sentDate, sentDate),
-        });
-      if (rowCount === 0) return;
-      await mailer.sendMail({
-        to: moderator.email,
-        subject: `Worthrobe: ${summary} to review`,
-        text: `The moderation queue holds ${summary}.\n\nOpen Worthrobe, then Settings, then Moderation. You get this e-mail at most once a day, while the queue is not empty.\n`,
+  return database.transaction(async (transaction) => {
+    const { rowCount } = await transaction
+      .insert(queueReminders)
+      .values({ moderatorId: moderator.id, sentDate })
+      .onConflictDoUpdate({
+        target: queueReminders.moderatorId,
+        set: { sentDate },
+        setWhere: lt(queueReminders.sentDate, sentDate),
       });
+    if (rowCount === 0) return;
+    await mailer.sendMail({
+      to: moderator.email,
+      subject: `Worthrobe: ${summary} to review`,
+      text: `The moderation queue holds ${summary}.\n\nOpen Worthrobe, then Settings, then Moderation. You get this e-mail at most once a day, while the queue is not empty.\n`,
     });
+  });
+}
+
+/** Sends each moderator at most one e-mail in a UTC day, and none while the queue is empty. */
+export async function sendQueueReminders(dependencies: Dependencies): Promise<void> {
+  const { database } = dependencies;
+  const summary = (await describeQueue(database)).join(' and ');
+  if (summary === '') return;
+
+  // One rejected address must not keep the e-mail from the other moderators.
+  const errors: unknown[] = [];
+  for (const moderator of await database.select().from(users).where(eq(users.role, 'moderator'))) {
+    await sendReminderOnce(dependencies, moderator, summary).catch((error) => errors.push(error));
   }
+  if (errors.length > 0) throw errors[0];
 }
