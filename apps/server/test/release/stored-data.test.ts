@@ -4,6 +4,8 @@ import { cp, readFile } from 'node:fs/promises';
 import pg from 'pg';
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
+import { connectDatabase, migrateDatabase } from '../../src/infrastructure/database';
+import { createLogger } from '../../src/infrastructure/logger';
 import { createTemporaryEnvironment } from '../support/temporary-environment';
 import { startTestServer } from '../support/test-server';
 
@@ -18,6 +20,11 @@ await client.end();
 await cp(new URL('storage', FIXTURE_URL), String(environment.variables.STORAGE_DIRECTORY), {
   recursive: true,
 });
+
+const logger = createLogger('silent');
+const database = connectDatabase(String(environment.variables.DATABASE_URL), 4, logger);
+await migrateDatabase(database, logger);
+await database.$client.end();
 
 const server = await startTestServer({ environment: environment.variables });
 const owner = await server.createAccount({ email: 'owner@example.com' });
