@@ -49,24 +49,24 @@ function extractLink(url: string, storeImage = true) {
   return collector.call('extractLink', { body: { url, storeImage } });
 }
 
+async function extractReadableLink(url: string, storeImage = true) {
+  const extraction = await extractLink(url, storeImage);
+  if (extraction.status === 'failed') throw new Error(`extraction failed: ${extraction.errorCode}`);
+  return extraction;
+}
+
 describe('POST /link/extract', () => {
   it.each(Object.keys(SAMPLE_LISTINGS) as SampleSlug[])(
     'extracts the sample listing %s',
     async (slug) => {
       const { colors, isBestOffer, ...expected } = SAMPLE_LISTINGS[slug];
-      const { listing } = {
-        listing: null,
-        ...(await extractLink(shop.getListingUrl(slug), false)),
-      };
+      const { listing } = await extractReadableLink(shop.getListingUrl(slug), false);
       expect(listing).toMatchObject({ ...expected, priceConfirmed: !isBestOffer });
     },
   );
 
   it.each(['image.webp', 'image.gif'])("stores the page's %s as a JPEG photo", async (fileName) => {
-    const { photoKey } = {
-      photoKey: null,
-      ...(await extractLink(`${site.origin}/products/${fileName}`)),
-    };
+    const { photoKey } = await extractReadableLink(`${site.origin}/products/${fileName}`);
     const response = await collector.send('getPhoto', {
       params: { photoKey: photoKey!, variant: 'full' },
     });

@@ -40,14 +40,23 @@ describe('creating a closet', () => {
 });
 
 describe('deleting a closet', () => {
-  it('is refused for the only one, which keeps its pieces', async () => {
+  it('is refused for the only one', async () => {
+    const owner = await server.createAccount();
+
+    const error = await owner.callForError('deleteCloset', {
+      params: { closetId: owner.closetId },
+    });
+
+    expect(error.code).toBe('last_closet');
+  });
+
+  it('keeps its pieces when it is refused', async () => {
     const owner = await server.createAccount();
     const params = { closetId: owner.closetId };
     await owner.createPiece();
 
-    const error = await owner.callForError('deleteCloset', { params });
+    await owner.callForError('deleteCloset', { params });
 
-    expect(error.code).toBe('last_closet');
     expect((await owner.call('listPieces', { params, query: {} })).pieces).toHaveLength(1);
   });
 

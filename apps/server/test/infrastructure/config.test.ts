@@ -1,5 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
-import { parseConfig } from '../../src/infrastructure/config';
+import { configSchema, parseConfig } from '../../src/infrastructure/config';
 
 describe('parseConfig', () => {
   const environment = {
@@ -29,5 +30,13 @@ describe('parseConfig', () => {
       HOST: '127.0.0.1',
       TRUSTED_PROXY_COUNT: 0,
     });
+  });
+});
+
+describe('.env.example', () => {
+  it.each(Object.keys(configSchema.shape))('lists %s', async (name) => {
+    const text = await readFile(new URL('../../../../.env.example', import.meta.url), 'utf8');
+
+    expect(text).toMatch(new RegExp(`^(# )?${name}=`, 'm'));
   });
 });

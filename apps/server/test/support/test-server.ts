@@ -33,6 +33,8 @@ export interface TestServer {
   sentMails: Mail[];
   logLines: string[];
   fetchPath(path: string, init?: RequestInit): Promise<Response>;
+  /** An anonymous client of a second app, which shares every dependency but `overrides`. */
+  createClientWith(overrides: Partial<Dependencies>): TestClient;
   createAccount(account?: Partial<NewAccount>): Promise<TestAccount>;
   /** Stops the injected clock at `time`; null returns it to the system's time. */
   setTime(time: Date | string | null): void;
@@ -108,6 +110,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     sentMails,
     logLines,
     fetchPath,
+    createClientWith(overrides) {
+      const otherApp = createApp({ ...dependencies, ...overrides });
+      return createTestClient((path, init) => otherApp.request(path, init, {}));
+    },
     createAccount: (account) => createTestAccount(dependencies, fetchPath, account),
     setTime(time) {
       fixedTime = time === null ? null : new Date(time);

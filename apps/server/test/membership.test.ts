@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import type { ReceiptVerifier } from '../../src/infrastructure/receipt-verifier';
-import type { TestAccount } from '../support/test-account';
-import { startTestServer } from '../support/test-server';
+import type { ReceiptVerifier } from '../src/infrastructure/receipt-verifier';
+import type { TestAccount } from './support/test-account';
+import { startTestServer } from './support/test-server';
 
 const verifyReceipt = vi.fn<ReceiptVerifier['verifyReceipt']>(() => Promise.resolve(true));
 const server = await startTestServer({ dependencies: { receiptVerifier: { verifyReceipt } } });

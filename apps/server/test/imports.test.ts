@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { buildBatchRequest, buildImportedPiece } from '../support/import-batch';
-import type { TestAccount } from '../support/test-account';
-import { startTestServer } from '../support/test-server';
+import { buildBatchRequest, buildImportedPiece } from './support/import-batch';
+import type { TestAccount } from './support/test-account';
+import { startTestServer } from './support/test-server';
 
 const server = await startTestServer();
 

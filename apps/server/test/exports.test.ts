@@ -7,12 +7,12 @@ import {
 } from '@worthrobe/csv';
 import { extractText } from 'unpdf';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { addApprovedSource, buildProduct } from '../support/evidence';
-import { buildBatchRequest, buildImportedPiece } from '../support/import-batch';
-import { createPlainImage, uploadPhotos } from '../support/photo-upload';
-import { createPublicAccount, storePhoto } from '../support/public-closet';
-import type { TestAccount } from '../support/test-account';
-import { startTestServer } from '../support/test-server';
+import { addApprovedSource, buildProduct } from './support/evidence';
+import { buildBatchRequest, buildImportedPiece } from './support/import-batch';
+import { createPlainImage, uploadPhotos } from './support/photo-upload';
+import { createPublicAccount, storePhoto } from './support/public-closet';
+import type { TestAccount } from './support/test-account';
+import { startTestServer } from './support/test-server';
 
 const server = await startTestServer();
 
