@@ -16,7 +16,10 @@ const LAYERS_BY_ROOT = {
   ],
   'apps/server/src': [
     ['main.ts', 'cli.ts'],
+    ['admin-program.ts', 'production-dependencies.ts'],
+    ['server.ts'],
     ['app.ts'],
+    ['module-registry.ts'],
     ['modules'],
     ['analysis'],
     ['http'],

@@ -8,9 +8,11 @@ const NATIVE_LIBRARIES = [
   '@sentry/react-native',
   'expo',
   'expo-image',
+  'expo-modules-core',
   'react-native-bootsplash',
   'react-native-image-picker',
   'react-native-keychain',
+  'react-native-permissions',
   'react-native-share',
   'react-native-view-shot',
 ];

@@ -41,7 +41,7 @@ function buildBundle(platform: string, bundlePath: string): void {
   });
 }
 
-function checkSources(sourceMapPath: string): number {
+function verifyBundleSources(sourceMapPath: string): number {
   const sources = (readJson(sourceMapPath) as { sources: string[] }).sources.map((source) =>
     relative(ROOT_DIRECTORY, resolve(APP_DIRECTORY, source)),
   );
@@ -62,7 +62,7 @@ for (const platform of ['ios', 'android']) {
   const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.bundle`);
   const bytecodePath = join(OUTPUT_DIRECTORY, `${platform}.hbc`);
   buildBundle(platform, bundlePath);
-  const moduleCount = checkSources(`${bundlePath}.map`);
+  const moduleCount = verifyBundleSources(`${bundlePath}.map`);
   execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
     stdio: 'inherit',
   });

@@ -11,13 +11,13 @@ export type IllustrationColors = readonly [string, string, string];
 export async function renderIllustration(
   category: Category,
   colors?: IllustrationColors,
-  [groundStart, groundEnd]: readonly [string, string] = ['#F1EDE6', '#CFC8BC'],
+  [gradientStart, gradientEnd]: readonly [string, string] = ['#F1EDE6', '#CFC8BC'],
 ): Promise<Buffer> {
   const svg = await readFile(new URL(`${category}.svg`, import.meta.url), 'utf8');
   const originalColors: string[] = /<!--.*-->/.exec(svg)?.[0].match(/#\w{6}/g) ?? [];
-  const background = `<linearGradient id="ground" x2="1" y2="1">
-      <stop stop-color="${groundStart}"/><stop offset="1" stop-color="${groundEnd}"/>
-    </linearGradient><rect width="200" height="200" fill="url(#ground)"/>`;
+  const background = `<linearGradient id="backgroundGradient" x2="1" y2="1">
+      <stop stop-color="${gradientStart}"/><stop offset="1" stop-color="${gradientEnd}"/>
+    </linearGradient><rect width="200" height="200" fill="url(#backgroundGradient)"/>`;
   const illustration = svg
     .replace(/#\w{6}/g, (color) => colors?.[originalColors.indexOf(color)] ?? color)
     .replace(/<!--.*-->/, background)

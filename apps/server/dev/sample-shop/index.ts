@@ -1,7 +1,7 @@
-import { getRequestListener } from '@hono/node-server';
 import { Hono, type Context } from 'hono';
 import { renderIllustration } from '../illustrations/render-illustration';
-import { startLoopbackServer, type LoopbackServer } from '../loopback-server';
+import type { LoopbackServer } from '../loopback-server';
+import { serveOnLoopback } from '../serve-app';
 import { SAMPLE_LISTINGS, type SampleSlug } from './catalog';
 import { BLOCKED_PATH, renderHomePage, renderListingPage, renderMessagePage } from './pages';
 import { decodeSampleListing, type SampleListing } from './sample-listing';
@@ -71,10 +71,7 @@ function createShopApp(): Hono {
 
 /** Port 0 takes any free port. */
 export async function startSampleShop(port = 0): Promise<SampleShop> {
-  const listener = getRequestListener(createShopApp().fetch, { overrideGlobalObjects: false });
-  const server = await startLoopbackServer((request, response) => {
-    void listener(request, response);
-  }, port);
+  const server = await serveOnLoopback(createShopApp(), port);
   return {
     ...server,
     getListingUrl: (slug) => `${server.origin}/products/${slug}`,

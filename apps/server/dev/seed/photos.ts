@@ -14,11 +14,12 @@ function mixColors(color: string, baseColor: string, share: number): string {
 /** The product's illustration on a dark gradient tinted with its main color. */
 export function renderProductPhoto(productKey: ProductKey): Promise<Buffer> {
   const { category, colors } = SAMPLE_PRODUCTS[productKey];
-  const ground = [
+  const backgroundColors = [
     mixColors(colors[0], '#4A4A56', 0.28),
     mixColors(colors[0], '#17171C', 0.12),
   ] as const;
-  const photo = photosByKey.get(productKey) ?? renderIllustration(category, colors, ground);
+  const photo =
+    photosByKey.get(productKey) ?? renderIllustration(category, colors, backgroundColors);
   photosByKey.set(productKey, photo);
   return photo;
 }

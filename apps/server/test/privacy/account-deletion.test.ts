@@ -32,17 +32,17 @@ async function listStoredFiles(): Promise<string[]> {
 }
 
 // The account uses every feature that stores something, and others interact with it.
-const bystander = await createPublicAccount(server);
-await storePhoto(server, bystander);
-const bystanderFiles = await listStoredFiles();
+const otherUser = await createPublicAccount(server);
+await storePhoto(server, otherUser);
+const otherUserFiles = await listStoredFiles();
 
 const { owner, ids } = await createSentinelAccount(server);
 await owner.changeUser({ role: 'moderator' });
-const copy = await bystander.call('saveToWishlist', { params: ids, body: {} });
-await bystander.call('reportCloset', { params: ids, body: { reason: SENTINELS.notes } });
+const copy = await otherUser.call('saveToWishlist', { params: ids, body: {} });
+await otherUser.call('reportCloset', { params: ids, body: { reason: SENTINELS.notes } });
 await owner.call('dismissReports', { params: ids });
-await owner.call('reportCloset', { params: bystander, body: { reason: SENTINELS.notes } });
-await owner.call('blockCollector', { body: { closetId: bystander.closetId } });
+await owner.call('reportCloset', { params: otherUser, body: { reason: SENTINELS.notes } });
+await owner.call('blockCollector', { body: { closetId: otherUser.closetId } });
 
 const moderator = await server.createAccount({ role: 'moderator' });
 await owner.call('submitSource', { params: ids, body: { url: APPROVED_URL } });
@@ -102,14 +102,14 @@ describe('account deletion', () => {
   it("leaves none of the user's files, and all of another user's", async () => {
     await server.runJobs();
 
-    expect(filesBeforeDeletion.length).toBeGreaterThan(bystanderFiles.length);
-    expect(await listStoredFiles()).toEqual(bystanderFiles);
+    expect(filesBeforeDeletion.length).toBeGreaterThan(otherUserFiles.length);
+    expect(await listStoredFiles()).toEqual(otherUserFiles);
   });
 
   it('leaves a saved copy with its text, and without the photo and the back-reference', async () => {
     await server.runJobs();
 
-    expect(await bystander.call('getPiece', { params: { pieceId: copy.id } })).toMatchObject({
+    expect(await otherUser.call('getPiece', { params: { pieceId: copy.id } })).toMatchObject({
       name: copy.name,
       photoKeys: [],
       savedFromPieceId: null,

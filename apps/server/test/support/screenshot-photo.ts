@@ -54,7 +54,7 @@ export async function drawScreenshot(
   lines: readonly string[],
   { screen, isDark, frame, fit, frameColor, text }: Layout,
 ): Promise<Buffer> {
-  async function placeText(
+  async function createTextOverlay(
     line: string,
     fontSize: number,
     left: number,
@@ -74,10 +74,10 @@ export async function drawScreenshot(
     create: { width: 800, height: 120, channels: 3, background: '#1a66ff' },
   } as const;
   const overlays = await Promise.all([
-    placeText('9:41', 36, 60, 30),
-    placeText('Search the marketplace', 40, 160, 110),
+    createTextOverlay('9:41', 36, 60, 30),
+    createTextOverlay('Search the marketplace', 40, 160, 110),
     ...lines.map((line, index) =>
-      placeText(line, index === 0 ? 52 : 38, text.left, text.top + index * 90),
+      createTextOverlay(line, index === 0 ? 52 : 38, text.left, text.top + index * 90),
     ),
   ]);
   return sharp({ create: { ...screen, channels: 3, background: isDark ? '#121212' : '#ffffff' } })

@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { formatCount } from '@worthrobe/valuation';
-import { openSync, type Font } from 'fontkit';
+import { create as createFont, type Font } from 'fontkit';
 
 // PDF's built-in fonts cover Western European text only.
 const resolveFile = createRequire(import.meta.url).resolve;
@@ -10,7 +11,7 @@ export const FONT_PATHS = {
 };
 
 /** The family's weights all have the same characters. */
-const font = openSync(FONT_PATHS.regular) as Font;
+const font = createFont(readFileSync(FONT_PATHS.regular)) as Font;
 
 /** Stands for one missing character. Stored text never holds NUL. */
 const MISSING_MARK = '\0';
