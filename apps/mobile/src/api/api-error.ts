@@ -19,6 +19,13 @@ export class ApiError extends Error {
   }
 }
 
+/** The server confirmed that the session ended because its account was deleted. */
+export class AccountDeletedError extends ApiError {
+  constructor(message: string) {
+    super('unauthenticated', message);
+  }
+}
+
 export function hasErrorCode(error: unknown, ...errorCodes: ApiErrorCode[]): boolean {
   return error instanceof ApiError && errorCodes.includes(error.code);
 }

@@ -1,19 +1,19 @@
 import type { TokenPair } from '@worthrobe/contract';
-import type { Session, SessionStore } from '../state/session-store';
-import { ApiError, hasErrorCode } from './api-error';
+import type { Session, SessionStore, SignOutReason } from '../state/session-store';
+import { AccountDeletedError, ApiError, hasErrorCode } from './api-error';
 
 export interface AuthorizerOptions {
   sessionStore: SessionStore;
   /** Persists rotated tokens and puts them in `sessionStore`. */
   saveTokens: (tokens: TokenPair) => Promise<void>;
-  onSessionExpired: () => void;
+  onSessionEnded: (reason: SignOutReason) => void;
 }
 
 type Authorizer = <Result>(send: (accessToken: string) => Promise<Result>) => Promise<Result>;
 
 /** A 401 causes one token refresh, shared by concurrent requests; a second 401 ends the session. */
 export function createAuthorizer(
-  { sessionStore, saveTokens, onSessionExpired }: AuthorizerOptions,
+  { sessionStore, saveTokens, onSessionEnded }: AuthorizerOptions,
   requestTokens: (refreshToken: string) => Promise<TokenPair>,
 ): Authorizer {
   let activeRefresh: Promise<void> | null = null;
@@ -52,7 +52,9 @@ export function createAuthorizer(
       return await send(getSessionOf(user.id).tokens.accessToken);
     } catch (error) {
       const isSameAccount = sessionStore.getState().session?.user.id === user.id;
-      if (isSameAccount && hasErrorCode(error, 'unauthenticated')) onSessionExpired();
+      if (isSameAccount && hasErrorCode(error, 'unauthenticated')) {
+        onSessionEnded(error instanceof AccountDeletedError ? 'account_deleted' : 'expired');
+      }
       throw error;
     }
   };

@@ -1,6 +1,6 @@
 import { errorResponseSchema } from '@worthrobe/contract';
 import type { z } from 'zod';
-import { ApiError } from './api-error';
+import { AccountDeletedError, ApiError } from './api-error';
 import type { HttpResponse } from './http-transport';
 import { parseJson } from './parse-json';
 
@@ -15,6 +15,7 @@ export function parseResponse({ status, text }: HttpResponse, schema: z.ZodType)
   }
 
   const error = parseJson(text, errorResponseSchema)?.error;
+  if (error?.isAccountDeleted) throw new AccountDeletedError(error.message);
   if (error !== undefined) throw new ApiError(error.code, error.message, error.fields);
   throw new ApiError(
     GATEWAY_ERROR_STATUSES.includes(status) ? 'service_unavailable' : 'invalid_response',

@@ -7,9 +7,12 @@ export interface Session {
   tokens: TokenPair;
 }
 
+/** Why the server ended a session. */
+export type SignOutReason = 'expired' | 'account_deleted';
+
 export interface SessionState {
   session: Session | null;
-  signOutReason: 'expired' | null;
+  signOutReason: SignOutReason | null;
 }
 
 export type SessionStore = StoreApi<SessionState>;

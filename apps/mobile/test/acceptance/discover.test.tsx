@@ -4,10 +4,12 @@ import type { Piece } from '@worthrobe/contract';
 import {
   createServerAccount,
   enterText,
+  openSetting,
   phoneState,
   pressButton,
   pressControl,
   renderAppWithServer,
+  setOnline,
   waitForSheetsToClose,
   type ServerAccount,
 } from '../support';
@@ -61,8 +63,7 @@ describe('Acceptance 12: Deletion asks first', () => {
   async function openConfirmSheet(): Promise<void> {
     await renderAppWithServer(owner);
     await screen.findByText(publicPiece.name);
-    await pressControl('tab', 'Settings');
-    await pressButton('Delete account');
+    await openSetting('Delete account');
   }
 
   async function deleteAccount(): Promise<void> {
@@ -106,6 +107,22 @@ describe('Acceptance 12: Deletion asks first', () => {
     await deleteAccount();
 
     expect(readPhoneStorage()).not.toMatch(new RegExp(`${publicPiece.name}|${owner.email}`));
+  });
+
+  it("erases another phone's unsent changes", async () => {
+    await renderAppWithServer(owner);
+    await screen.findByText(publicPiece.name);
+    setOnline(false);
+    await openSetting(/^Edit display name/);
+    await enterText('Display name', 'Unsent name');
+    await pressButton('Save');
+    await waitFor(() => expect(readPhoneStorage()).toContain('Unsent name'));
+    await owner.call('deleteAccount');
+
+    setOnline(true);
+
+    await screen.findByText(/^Your account was deleted, and its data was removed/);
+    await waitFor(() => expect(readPhoneStorage()).not.toContain('Unsent name'));
   });
 
   it('removes the public closet from Discover', async () => {

@@ -3,11 +3,12 @@ import { createLocalMembershipService } from '../../dev/local-membership-service
 import {
   createServerAccount,
   enterText,
+  openSetting,
   pressButton,
   readPhoneFile,
   renderAppWithServer,
 } from '../support';
-import { chooseClosetAction, openImportFile, openSetting } from '../support/membership-actions';
+import { chooseClosetAction, openImportFile } from '../support/membership-actions';
 
 const CSV_TEXT = 'Shoe Name;Cost\nSamba OG;89,90\nDunk Low;abc\nGazelle;120';
 

@@ -4,13 +4,14 @@ import type { MembershipService } from '../../src/device';
 import { buildCloset, createFakeApi } from '../fake-api';
 import {
   enterText,
+  openSetting,
   pressButton,
   pressControl,
   readPhoneFile,
   renderApp,
   selectOption,
 } from '../support';
-import { chooseClosetAction, openImportFile, openSetting } from '../support/membership-actions';
+import { chooseClosetAction, openImportFile } from '../support/membership-actions';
 
 async function openPaywall(overrides: Partial<MembershipService> = {}) {
   const api = createFakeApi();
@@ -70,11 +71,30 @@ describe('the paywall', () => {
     expect(await screen.findByText("The store couldn't finish that. Try again.")).toBeOnTheScreen();
   });
 
+  it('offers no second purchase while a receipt is unverified', async () => {
+    const api = await openPaywall();
+    api.failEndpoint('redeemReceipt', 'internal_error');
+    await pressButton('Purchase');
+    await screen.findByText(/^Your purchase is safe/);
+
+    expect(screen.getByRole('button', { name: 'Purchase' })).toBeDisabled();
+  });
+
   it('says that a build with no billing service cannot sell', async () => {
     await renderApp(createFakeApi());
     await openSetting(/^Membership/);
 
     expect(await screen.findByText('Purchases are not available')).toBeOnTheScreen();
+  });
+});
+
+describe("a member's benefits", () => {
+  it('open their features', async () => {
+    await renderApp(createFakeApi({ membership: 'member' }));
+    await openSetting(/^Membership/);
+    await pressButton('Export, CSV or insurance report');
+
+    expect(await screen.findByText('Export CSV')).toBeOnTheScreen();
   });
 });
 
@@ -109,6 +129,13 @@ describe('the import preview', () => {
     await previewFile(Buffer.from('name\nHermès Birkin', 'latin1'));
 
     expect(await screen.findByText(/choose Save As and "CSV UTF-8"/)).toBeOnTheScreen();
+  });
+
+  it('offers no import until an ambiguous date is answered', async () => {
+    await previewFile('name,date\nSamba,01/02/2024\nDunk,');
+    await screen.findByText('Which date is 01/02/2024?');
+
+    expect(screen.queryByText(/^Import \d/)).toBeNull();
   });
 
   it('imports an ambiguous date as the user answers', async () => {

@@ -22,6 +22,11 @@ export async function pressControl(role: Role, name: string | RegExp): Promise<v
 
 export const pressButton = (name: string | RegExp): Promise<void> => pressControl('button', name);
 
+export async function openSetting(name: string | RegExp): Promise<void> {
+  await pressControl('tab', 'Settings');
+  await pressButton(name);
+}
+
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,10 +1,5 @@
-import { pressButton, pressControl } from './actions';
+import { openSetting, pressButton } from './actions';
 import { createPickedDocument, type TestDevice } from './test-device';
-
-export async function openSetting(name: string | RegExp): Promise<void> {
-  await pressControl('tab', 'Settings');
-  await pressButton(name);
-}
 
 export async function chooseClosetAction(name: string | RegExp): Promise<void> {
   await pressButton(/, switch closet$/);

@@ -2,6 +2,7 @@ import type { ErrorCode, ErrorResponse } from '@worthrobe/contract';
 
 interface ApiErrorDetails {
   fields?: ErrorResponse['error']['fields'];
+  isAccountDeleted?: boolean;
   retryAfterSeconds?: number;
 }
 

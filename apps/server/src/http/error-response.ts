@@ -23,8 +23,8 @@ export function toApiError(error: unknown): ApiError {
 }
 
 export function createErrorResponse({ errorCode, message, details }: ApiError): Response {
-  const body: ErrorResponse = { error: { code: errorCode, message, fields: details.fields } };
-  const { retryAfterSeconds } = details;
+  const { fields, isAccountDeleted, retryAfterSeconds } = details;
+  const body: ErrorResponse = { error: { code: errorCode, message, fields, isAccountDeleted } };
   return Response.json(body, {
     status: HTTP_STATUS_BY_ERROR_CODE[errorCode],
     headers: retryAfterSeconds === undefined ? {} : { 'Retry-After': String(retryAfterSeconds) },

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { TokenPair } from '@worthrobe/contract';
+import type { ErrorResponse, TokenPair } from '@worthrobe/contract';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createAccessToken } from '../../src/modules/auth/tokens';
 import { startTestServer } from '../support/test-server';
@@ -8,6 +8,8 @@ const server = await startTestServer();
 const { anonymous } = server;
 
 const MINUTE_MS = 60_000;
+const SESSION_LIFETIME_MS = 180 * 24 * 60 * MINUTE_MS;
+const PLAIN_REFRESH_ERROR = { code: 'unauthenticated', message: expect.any(String) as string };
 
 afterEach(() => server.setTime(null));
 
@@ -36,6 +38,15 @@ function toHeaders({ accessToken }: Pick<TokenPair, 'accessToken'>): Record<stri
 
 async function getStatusWithToken(tokens: Pick<TokenPair, 'accessToken'>): Promise<number> {
   return (await anonymous.send('getCurrentUser', { headers: toHeaders(tokens) })).status;
+}
+
+async function deleteAccount(tokens: TokenPair): Promise<void> {
+  await anonymous.call('deleteAccount', { headers: toHeaders(tokens) });
+}
+
+async function getRefreshError({ refreshToken }: TokenPair): Promise<ErrorResponse['error']> {
+  const response = await anonymous.send('refreshSession', { body: { refreshToken } });
+  return ((await response.json()) as ErrorResponse).error;
 }
 
 describe('the first sign-in', () => {
@@ -187,9 +198,37 @@ describe('a refresh token', () => {
 
   it('expires after 180 days without use', async () => {
     const { refreshToken } = await signIn();
-    server.setTime(new Date(Date.now() + 180 * 24 * 60 * MINUTE_MS));
+    server.setTime(new Date(Date.now() + SESSION_LIFETIME_MS));
 
     expect((await anonymous.send('refreshSession', { body: { refreshToken } })).status).toBe(401);
+  });
+});
+
+describe('a refused refresh', () => {
+  it('says so when the account was deleted from another session', async () => {
+    const email = `${randomUUID()}@example.com`;
+    const tokens = await anonymous.call('signIn', { body: await requestCode(email) });
+    await deleteAccount(await anonymous.call('signIn', { body: await requestCode(email) }));
+
+    expect(await getRefreshError(tokens)).toMatchObject({
+      code: 'unauthenticated',
+      isAccountDeleted: true,
+    });
+  });
+
+  it('reports no deletion for a revoked session of a live account', async () => {
+    const tokens = await signIn();
+    await anonymous.call('signOut', { body: { refreshToken: tokens.refreshToken } });
+    await deleteAccount(await signIn());
+
+    expect(await getRefreshError(tokens)).toEqual(PLAIN_REFRESH_ERROR);
+  });
+
+  it('reports no deletion for an expired session', async () => {
+    const tokens = await signIn();
+    server.setTime(new Date(Date.now() + SESSION_LIFETIME_MS));
+
+    expect(await getRefreshError(tokens)).toEqual(PLAIN_REFRESH_ERROR);
   });
 });
 
@@ -200,5 +239,15 @@ describe('the cleanup of expired rows', () => {
     await server.runScheduledJob('delete_expired_auth_rows');
 
     expect(await getStatusWithToken(tokens)).toBe(200);
+  });
+
+  it("forgets a deleted account's session once it has expired", async () => {
+    const tokens = await signIn();
+    await deleteAccount(tokens);
+    server.setTime(new Date(Date.now() + SESSION_LIFETIME_MS + MINUTE_MS));
+
+    await server.runScheduledJob('delete_expired_auth_rows');
+
+    expect(await getRefreshError(tokens)).toEqual(PLAIN_REFRESH_ERROR);
   });
 });

@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/query-core';
 import { createApiClient } from '../../api/api-client';
 import { createConnectivityStore, selectIsOnline } from '../../state/connectivity-store';
-import { createSessionStore, type Session, type SessionState } from '../../state/session-store';
+import { createSessionStore, type Session, type SignOutReason } from '../../state/session-store';
 import { createToastStore, type ToastStore } from '../../state/toast-store';
 import type { Databases } from '../key-value-storage';
 import { ACCOUNT_VIEW_KEY, API_KEY } from '../query-keys';
@@ -61,8 +61,8 @@ export async function startSyncRuntime(options: SyncRuntimeOptions): Promise<Syn
       await sessionStorage.saveTokens(tokens);
       sessionStore.setState(({ session }) => ({ session: session && { ...session, tokens } }));
     },
-    onSessionExpired() {
-      endSession('expired').catch((error: unknown) => device.crashReporter.reportError(error));
+    onSessionEnded(reason) {
+      endSession(reason).catch((error: unknown) => device.crashReporter.reportError(error));
     },
   });
   const dependencies = { client, databases, device, queryClient, sessionStore, connectivityStore };
@@ -83,7 +83,7 @@ export async function startSyncRuntime(options: SyncRuntimeOptions): Promise<Syn
     void account.scheduler.syncNow();
   }
 
-  async function endSession(signOutReason: SessionState['signOutReason']): Promise<void> {
+  async function endSession(signOutReason: SignOutReason | null): Promise<void> {
     const endingAccount = getAccount();
     sessionStore.setState({ session: null, signOutReason });
     await endingAccount.close();

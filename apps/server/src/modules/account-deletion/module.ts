@@ -11,6 +11,7 @@ import {
   handleJob,
 } from '../../infrastructure/job-queue';
 import { getUserStoragePrefix } from '../../infrastructure/storage';
+import { recordDeletedSessions } from '../auth/sessions';
 import { deletePieces } from '../pieces/deletion';
 import { getUserByEmail } from '../users/queries';
 import { users } from '../users/tables';
@@ -30,6 +31,7 @@ function deleteAccount(dependencies: Dependencies, userId: string): Promise<void
   return runUserWrite(dependencies, userId, async (write) => {
     const { transaction } = write;
     await deletePieces(write);
+    await recordDeletedSessions(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
     await deleteJobsOfOwner(transaction, userId);
     await enqueueJob(transaction, deleteUserFilesJob, { userId });

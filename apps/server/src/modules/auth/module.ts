@@ -9,7 +9,7 @@ import { rateLimits } from '../../infrastructure/tables';
 import { findOrCreateAccount } from './accounts';
 import { createSession, refreshSession, revokeSession } from './sessions';
 import { consumeSignInCode, sendSignInCode } from './sign-in-codes';
-import { sessions, signInCodes } from './tables';
+import { deletedSessions, sessions, signInCodes } from './tables';
 
 function enforceSignInRateLimit(
   { config, rateLimiter }: Dependencies,
@@ -24,6 +24,7 @@ async function deleteExpiredAuthRows({ database, clock }: Dependencies): Promise
   const now = clock.now();
   await database.delete(signInCodes).where(lt(signInCodes.expiresAt, now));
   await database.delete(sessions).where(lt(sessions.expiresAt, now));
+  await database.delete(deletedSessions).where(lt(deletedSessions.expiresAt, now));
   await database.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
 }
 

@@ -1,11 +1,11 @@
 import type { TokenPair, User } from '@worthrobe/contract';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
-import { definePreparedQuery, getFirstRow } from '../../infrastructure/database';
+import { definePreparedQuery, getFirstRow, type Transaction } from '../../infrastructure/database';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { toUser } from '../users/queries';
 import { users } from '../users/tables';
-import { sessions } from './tables';
+import { deletedSessions, sessions } from './tables';
 import {
   createAccessToken,
   createRefreshToken,
@@ -86,8 +86,28 @@ export async function refreshSession(
     .returning();
   if (session) return issueTokens(dependencies, session);
 
+  if ((await database.$count(deletedSessions, eq(deletedSessions.id, claims.sessionId))) > 0) {
+    throw new ApiError('unauthenticated', 'The account of refreshToken was deleted', {
+      isAccountDeleted: true,
+    });
+  }
   await revokeSession(dependencies, refreshToken);
   throw createRefreshError();
+}
+
+/** Call it in the transaction that deletes the user, before the cascade removes the sessions. */
+export async function recordDeletedSessions(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .insert(deletedSessions)
+    .select(
+      transaction
+        .select({ id: sessions.id, expiresAt: sessions.expiresAt })
+        .from(sessions)
+        .where(eq(sessions.userId, userId)),
+    );
 }
 
 const getSessionUserQuery = definePreparedQuery((executor) =>
