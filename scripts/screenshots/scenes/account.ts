@@ -46,8 +46,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'deleted-elsewhere',
+    async run({ page, getAccount, capture }) {
+      await getAccount().call('deleteAccount');
+      await page.getByText(/^Your account was deleted/).waitFor();
+      await capture('welcome-deleted');
+    },
+  },
+  {
     name: 'deletion',
-    account: { membership: 'member' },
+    account: { email: 'leaving@example.com', membership: 'member' },
     async run(context) {
       const { page, pressButton, capture } = context;
       await openSetting(context, 'Delete account');

@@ -4,19 +4,11 @@ import { openSetting } from '../settings-tab';
 
 export const scenes: Scene[] = [
   {
-    name: 'closets',
-    async run({ page, pressButton, capture }) {
+    name: 'closet-limit',
+    async run({ pressButton, capture }) {
       await pressButton(/, switch closet$/);
       await pressButton('New closet');
       await capture('paywall');
-      await pressButton('Purchase');
-      await page.getByLabel('Closet name').fill('Watches');
-      await capture('new-closet');
-      await pressButton('Create closet');
-      await pressButton('Watches, switch closet');
-      await capture('switcher');
-      await pressButton(/^Rename or delete/);
-      await capture('edit-closet');
     },
   },
   {

@@ -43,14 +43,15 @@ function BlockRow({ block }: { block: Block }): ReactElement {
 
 function BlockList(): ReactElement {
   const { data, error, refetch } = useApiQuery('listBlocks', {});
-  if (!data)
+  if (!data) {
     return error ? <LoadError error={error} onRetry={() => void refetch()} /> : <SkeletonRows />;
+  }
   if (data.blocks.length === 0) {
     return (
       <EmptyState
         icon={UserCheck}
         title="Nobody is blocked"
-        message="To block a collector, open their closet from Discover and use the menu at the top."
+        message="To block a collector, open their closet in Discover and use its menu."
       />
     );
   }

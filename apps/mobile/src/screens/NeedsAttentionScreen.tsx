@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { computeClosetTotals, describeValuedCount } from '@worthrobe/valuation';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, EmptyState, LIST_CONTENT_STYLE, ProgressBar, Screen, Text } from '../components';
 import { listAttentionItems } from '../features/closet/attention';
 import { AttentionRow } from '../features/closet/AttentionRow';
@@ -19,7 +20,7 @@ export function NeedsAttentionScreen(): ReactElement {
         renderItem={({ item }) => <AttentionRow item={item} />}
         keyExtractor={(item) => (item.type === 'piece' ? item.piece.id : item.reason)}
         getItemType={(item) => item.type}
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Card>
             <Text variant="subheading">{describeValuedCount(totals)}</Text>
@@ -43,3 +44,5 @@ export function NeedsAttentionScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { ...LIST_CONTENT_STYLE, flexGrow: 1 } });

@@ -1,15 +1,13 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { DividedCard, InlineAlert, ListRow, Screen, Section } from '../components';
+import { InlineAlert, Screen } from '../components';
 import { ClosetPrivacyCard } from '../features/privacy/ClosetPrivacyCard';
-import { useClosets, useIsOnline, useUser } from '../sync';
+import { PublicDetails } from '../features/privacy/PublicDetails';
+import { useClosets, useIsOnline } from '../sync';
 
 export function PrivacyScreen(): ReactElement {
   const closets = useClosets();
   const isOnline = useIsOnline();
-  const { displayName } = useUser();
   return (
     <Screen title="Privacy">
       {isOnline ? null : (
@@ -22,20 +20,7 @@ export function PrivacyScreen(): ReactElement {
       {closets.map((closet) => (
         <ClosetPrivacyCard key={closet.id} closet={closet} />
       ))}
-      <Section title="In a public closet" variant="caption">
-        <DividedCard>
-          <ListRow
-            icon={Eye}
-            title="Others see"
-            subtitle={`Your name, ${displayName}, and for each owned piece its name, brand, model, colorway, style code, photos, estimate and when you added it.`}
-          />
-          <ListRow
-            icon={EyeOff}
-            title="Others never see"
-            subtitle="Your e-mail, notes, serial numbers, sizes, purchase dates, links, sources, sold pieces or wishlist. Photos are stored without their location."
-          />
-        </DividedCard>
-      </Section>
+      <PublicDetails />
     </Screen>
   );
 }

@@ -4,11 +4,11 @@ import { authEndpoints, LIMITS } from '@worthrobe/contract';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeError } from '../api';
 import { Button, IconTile, Screen, Stack, Text, TextField } from '../components';
 import { useApiMutation, useShowToast, useSignIn } from '../sync';
-import { FONTS, SPACING } from '../theme';
+import { FONTS, SPACING, useBreakpoints } from '../theme';
 
 const codeFormSchema = authEndpoints.signIn.body.pick({ signInCode: true });
 
@@ -16,6 +16,7 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
   const { email } = route.params;
   const showToast = useShowToast();
   const signIn = useSignIn();
+  const { isNarrow } = useBreakpoints();
   const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(codeFormSchema),
     defaultValues: { signInCode: '' },
@@ -46,8 +47,13 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
   return (
     <Screen footer={<Button label="Continue" isLoading={signIn.isPending} onPress={submitCode} />}>
       <Stack gap="sm">
-        <IconTile icon={MailCheck} size={56} />
-        <Text role="heading" variant="title" style={styles.title}>
+        {/* A small phone needs this height for the field, above the keyboard. */}
+        {isNarrow ? null : (
+          <View style={styles.icon}>
+            <IconTile icon={MailCheck} size={56} />
+          </View>
+        )}
+        <Text role="heading" variant="title">
           Check your e-mail
         </Text>
         <Text color="textSecondary">
@@ -56,6 +62,8 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
       </Stack>
       <TextField
         label="Sign-in code"
+        hint="No e-mail? Look in your spam folder."
+        placeholder={'•'.repeat(LIMITS.signInCodeLength)}
         value={field.value}
         onChangeText={changeCode}
         error={fieldState.error?.message}
@@ -75,7 +83,7 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: SPACING.sm },
+  icon: { marginTop: SPACING.lg, marginBottom: SPACING.sm },
   code: {
     minHeight: 64,
     fontFamily: FONTS.mono,

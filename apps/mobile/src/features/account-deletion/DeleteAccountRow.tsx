@@ -6,23 +6,34 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { describeError } from '../../api';
-import { Button, InlineAlert, ListRow, Sheet, Stack, Text, useSheet } from '../../components';
+import {
+  Button,
+  ButtonRow,
+  InlineAlert,
+  ListRow,
+  Sheet,
+  Stack,
+  Text,
+  useSheet,
+} from '../../components';
 import {
   useApiMutation,
   useClosets,
+  useIsOnline,
   usePieces,
   useShowToast,
   useSignOut,
   useUser,
 } from '../../sync';
+import { OfflineNotice } from '../sync-status/OfflineNotice';
 
 /** Deleting a large account can take longer than an ordinary request. */
 const DELETION_TIMEOUT_MS = 60_000;
 
 function Consequences(): ReactElement {
   const { email, membership } = useUser();
-  const closetCount = formatCount(useClosets().length, 'closet');
-  const pieceCount = formatCount(usePieces().length, 'piece');
+  const closetCount = useClosets().length;
+  const pieceCount = usePieces().length;
   return (
     <>
       <Text color="textSecondary">
@@ -32,7 +43,7 @@ function Consequences(): ReactElement {
         <ListRow
           isFlush
           icon={Shirt}
-          title={`${closetCount} and ${pieceCount} are deleted`}
+          title={`You lose ${formatCount(closetCount, 'closet')} and ${formatCount(pieceCount, 'piece')}`}
           subtitle="With their photos, notes, sales and history"
         />
         {membership === 'member' ? (
@@ -63,6 +74,7 @@ function Consequences(): ReactElement {
 export function DeleteAccountRow(): ReactElement {
   const sheet = useSheet();
   const signOut = useSignOut();
+  const isOnline = useIsOnline();
   const showToast = useShowToast();
   const deletion = useApiMutation('deleteAccount', {
     timeoutMs: DELETION_TIMEOUT_MS,
@@ -80,21 +92,25 @@ export function DeleteAccountRow(): ReactElement {
 
   const footer = (
     <>
-      {deletion.error ? (
+      <OfflineNotice message="Reconnect to delete your account." />
+      {deletion.error && isOnline ? (
         <InlineAlert tone="danger" message={describeError(deletion.error)} />
       ) : null}
-      <Button
-        label="Delete permanently"
-        variant="danger"
-        isLoading={deletion.isPending}
-        onPress={() => deletion.mutate({})}
-      />
-      <Button
-        label="Cancel"
-        variant="secondary"
-        disabled={deletion.isPending}
-        onPress={sheet.close}
-      />
+      <ButtonRow>
+        <Button
+          label="Cancel"
+          variant="secondary"
+          disabled={deletion.isPending}
+          onPress={sheet.close}
+        />
+        <Button
+          label="Delete permanently"
+          variant="danger"
+          disabled={!isOnline}
+          isLoading={deletion.isPending}
+          onPress={() => deletion.mutate({})}
+        />
+      </ButtonRow>
     </>
   );
   return (

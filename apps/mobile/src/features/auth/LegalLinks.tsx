@@ -1,28 +1,27 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Text, Touchable } from '../../components';
-import { useApiQuery } from '../../sync';
 import { useOpenLink } from '../evidence/use-open-link';
-
-/** The terms and the privacy policy, as far as the server's operator has set them. */
-export function useLegalLinks(): { label: string; url: string }[] {
-  const { data: serverInfo } = useApiQuery('getServerInfo', {});
-  return [
-    { label: 'Terms', url: serverInfo?.termsUrl },
-    { label: 'Privacy policy', url: serverInfo?.privacyUrl },
-  ].flatMap(({ label, url }) => (url ? [{ label, url }] : []));
-}
+import { useOperatorLinks } from '../help/use-operator-links';
 
 export function LegalLinks(): ReactElement {
   const openLink = useOpenLink();
+  const { legalLinks } = useOperatorLinks();
   return (
-    <Row gap="lg" justify="center" wrap>
-      {useLegalLinks().map(({ label, url }) => (
-        <Touchable key={label} role="link" onPress={() => openLink(url)}>
-          <Text variant="footnote" color="textSecondary" align="center" style={styles.link}>
-            {label}
-          </Text>
-        </Touchable>
+    <Row gap="xs" align="flex-start" justify="center" wrap>
+      {legalLinks.map(({ label, url }, index) => (
+        <Fragment key={label}>
+          {index > 0 ? (
+            <Text variant="footnote" color="textSecondary">
+              and
+            </Text>
+          ) : null}
+          <Touchable role="link" onPress={() => openLink(url)}>
+            <Text variant="footnote" color="textSecondary" align="center" style={styles.link}>
+              {label}
+            </Text>
+          </Touchable>
+        </Fragment>
       ))}
     </Row>
   );

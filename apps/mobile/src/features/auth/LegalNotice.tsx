@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Stack, Text } from '../../components';
-import { LegalLinks, useLegalLinks } from './LegalLinks';
+import { useOperatorLinks } from '../help/use-operator-links';
+import { LegalLinks } from './LegalLinks';
 
 export function LegalNotice(): ReactElement {
-  const hasLinks = useLegalLinks().length > 0;
+  const hasLinks = useOperatorLinks().legalLinks.length > 0;
   return (
     <Stack align="center">
       <Text variant="footnote" color="textSecondary" align="center">

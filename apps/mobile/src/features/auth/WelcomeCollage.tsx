@@ -36,7 +36,10 @@ const COLLAGE_ROWS: IllustrationSubject[][] = [
 export function WelcomeCollage(): ReactElement {
   const { colors } = useTheme();
   const tileSize = useBreakpoints().contentWidth * 0.42;
-  const fadeStops = [0, 0.7, 1].map((opacity) => ({ color: colors.background, opacity }));
+  const fadeStops = [0, 0.35, 0.75, 0.96, 1].map((opacity) => ({
+    color: colors.background,
+    opacity,
+  }));
   return (
     <View style={styles.frame}>
       <View style={[styles.grid, { top: tileSize * -0.62 }]}>

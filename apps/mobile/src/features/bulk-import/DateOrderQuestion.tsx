@@ -15,7 +15,7 @@ export function DateOrderQuestion({ ambiguity, onAnswer }: DateOrderQuestionProp
     <InlineAlert
       tone="accent"
       title={`Which date is ${ambiguity.text}?`}
-      message={`It is in row ${ambiguity.rowNumber}. Your answer settles ${formatCount(ambiguity.rowCount, 'row')}.`}
+      message={`It's in row ${ambiguity.rowNumber}. Answer to add ${formatCount(ambiguity.rowCount, 'row')} to the preview.`}
     >
       {DATE_ORDERS.map((dateOrder) => (
         <Button

@@ -61,8 +61,8 @@ function ImportResult({
         }
         message={
           isComplete
-            ? 'Market research for them runs in the background.'
-            : `${formatCount(job.pieces.length - run.sentCount, 'piece is', 'pieces are')} still to go. Continuing adds nothing twice.`
+            ? 'Estimates appear as research finds evidence.'
+            : `${formatCount(job.pieces.length - run.sentCount, 'piece is', 'pieces are')} still to go. You can continue, and nothing is added twice.`
         }
       />
       {run.error ? <InlineAlert tone="danger" message={describeError(run.error)} /> : null}

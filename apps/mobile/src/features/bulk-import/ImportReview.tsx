@@ -76,22 +76,22 @@ export function ImportReview({
     });
   }
 
-  const footer = (
+  // Until the question is answered, the counts leave out the rows that depend on it.
+  const footer = dateAmbiguity ? (
+    <DateOrderQuestion
+      ambiguity={dateAmbiguity}
+      onAnswer={(dateOrder) => changeOptions({ dateOrder })}
+    />
+  ) : (
     <>
       {error ? <InlineAlert tone="danger" message={describeFileError(error)} /> : null}
-      {dateAmbiguity ? (
-        <DateOrderQuestion
-          ambiguity={dateAmbiguity}
-          onAnswer={(dateOrder) => changeOptions({ dateOrder })}
-        />
-      ) : null}
       {tab === 'errors' ? (
         <SaveFailedRowsButton rowCount={failedRows.length} formatCsv={formatFailedRows} />
       ) : null}
       <Button
         label={`Import ${formatCount(pieceCount, 'piece')}`}
         isLoading={isFetching}
-        disabled={isFetching || !isOnline || pieceCount === 0 || dateAmbiguity !== null}
+        disabled={isFetching || !isOnline || pieceCount === 0}
         onPress={confirmImport}
       />
       <Text variant="footnote" color="textSecondary" align="center">

@@ -11,7 +11,7 @@ import {
 } from '@worthrobe/csv';
 import { CATEGORY_LABELS, CONDITION_LABELS, SELECTABLE_CURRENCIES } from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
-import { createOptions, FieldRow, Section, SelectField, Stack, Text } from '../../components';
+import { createOptions, Section, SelectField, Stack, Text } from '../../components';
 
 const IGNORED = 'ignored';
 const MAX_SAMPLE_LENGTH = 40;
@@ -52,22 +52,20 @@ export function ImportSettings({ table, options, onChange }: ImportSettingsProps
         <Text variant="footnote" color="textSecondary">
           Used where a row has no value that we understand.
         </Text>
-        <FieldRow>
-          <SelectField
-            label="Default category"
-            options={createOptions(CATEGORY_LABELS)}
-            placeholder={`Not set (${CATEGORY_LABELS[DEFAULT_CATEGORY]})`}
-            value={options.category}
-            onChange={(category) => onChange({ category })}
-          />
-          <SelectField
-            label="Default condition"
-            options={createOptions(CONDITION_LABELS)}
-            placeholder={`Not set (${CONDITION_LABELS[DEFAULT_CONDITION]})`}
-            value={options.condition}
-            onChange={(condition) => onChange({ condition })}
-          />
-        </FieldRow>
+        <SelectField
+          label="Default category"
+          options={createOptions(CATEGORY_LABELS)}
+          placeholder={`Not set (${CATEGORY_LABELS[DEFAULT_CATEGORY]})`}
+          value={options.category}
+          onChange={(category) => onChange({ category })}
+        />
+        <SelectField
+          label="Default condition"
+          options={createOptions(CONDITION_LABELS)}
+          placeholder={`Not set (${CONDITION_LABELS[DEFAULT_CONDITION]})`}
+          value={options.condition}
+          onChange={(condition) => onChange({ condition })}
+        />
         <SelectField
           label="Default currency"
           options={currencies.map((value) => ({ value, label: value }))}

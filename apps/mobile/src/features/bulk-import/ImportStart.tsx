@@ -39,7 +39,7 @@ export function ImportStart({
       <OfflineNotice message="Reconnect to import a file." />
       <Stack gap="xs">
         <Text role="heading" variant="heading">
-          Bring the list you already keep
+          Bring your own list
         </Text>
         <Text color="textSecondary">One piece on each row. Only the name is required.</Text>
       </Stack>

@@ -1,11 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FailedRow, ValidRow } from '@worthrobe/csv';
+import Check from 'lucide-react-native/icons/check';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
 import { Divider, EmptyState, LIST_CONTENT_STYLE, Sheet, useSheet } from '../../components';
 import { FailedRowItem } from './FailedRowItem';
 import { applyUsdCorrection, getCorrectionKey, type UsdCorrections } from './usd-corrections';
 import { UsdCorrectionForm } from './UsdCorrectionForm';
 import { ValidRowItem } from './ValidRowItem';
+
+const CONTENT_STYLE = { ...LIST_CONTENT_STYLE, flexGrow: 1 };
 
 interface ValidRowListProps {
   rows: ValidRow[];
@@ -41,11 +45,12 @@ export function ValidRowList({
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState
+            icon={FileSpreadsheet}
             title="No row is ready yet"
-            message="See what Errors says, or change the Columns."
+            message="Rows appear here once their dates, errors and columns are settled."
           />
         }
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={CONTENT_STYLE}
       />
       <Sheet sheet={sheet} title={correctedRow?.piece.name ?? ''}>
         {correctedRow ? (
@@ -69,8 +74,10 @@ export function FailedRowList({ rows }: { rows: FailedRow[] }): ReactElement {
       keyExtractor={(row) => String(row.rowNumber)}
       renderItem={({ item }) => <FailedRowItem row={item} />}
       ItemSeparatorComponent={Divider}
-      ListEmptyComponent={<EmptyState title="No errors" message="Nothing needs fixing." />}
-      contentContainerStyle={LIST_CONTENT_STYLE}
+      ListEmptyComponent={
+        <EmptyState icon={Check} title="No errors" message="Nothing needs fixing." />
+      }
+      contentContainerStyle={CONTENT_STYLE}
     />
   );
 }

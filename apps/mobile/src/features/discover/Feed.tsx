@@ -6,7 +6,6 @@ import { useCallback, type ReactElement } from 'react';
 import { describeError } from '../../api';
 import { Button, EmptyState, InlineAlert, SectionHeader, usePullToRefresh } from '../../components';
 import { useApiInfiniteQuery, useIsOnline } from '../../sync';
-import { joinFacts } from '../pieces/piece-text';
 import { LoadError } from '../sync-status/LoadError';
 import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { getPagingProps } from './paging-props';
@@ -34,10 +33,10 @@ function EmptyFeed({ query, onClearFilters }: FeedProps): ReactElement {
     <EmptyState
       icon={Compass}
       title="No public closets yet"
-      message="Pieces appear here when collectors share their closets. Yours could be the first."
+      message="Pieces appear here when collectors make a closet public. Yours could be the first."
     >
       <Button
-        label="Privacy settings"
+        label="Make my closet public"
         variant="secondary"
         onPress={() => navigation.navigate('Privacy')}
       />
@@ -89,7 +88,8 @@ export function Feed({ query, onClearFilters }: FeedProps): ReactElement {
         <PublicPieceCard
           // P&L appears on the closet's page, beside the note that it is not realized.
           piece={{ ...piece, paid: null }}
-          subtitle={joinFacts([piece.ownerDisplayName, formatAge(piece.createdAt, now)])}
+          subtitle={saver.getSaveState(piece) === 'own' ? 'You' : piece.ownerDisplayName}
+          age={formatAge(piece.createdAt, now)}
           saver={saver}
           onPress={() => navigation.navigate('PublicCloset', { closetId: piece.closetId })}
         />

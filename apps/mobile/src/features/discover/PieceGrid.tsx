@@ -48,7 +48,7 @@ export function PieceGrid<Item extends PublicPiece>({
           {header}
         </Stack>
       }
-      ListEmptyComponent={<View style={styles.section}>{placeholder}</View>}
+      ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={NO_POSITION_TRACKING}
       keyboardDismissMode="on-drag"
@@ -79,7 +79,8 @@ export function PieceGridSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { ...LIST_CONTENT_STYLE, paddingHorizontal: SPACING.gutter - CELL_PADDING },
+  content: { ...LIST_CONTENT_STYLE, flexGrow: 1, paddingHorizontal: SPACING.gutter - CELL_PADDING },
   section: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.sm },
+  placeholder: { flexGrow: 1, paddingHorizontal: CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.lg },
 });

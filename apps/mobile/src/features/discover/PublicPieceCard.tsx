@@ -1,21 +1,22 @@
 import type { PublicPiece } from '@worthrobe/contract';
-import { formatPercent, getEvidenceLabels } from '@worthrobe/valuation';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import { CONFIDENCE_LABELS, formatPercent, getEvidenceLabels } from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Row, Text, Touchable } from '../../components';
-import { SPACING } from '../../theme';
+import { Row, Text, Touchable } from '../../components';
+import { SPACING, useBreakpoints } from '../../theme';
 import { EvidenceBadges } from '../estimates/EvidenceBadges';
 import { ProfitText } from '../estimates/ProfitText';
 import { formatEstimateValue } from '../pieces/piece-text';
 import { PieceImage } from '../pieces/PieceImage';
 import { computePublicProfit, describePublicPaid } from './public-piece-text';
+import { SaveButton } from './SaveButton';
 import type { WishlistSaver } from './use-wishlist-saver';
 
 interface PublicPieceCardProps {
   piece: PublicPiece;
   subtitle: string;
+  /** How long ago the piece was added. */
+  age?: string;
   saver: WishlistSaver;
   onPress: () => void;
 }
@@ -23,17 +24,18 @@ interface PublicPieceCardProps {
 export function PublicPieceCard({
   piece,
   subtitle,
+  age,
   saver,
   onPress,
 }: PublicPieceCardProps): ReactElement {
-  const saveState = saver.getSaveState(piece);
-  const isSaved = saveState === 'saved';
+  const { isNarrow } = useBreakpoints();
   const value = typeof piece.estimate?.valueCents === 'number' ? formatEstimateValue(piece) : null;
   const paid = describePublicPaid(piece);
   const profit = computePublicProfit(piece);
   const spokenFacts = [
     piece.name,
     subtitle,
+    age,
     value ? `estimate ${value}` : null,
     ...getEvidenceLabels(piece.estimate),
     paid,
@@ -52,9 +54,19 @@ export function PublicPieceCard({
           {piece.name}
         </Text>
         <Row gap="sm" align="baseline" justify="space-between">
-          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.shrinking}>
-            {subtitle}
-          </Text>
+          <Row align="baseline" style={styles.shrinking}>
+            <Text
+              variant="footnote"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.shrinking}
+            >
+              {subtitle}
+            </Text>
+            {age && !isNarrow ? (
+              <Text variant="footnote" color="textSecondary">{`\u00a0· ${age}`}</Text>
+            ) : null}
+          </Row>
           {value ? <Text variant="figure">{value}</Text> : null}
         </Row>
         {paid ? (
@@ -65,18 +77,16 @@ export function PublicPieceCard({
             {profit ? <ProfitText profit={profit} unit="percent" /> : null}
           </Row>
         ) : null}
-        <EvidenceBadges estimate={piece.estimate} style={styles.badges} />
+        {/* This label's badge is wider than a narrow phone's column. */}
+        {isNarrow && value === null ? (
+          <Text variant="small" color="textSecondary" style={styles.plainLabel}>
+            {CONFIDENCE_LABELS.none}
+          </Text>
+        ) : (
+          <EvidenceBadges estimate={piece.estimate} style={styles.badges} />
+        )}
       </Touchable>
-      {saveState === 'own' ? null : (
-        <IconButton
-          icon={isSaved ? BookmarkCheck : Bookmark}
-          label={isSaved ? `Open your saved ${piece.name}` : `Save ${piece.name} to Wishlist`}
-          variant={isSaved ? 'accent' : 'outline'}
-          isLoading={saveState === 'saving'}
-          onPress={() => saver.saveOrOpenCopy(piece)}
-          style={styles.saveButton}
-        />
-      )}
+      <SaveButton piece={piece} saver={saver} />
     </View>
   );
 }
@@ -86,5 +96,5 @@ const styles = StyleSheet.create({
   image: { marginBottom: SPACING.xs },
   shrinking: { flexShrink: 1 },
   badges: { marginTop: 2 },
-  saveButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+  plainLabel: { marginTop: SPACING.sm },
 });

@@ -3,7 +3,7 @@ import { CATEGORY_LABELS, explainEstimate, toLocalCalendarDate } from '@worthrob
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Row, Sheet, Stack, Text, type SheetController } from '../../components';
 import { SPACING, useBreakpoints } from '../../theme';
 import { EvidenceBadges } from '../estimates/EvidenceBadges';
@@ -15,10 +15,18 @@ import type { WishlistSaver } from './use-wishlist-saver';
 
 /** Leaves the edge of the next photo in view. */
 const PHOTO_WIDTH_RATIO = 0.8;
+/** The height of the rest of the sheet, so that a short screen still shows the estimate's basis. */
+const TEXT_HEIGHT = 390;
+const MIN_PHOTO_SIZE = 160;
 
 function PhotoRow({ piece }: { piece: PublicPiece }): ReactElement {
-  const size = useBreakpoints().contentWidth * PHOTO_WIDTH_RATIO;
-  if (piece.photoKeys.length <= 1) return <PieceImage piece={piece} variant="full" />;
+  const { contentWidth } = useBreakpoints();
+  const maxSize = Math.max(useWindowDimensions().height - TEXT_HEIGHT, MIN_PHOTO_SIZE);
+  const hasSeveralPhotos = piece.photoKeys.length > 1;
+  const size = Math.min(contentWidth * (hasSeveralPhotos ? PHOTO_WIDTH_RATIO : 1), maxSize);
+  if (!hasSeveralPhotos) {
+    return <PieceImage piece={piece} variant="full" size={size} style={styles.singlePhoto} />;
+  }
   return (
     <ScrollView
       horizontal
@@ -102,4 +110,8 @@ export function PublicPieceSheet({
   );
 }
 
-const styles = StyleSheet.create({ photos: { gap: SPACING.sm }, badges: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  photos: { gap: SPACING.sm },
+  singlePhoto: { alignSelf: 'center' },
+  badges: { flexShrink: 1 },
+});

@@ -51,9 +51,6 @@ export function ExportOptions(): ReactElement {
   return (
     <>
       <OfflineNotice message="Reconnect to export your pieces." />
-      {exportFile.error ? (
-        <InlineAlert tone="danger" message={describeError(exportFile.error)} />
-      ) : null}
       {closets.length > 1 ? (
         <SelectField label="Closet" options={scopeOptions} value={scope} onChange={setScope} />
       ) : null}
@@ -69,6 +66,9 @@ export function ExportOptions(): ReactElement {
               </Stack>
             </Row>
             <Text color="textSecondary">{description}</Text>
+            {exportFile.error && exportFile.variables.endpointName === endpointName ? (
+              <InlineAlert tone="danger" message={describeError(exportFile.error)} />
+            ) : null}
             <Button
               label={buttonLabel}
               variant="secondary"

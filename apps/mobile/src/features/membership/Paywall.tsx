@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { InlineAlert, Screen, Text } from '../../components';
+import { Screen, Text } from '../../components';
 import { useDevice } from '../../device';
 import { LegalLinks } from '../auth/LegalLinks';
 import { MembershipBenefits } from './MembershipBenefits';
 import { MembershipHero } from './MembershipHero';
+import { NoBillingNotice } from './NoBillingNotice';
 import { PAYWALL_TEXT, type PaywallIntent } from './paywall-text';
 import { PurchasePanel } from './PurchasePanel';
 
@@ -18,10 +19,7 @@ export function Paywall({ intent, onMembershipStarted }: PaywallProps): ReactEle
   const footer = membershipService ? (
     <PurchasePanel service={membershipService} onMembershipStarted={onMembershipStarted} />
   ) : (
-    <InlineAlert
-      title="Purchases are not available"
-      message="This version of the app can't sell memberships. Help lists who to ask for one."
-    />
+    <NoBillingNotice />
   );
 
   return (
@@ -30,7 +28,7 @@ export function Paywall({ intent, onMembershipStarted }: PaywallProps): ReactEle
       <MembershipBenefits />
       {membershipService ? (
         <Text variant="footnote" color="textSecondary" align="center">
-          Renews until you cancel it in the store. If it ends, nothing is deleted.
+          Renews until you cancel it in the store.{'\n'}If it ends, nothing is deleted.
         </Text>
       ) : null}
       <LegalLinks />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, Touchable } from '../../components';
+import { StyleSheet } from 'react-native';
+import { OptionCard, Text } from '../../components';
 import type { MembershipPlan } from '../../device';
-import { createStyles, RADII, SPACING } from '../../theme';
 
 interface PlanOptionProps {
   plan: MembershipPlan;
@@ -10,14 +10,12 @@ interface PlanOptionProps {
 }
 
 export function PlanOption({ plan, isSelected, onPress }: PlanOptionProps): ReactElement {
-  const styles = useStyles();
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <OptionCard
+      isSelected={isSelected}
       aria-label={`${plan.name}, ${plan.priceLabel} a ${plan.period}`}
       onPress={onPress}
-      style={[styles.option, isSelected ? styles.selected : null]}
+      style={styles.option}
     >
       <Text variant="caption" color={isSelected ? 'accentText' : 'textSecondary'}>
         {plan.name}
@@ -29,20 +27,8 @@ export function PlanOption({ plan, isSelected, onPress }: PlanOptionProps): Reac
           a {plan.period}
         </Text>
       </Text>
-    </Touchable>
+    </OptionCard>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  option: {
-    flexGrow: 1,
-    flexBasis: 130,
-    gap: 2,
-    padding: SPACING.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADII.card,
-    backgroundColor: colors.surface,
-  },
-  selected: { borderColor: colors.accentText, backgroundColor: colors.accentSoft },
-}));
+const styles = StyleSheet.create({ option: { flexGrow: 1, flexBasis: 130, gap: 2 } });

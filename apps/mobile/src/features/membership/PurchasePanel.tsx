@@ -6,7 +6,7 @@ import { useIsOnline } from '../../sync';
 import { RADII } from '../../theme';
 import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { PlanOption } from './PlanOption';
-import { describePurchaseError, usePurchase } from './use-purchase';
+import { describePurchaseError, isRedemptionPostponed, usePurchase } from './use-purchase';
 
 interface PurchasePanelProps {
   service: MembershipService;
@@ -26,11 +26,13 @@ export function PurchasePanel({ service, onMembershipStarted }: PurchasePanelPro
   const planId = chosenPlanId ?? plans.data?.[0]?.id;
   const pendingAction = purchase.isPending ? purchase.variables.action : null;
   const isDisabled = !isOnline || purchase.isPending;
+  const isCharged = isRedemptionPostponed(purchase.error);
+  const shouldRestore = isCharged || storeStatus.data === 'member';
 
   return (
     <Stack gap="sm">
       <OfflineNotice message="Reconnect to purchase or restore." />
-      {storeStatus.data === 'member' ? (
+      {storeStatus.data === 'member' && !isCharged ? (
         <InlineAlert message="The store shows an earlier purchase. Tap Restore to use it." />
       ) : null}
       {purchase.error ? (
@@ -60,14 +62,15 @@ export function PurchasePanel({ service, onMembershipStarted }: PurchasePanelPro
       <ButtonRow>
         <Button
           label="Restore"
-          variant="secondary"
+          variant={shouldRestore ? 'primary' : 'secondary'}
           disabled={isDisabled}
           isLoading={pendingAction === 'restore'}
           onPress={() => purchase.mutate({ action: 'restore' })}
         />
         <Button
           label="Purchase"
-          disabled={isDisabled || planId === undefined}
+          variant={shouldRestore ? 'secondary' : 'primary'}
+          disabled={isDisabled || isCharged || planId === undefined}
           isLoading={pendingAction === 'purchase'}
           onPress={() => {
             if (planId !== undefined) purchase.mutate({ action: 'purchase', planId });

@@ -16,7 +16,7 @@ export const PAYWALL_TEXT: Record<PaywallIntent | 'general', { title: string; me
   },
   import: {
     title: 'Import your spreadsheet',
-    message: 'Bulk import is for members. Bring in the list you already keep.',
+    message: 'Members can bring in the list they already keep.',
   },
   export: {
     title: 'Export your collection',

@@ -5,21 +5,20 @@ import { useApiMutation, useShowToast } from '../../sync';
 
 type PurchaseRequest = { action: 'purchase'; planId: string } | { action: 'restore' };
 
+/** The store has charged the user, but the server has not verified the receipt yet. */
+export function isRedemptionPostponed(error: Error | null): boolean {
+  return (
+    isConnectionError(error) ||
+    hasErrorCode(error, 'internal_error', 'service_unavailable', 'invalid_response', 'rate_limited')
+  );
+}
+
 export function describePurchaseError(error: Error): string {
   if (!(error instanceof ApiError)) return "The store couldn't finish that. Try again.";
-  // The store has already charged the user, so no message may suggest another purchase.
-  if (isConnectionError(error)) {
-    return 'Your purchase is safe with the store. Tap Restore once you have a connection.';
-  }
-  return hasErrorCode(
-    error,
-    'internal_error',
-    'service_unavailable',
-    'invalid_response',
-    'rate_limited',
-  )
-    ? 'Your purchase is safe with the store. Tap Restore in a moment.'
-    : describeError(error);
+  if (!isRedemptionPostponed(error)) return describeError(error);
+  return isConnectionError(error)
+    ? 'Your purchase is safe with the store. Tap Restore once you have a connection.'
+    : 'Your purchase is safe with the store. Tap Restore in a moment.';
 }
 
 /** Gets a receipt from the store and has the server verify it. Resolves to false without one. */

@@ -88,10 +88,13 @@ export function AuditLog(): ReactElement {
         />
       }
       {...getPagingProps(log)}
-      contentContainerStyle={LIST_CONTENT_STYLE}
+      contentContainerStyle={styles.content}
       {...refreshProps}
     />
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  content: { ...LIST_CONTENT_STYLE, flexGrow: 1 },
+  row: { paddingVertical: SPACING.md },
+});

@@ -23,7 +23,7 @@ const EMPTY_STATES = {
   reported: {
     icon: ShieldCheck,
     title: 'No open reports',
-    message: 'Closets that collectors report appear here.',
+    message: 'Reported closets appear here.',
   },
   hidden: {
     icon: Eye,

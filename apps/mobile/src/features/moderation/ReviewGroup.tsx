@@ -24,7 +24,12 @@ export function ReviewGroup({ reviews, actions }: ReviewGroupProps): ReactElemen
             <PieceHeading piece={review.source.piece} />
           </CardSection>
         ),
-        <ReviewRow key={review.source.id} review={review} actions={actions} />,
+        <ReviewRow
+          key={review.source.id}
+          review={review}
+          actions={actions}
+          isApprovePrimary={pricedCount === 1}
+        />,
       ])}
       {pricedCount > 1 ? (
         <CardSection>

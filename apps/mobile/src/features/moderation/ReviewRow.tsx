@@ -1,8 +1,6 @@
 import { CONDITION_LABELS, formatDate, formatMoney, PRICE_TYPE_LABELS } from '@worthrobe/valuation';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,11 +16,12 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { RADII, SPACING } from '../../theme';
+import { RADII, SPACING, useBreakpoints } from '../../theme';
 import { comparePrices } from '../evidence/price-comparison';
 import { useOpenLink } from '../evidence/use-open-link';
 import { LINK_ERROR_REASONS } from '../link-import/link-error-reasons';
 import { joinFacts } from '../pieces/piece-text';
+import { Checkbox } from './Checkbox';
 import { agreesWithPage, type Review, type ReviewDraft } from './review-drafts';
 
 export interface ReviewActions {
@@ -32,44 +31,23 @@ export interface ReviewActions {
   onApprove: (reviews: Review[]) => void;
 }
 
-interface CheckboxProps {
-  label: string;
-  isChecked: boolean;
-  onChange: (isChecked: boolean) => void;
-}
-
-function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactElement {
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={isChecked}
-      onPress={() => onChange(!isChecked)}
-      style={styles.checkbox}
-    >
-      <Icon
-        icon={isChecked ? SquareCheck : Square}
-        size={20}
-        color={isChecked ? 'accentText' : 'textSecondary'}
-      />
-      <Text variant="footnoteStrong">{label}</Text>
-    </Touchable>
-  );
-}
-
 function describeDoubt({ source }: Review): string | null {
   if (source.extractionErrorCode) return LINK_ERROR_REASONS[source.extractionErrorCode];
   if (source.extracted === null) return 'The page has not been read yet.';
-  return source.matchReason ? `The owner sees: ${source.matchReason}` : null;
+  return source.matchReason
+    ? `May not be the same product. The owner reads: “${source.matchReason}”`
+    : null;
 }
 
-export function ReviewRow({
-  review,
-  actions,
-}: {
+interface ReviewRowProps {
   review: Review;
   actions: ReviewActions;
-}): ReactElement {
+  /** False where the group has a button that approves all of its rows. */
+  isApprovePrimary: boolean;
+}
+
+export function ReviewRow({ review, actions, isApprovePrimary }: ReviewRowProps): ReactElement {
+  const { isLargeText } = useBreakpoints();
   const openLink = useOpenLink();
   const { source, priceCents, currency, priceType, priceDate } = review;
   const { extracted } = source;
@@ -131,7 +109,7 @@ export function ReviewRow({
       <Row gap="sm" wrap>
         <IconButton icon={X} label="Reject" onPress={() => actions.onReject(review)} />
         <IconButton icon={Pencil} label="Edit" onPress={() => actions.onEdit(review)} />
-        <Stack style={styles.decision}>
+        <Stack style={isLargeText ? styles.stackedDecision : styles.decision}>
           {priceCents === null ? (
             <Button
               label="Add price"
@@ -142,7 +120,7 @@ export function ReviewRow({
           ) : (
             <Button
               label={`Approve ${formatMoney(priceCents, currency)} · ${PRICE_TYPE_LABELS[priceType]}`}
-              variant="secondary"
+              variant={isApprovePrimary ? 'primary' : 'secondary'}
               size="small"
               onPress={() => actions.onApprove([review])}
             />
@@ -156,6 +134,6 @@ export function ReviewRow({
 const styles = StyleSheet.create({
   comparison: { borderRadius: RADII.control },
   checkboxes: { columnGap: SPACING.lg, marginVertical: -SPACING.xs },
-  decision: { flexGrow: 1, maxWidth: '100%' },
-  checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  decision: { flex: 1 },
+  stackedDecision: { width: '100%' },
 });

@@ -106,11 +106,11 @@ export function SourceQueue(): ReactElement {
             <EmptyState
               icon={CheckCheck}
               title="No sources to review"
-              message="New submissions appear here, grouped by product."
+              message="New submissions appear here."
             />
           )
         }
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={styles.content}
         {...refreshProps}
       />
       {selected ? (
@@ -138,4 +138,7 @@ export function SourceQueue(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ batchOffer: { marginTop: SPACING.lg } });
+const styles = StyleSheet.create({
+  content: { ...LIST_CONTENT_STYLE, flexGrow: 1 },
+  batchOffer: { marginTop: SPACING.lg },
+});

@@ -11,6 +11,11 @@ import { useIsClosetWritable } from '../closet/use-is-closet-writable';
 import { useSaveChange } from '../pieces/use-save-change';
 import { HiddenClosetNotice } from './HiddenClosetNotice';
 
+function describeVisibility({ visibility, hiddenReason }: Closet): string {
+  if (hiddenReason !== null) return 'Hidden by a moderator';
+  return visibility === 'public' ? 'Listed in Discover' : 'Only you can see it';
+}
+
 export function ClosetPrivacyCard({ closet }: { closet: Closet }): ReactElement {
   const navigation = useNavigation();
   const writes = useWrites();
@@ -31,7 +36,7 @@ export function ClosetPrivacyCard({ closet }: { closet: Closet }): ReactElement 
       <DividedCard>
         <SwitchField
           label="Public closet"
-          hint={isPublic ? 'Other collectors can browse it' : 'Only you can see it'}
+          hint={describeVisibility(closet)}
           icon={isPublic ? Globe : Lock}
           value={isPublic}
           disabled={!isWritable && !isPublic}
@@ -40,7 +45,9 @@ export function ClosetPrivacyCard({ closet }: { closet: Closet }): ReactElement 
         <SwitchField
           label="Show P&L publicly"
           hint={
-            closet.showPnlPublic ? 'Shows what you paid while public' : 'What you paid stays hidden'
+            closet.showPnlPublic
+              ? 'A public closet shows what you paid and your gain or loss'
+              : 'What you paid stays hidden'
           }
           icon={TrendingUp}
           value={closet.showPnlPublic}

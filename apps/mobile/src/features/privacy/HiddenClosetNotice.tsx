@@ -7,7 +7,7 @@ export function HiddenClosetNotice({ closet }: { closet: Closet }): ReactElement
   if (closet.hiddenReason === null) return null;
   return (
     <InlineAlert
-      tone="warning"
+      tone="accent"
       icon={EyeOff}
       title="A moderator hid this closet"
       message={`Reason: ${closet.hiddenReason}\nOnly you can see it, whatever its privacy setting.`}

@@ -1,43 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { userChangesSchema } from '@worthrobe/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import {
-  Button,
-  ButtonRow,
-  DividedCard,
-  FormTextField,
-  Icon,
-  ListRow,
-  Sheet,
-  Text,
-  useSheet,
-} from '../../components';
-import { useUser, useWrites } from '../../sync';
+import { DividedCard, Icon, ListRow, Text, useSheet } from '../../components';
+import { useUser } from '../../sync';
 import { createStyles, RADII } from '../../theme';
-import { useSaveChange } from '../pieces/use-save-change';
-
-const profileFormSchema = userChangesSchema.pick({ displayName: true }).required();
+import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function ProfileCard(): ReactElement {
   const styles = useStyles();
   const { displayName, email } = useUser();
-  const writes = useWrites();
-  const saveChange = useSaveChange();
   const sheet = useSheet();
-  const form = useForm({ resolver: zodResolver(profileFormSchema), values: { displayName } });
-
-  const saveDisplayName = form.handleSubmit(async (changes) => {
-    sheet.close();
-    await saveChange(writes.updateUser(changes));
-  });
-
-  // Only Cancel drops the typed name: it is still there after an accidental tap outside the sheet.
-  function cancelEdit(): void {
-    sheet.closeThen(() => form.reset());
-  }
 
   const avatar = (
     <View style={styles.avatar}>
@@ -46,13 +18,6 @@ export function ProfileCard(): ReactElement {
       </Text>
     </View>
   );
-  const footer = (
-    <ButtonRow>
-      <Button label="Cancel" variant="secondary" onPress={cancelEdit} />
-      <Button label="Save" onPress={saveDisplayName} />
-    </ButtonRow>
-  );
-
   return (
     <>
       <DividedCard>
@@ -65,19 +30,7 @@ export function ProfileCard(): ReactElement {
           onPress={sheet.open}
         />
       </DividedCard>
-      <Sheet sheet={sheet} title="Your name" footer={footer}>
-        <FormTextField
-          control={form.control}
-          name="displayName"
-          label="Display name"
-          hint="Shown with your public closets."
-          autoFocus
-          autoCapitalize="words"
-          autoComplete="nickname"
-          returnKeyType="done"
-          onSubmitEditing={() => void saveDisplayName()}
-        />
-      </Sheet>
+      <DisplayNameSheet sheet={sheet} />
     </>
   );
 }

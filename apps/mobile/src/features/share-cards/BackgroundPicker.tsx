@@ -3,7 +3,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Row, Touchable } from '../../components';
+import { ChipRow, Icon, Row, Touchable } from '../../components';
 import { createStyles, MIN_TOUCH_SIZE, RADII } from '../../theme';
 import { BACKGROUND_COLORS } from './card-palette';
 
@@ -30,36 +30,38 @@ export function BackgroundPicker({
 }: BackgroundPickerProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label="Background" gap="xs" wrap>
-      {cardBackgroundSchema.options.map((background) => {
-        const isLocked = background === 'photo' && isPhotoLocked;
-        return (
-          <Touchable
-            key={background}
-            role="radio"
-            aria-label={BACKGROUND_LABELS[background] + (isLocked ? ', for members' : '')}
-            aria-checked={background === value}
-            onPress={() => onSelect(background)}
-            style={[styles.ring, background === value ? styles.selectedRing : null]}
-          >
-            {background === 'photo' ? (
-              <View style={styles.swatch}>
-                <Icon icon={ImagePlus} size={18} color="text" />
-              </View>
-            ) : (
-              <View
-                style={[styles.swatch, { backgroundColor: BACKGROUND_COLORS[background].glow }]}
-              />
-            )}
-            {isLocked ? (
-              <View style={styles.lock}>
-                <Icon icon={Lock} size={10} color="textSecondary" />
-              </View>
-            ) : null}
-          </Touchable>
-        );
-      })}
-    </Row>
+    <ChipRow>
+      <Row role="radiogroup" aria-label="Background" gap="xs">
+        {cardBackgroundSchema.options.map((background) => {
+          const isLocked = background === 'photo' && isPhotoLocked;
+          return (
+            <Touchable
+              key={background}
+              role="radio"
+              aria-label={BACKGROUND_LABELS[background] + (isLocked ? ', for members' : '')}
+              aria-checked={background === value}
+              onPress={() => onSelect(background)}
+              style={[styles.ring, background === value ? styles.selectedRing : null]}
+            >
+              {background === 'photo' ? (
+                <View style={styles.swatch}>
+                  <Icon icon={ImagePlus} size={18} color="text" />
+                </View>
+              ) : (
+                <View
+                  style={[styles.swatch, { backgroundColor: BACKGROUND_COLORS[background].glow }]}
+                />
+              )}
+              {isLocked ? (
+                <View style={styles.lock}>
+                  <Icon icon={Lock} size={10} color="textSecondary" />
+                </View>
+              ) : null}
+            </Touchable>
+          );
+        })}
+      </Row>
+    </ChipRow>
   );
 }
 

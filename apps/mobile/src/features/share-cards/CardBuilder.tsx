@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  cardStyleSchema,
   isMemberOnlyCard,
   type CardBackground,
   type CardStyle,
@@ -22,6 +21,7 @@ import {
   Text,
 } from '../../components';
 import { usePieces, useUser } from '../../sync';
+import { useBreakpoints } from '../../theme';
 import { usePhotoPicker } from '../photos/use-photo-picker';
 import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { BackgroundPicker } from './BackgroundPicker';
@@ -33,6 +33,11 @@ import { useCardSharing } from './use-card-sharing';
 const SCOPE_OPTIONS = [
   { value: 'piece', label: 'This piece' },
   { value: 'closet', label: 'Whole closet' },
+] as const;
+
+const NARROW_SCOPE_OPTIONS = [
+  { value: 'piece', label: 'Piece', accessibilityLabel: 'This piece' },
+  { value: 'closet', label: 'Closet', accessibilityLabel: 'Whole closet' },
 ] as const;
 
 const UNIT_OPTIONS = [
@@ -48,6 +53,7 @@ interface CardBuilderProps {
 
 export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
   const navigation = useNavigation();
+  const { isNarrow } = useBreakpoints();
   const isMember = useUser().membership === 'member';
   const pieces = usePieces(closet.id);
   const [scope, setScope] = useState<ShareCard['scope']>(piece ? 'piece' : 'closet');
@@ -80,10 +86,16 @@ export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
     else navigation.navigate('Membership', { intent: 'card_background' });
   }
 
+  // A small phone needs the captions' height to show the card together with its options.
+  const renderCaption = (title: string): ReactElement | null =>
+    isNarrow ? null : <SectionHeader title={title} variant="caption" />;
+
   const footer = (
     <>
       <Text variant="footnote" color="textSecondary" align="center">
-        This card shows what you paid.
+        {shownPiece?.list === 'sold'
+          ? 'This card shows what you paid, not the sale.'
+          : 'This card shows what you paid.'}
       </Text>
       {isMember || !isMemberOnlyCard(card) ? (
         <Button label="Share" isLoading={sharing.isSharing} onPress={sharing.requestShare} />
@@ -113,7 +125,7 @@ export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
           {piece ? (
             <SegmentedControl
               label="Scope"
-              options={SCOPE_OPTIONS}
+              options={isNarrow ? NARROW_SCOPE_OPTIONS : SCOPE_OPTIONS}
               value={scope}
               onChange={setScope}
               style={styles.scope}
@@ -128,11 +140,11 @@ export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
           />
         </Row>
         <Stack>
-          <SectionHeader title={`${cardStyleSchema.options.length} styles`} variant="caption" />
+          {renderCaption('Style')}
           <StylePicker value={style} isMember={isMember} onSelect={setStyle} />
         </Stack>
         <Stack gap="xs">
-          <SectionHeader title="Background" variant="caption" />
+          {renderCaption('Background')}
           <BackgroundPicker
             value={background}
             isPhotoLocked={!isMember}

@@ -10,7 +10,7 @@ import { ImageLoadingContext } from './image-loading';
 import { CardBackdrop, Surface } from './parts';
 
 const ASPECT_RATIO = CARD_SIZE.width / CARD_SIZE.height;
-const MIN_PREVIEW_WIDTH = 250;
+const MIN_PREVIEW_WIDTH = 200;
 /** Leaves the controls on the screen beneath the card. */
 const MAX_WINDOW_HEIGHT_SHARE = 0.45;
 

@@ -1,13 +1,27 @@
 import type { ReactElement } from 'react';
-import { describeError, isConnectionError } from '../../api';
+import { describeError, hasErrorCode, isConnectionError } from '../../api';
 import { ErrorState } from '../../components';
 
-export function LoadError({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
+interface LoadErrorProps {
+  error: Error;
+  offlineMessage?: string;
+  onRetry: () => void;
+}
+
+export function LoadError({
+  error,
+  offlineMessage = 'Your own closet still works offline.',
+  onRetry,
+}: LoadErrorProps): ReactElement {
   const isOffline = isConnectionError(error);
+  // The button below already says "Try again".
+  const message = hasErrorCode(error, 'internal_error')
+    ? 'Something went wrong on the server.'
+    : describeError(error);
   return (
     <ErrorState
       isOffline={isOffline}
-      message={isOffline ? 'Your own closet still works offline.' : describeError(error)}
+      message={isOffline ? offlineMessage : message}
       onRetry={onRetry}
     />
   );

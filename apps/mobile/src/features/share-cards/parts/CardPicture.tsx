@@ -5,7 +5,7 @@ import { useDevice } from '../../../device';
 import { CategoryIllustration } from '../../pieces/illustrations/CategoryIllustration';
 import type { IllustrationSubject } from '../../pieces/illustrations/illustration-colors';
 import { IllustrationBackdrop } from '../../pieces/illustrations/IllustrationBackdrop';
-import { usePhotoFallback } from '../../pieces/use-photo-fallback';
+import { usePhotoFallback } from '../../photos/use-photo-fallback';
 import { useImageLoading } from '../image-loading';
 
 export type PicturedPiece = IllustrationSubject & { id: string; photoKeys: readonly string[] };
