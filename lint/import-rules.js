@@ -26,7 +26,8 @@ const LAYERS_BY_ROOT = {
     ['infrastructure'],
   ],
   'apps/server/src/modules': [
-    ['auth', 'account-deletion', 'moderation', 'imports', 'exports', 'sync'],
+    ['account-deletion'],
+    ['auth', 'moderation', 'imports', 'exports', 'sync'],
     ['evidence'],
     ['discover', 'history', 'share-cards', 'identification', 'link-import'],
     ['pieces'],
