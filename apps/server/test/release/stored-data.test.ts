@@ -73,6 +73,14 @@ describe('the data of release 1.0.0', () => {
     ]);
   });
 
+  it("finds a public piece in Discover's search", async () => {
+    const viewer = await server.createAccount();
+
+    const { pieces } = await viewer.call('listFeedPieces', { query: { search: 'chic jordan' } });
+
+    expect(pieces).toMatchObject([{ name: 'Air Jordan 1 Chicago' }]);
+  });
+
   it('keeps a photo', async () => {
     const [photoKey] = findPiece('Air Jordan 1 Chicago').photoKeys;
     const response = await owner.send('getPhoto', { params: { photoKey, variant: 'full' } });

@@ -5,7 +5,7 @@ import { isOlderThan } from '../pieces/pagination';
 import { pieces, searchEntries, toSearchKeys } from '../pieces/tables';
 import { selectNewestRows, type FeedRow, type FeedRowQuery } from './feed-rows';
 
-const FIRST_SCAN_LIMIT = 2000;
+export const FIRST_SCAN_LIMIT = 2000;
 /** Reading an entry through the index costs about as much as scanning this many by date. */
 const LOOKUP_COST_RATIO = 4;
 const LIMIT_GROWTH_FACTOR = 4;

@@ -29,7 +29,7 @@ export async function deletePieces(write: UserWrite, filter?: SQL): Promise<void
   await transaction.delete(pieces).where(isDeleted);
 }
 
-/** The foreign key has cleared `savedFromPieceId`; this drops the photo and syncs both changes. */
+/** Drops the copies' references to their deleted originals and to those originals' photos. */
 export async function detachSavedCopies(
   { database, clock }: Dependencies,
   { ownerId, pieceIds }: { ownerId: string; pieceIds: string[] },
@@ -42,6 +42,7 @@ export async function detachSavedCopies(
       .set({
         photoKeys: sql`array_remove(${pieces.photoKeys}, ${pieces.savedPhotoKey})`,
         savedPhotoKey: null,
+        savedFromPieceId: null,
         changeCounter: write.changeCounter,
       })
       .where(and(eq(pieces.ownerId, ownerId), inArray(pieces.id, pieceIds)));

@@ -55,7 +55,8 @@ export const pieces = pgTable(
     sourceUrl: text(),
     estimate: jsonb().$type<Estimate>(),
     sale: jsonb().$type<Sale>(),
-    savedFromPieceId: uuid().references((): AnyPgColumn => pieces.id, { onDelete: 'set null' }),
+    /** No foreign key: deleting an original would lock other users' rows, and could deadlock. */
+    savedFromPieceId: uuid(),
     /** The key in `photoKeys` that belongs to the original of a saved copy. */
     savedPhotoKey: uuid(),
     /** The owner's change counter at the last write to the piece, its sources or its estimate. */
