@@ -19,6 +19,8 @@ export interface HttpRequestOptions {
   timeoutMs?: number;
   /** Counted after decompression. */
   maxSizeBytes?: number;
+  /** Called with each redirect's target, before the address policy checks it. */
+  onRedirect?: (url: string) => void;
 }
 
 export interface HttpResponse {
@@ -63,7 +65,7 @@ export function createHttpClient(policy: AddressPolicy): HttpClient {
 
   async function fetchWithRedirects(
     initialUrl: string,
-    { accept = '*/*', maxSizeBytes = DEFAULT_MAX_SIZE_BYTES }: HttpRequestOptions,
+    { accept = '*/*', maxSizeBytes = DEFAULT_MAX_SIZE_BYTES, onRedirect }: HttpRequestOptions,
     signal: AbortSignal,
   ): Promise<HttpResponse> {
     let url = new URL(initialUrl);
@@ -84,6 +86,7 @@ export function createHttpClient(policy: AddressPolicy): HttpClient {
       }
       await response.body?.cancel();
       url = new URL(location, url);
+      onRedirect?.(url.href);
     }
     throw new HttpClientError('too_many_redirects', `redirectCount exceeds ${MAX_REDIRECT_COUNT}`);
   }

@@ -11,6 +11,7 @@ import { beginUserWrite, type UserWrite } from '../users/user-write';
 import { refreshChangedEvidence, refreshEvidence } from './evidence-refresh';
 import { shareListing, unshareListing } from './index-sharing';
 import { extractSourceJob } from './jobs';
+import { findRedirectUrl } from './redirects';
 import {
   findPieceSource,
   findResearchState,
@@ -41,17 +42,11 @@ function getDeferralTime(result: ListingResult, now: Date): Date | null {
   return new Date(now.getTime() + result.retryAfterSeconds * 1000);
 }
 
-function getSiteHost(url: string): string {
-  return new URL(url).host.replace(/^(?:www|m)\./, '');
-}
-
-function getPageColumns(
-  url: string,
-  { listing, finalUrl, isBestOffer }: ListingResult & { status: 'extracted' },
-): Pick<SourceRow, 'extracted' | 'redirectUrl' | 'isBestOffer'> {
-  // A site can send all of its ended listings to one page, so a redirect within it identifies none.
-  const redirectUrl = getSiteHost(finalUrl) === getSiteHost(url) ? null : finalUrl;
-  return { extracted: listing, redirectUrl, isBestOffer };
+function getResultColumns(url: string, result: ListingResult): Partial<SourceRow> {
+  const redirectUrl = findRedirectUrl(url, result);
+  return result.status === 'extracted'
+    ? { redirectUrl, extracted: result.listing, isBestOffer: result.isBestOffer }
+    : { redirectUrl, extractionErrorCode: result.errorCode };
 }
 
 export async function extractSource(
@@ -70,10 +65,7 @@ export async function extractSource(
     const current = await findPieceSource(write.transaction, payload.sourceId);
     if (current === null) return;
     const { source, piece } = current;
-    const columns =
-      result.status === 'extracted'
-        ? getPageColumns(source.url, result)
-        : { extractionErrorCode: result.errorCode };
+    const columns = getResultColumns(source.url, result);
     await updateSourceRow(write.transaction, source.id, columns);
 
     // A moderator can decide before the page has been read.
@@ -107,7 +99,7 @@ async function storeLinkResult(
         ...linkColumns,
         origin: 'user',
         status: 'pending',
-        extractionErrorCode: result.errorCode,
+        ...getResultColumns(url, result),
       }),
     );
     return;
@@ -116,7 +108,7 @@ async function storeLinkResult(
   const columns = {
     origin: 'research',
     status: 'active',
-    ...getPageColumns(url, result),
+    ...getResultColumns(url, result),
     extractionErrorCode: null,
     observedAt: now,
   } as const;

@@ -23,11 +23,13 @@ type MatchColumns = Pick<SourceRow, 'match' | 'matchReason' | 'isOtherSize'> &
   Partial<Pick<SourceRow, 'status' | 'rejectionReason' | 'approval' | 'listingId' | 'revision'>>;
 
 /** What the page says about the product, or what its URL says when the page was not read. */
-export function describeListing({ extracted, url }: SourceRow): ProductDescription {
+export function describeListing(row: SourceRow): ProductDescription {
+  const { extracted } = row;
   if (extracted) {
     const { title, brand, category, colorway, styleCode, barcode, size, condition } = extracted;
     return { title, brand, category, colorway, styleCode, barcode, size, condition };
   }
+  const url = row.redirectUrl ?? row.url;
   const { name, ...identity } = suggestFromUrl(url);
   const title = name ?? getDomain(url) + new URL(url).pathname.replace(/\/$/, '');
   return { ...identity, title: title.slice(0, LIMITS.maxSourceTitleLength) };

@@ -16,7 +16,13 @@ import { WorkerTaskError } from '../../infrastructure/worker-pool';
 
 export type ListingResult =
   | { status: 'extracted'; listing: ExtractedListing; isBestOffer: boolean; finalUrl: string }
-  | { status: 'failed'; errorCode: LinkErrorCode; retryAfterSeconds: number | null };
+  | {
+      status: 'failed';
+      errorCode: LinkErrorCode;
+      retryAfterSeconds: number | null;
+      /** Where the link led before it failed, in order. */
+      redirectUrls: string[];
+    };
 
 export type ListingDependencies = Pick<
   Dependencies,
@@ -45,7 +51,7 @@ function createFailure(
   errorCode: LinkErrorCode,
   retryAfterSeconds: number | null = null,
 ): ListingResult {
-  return { status: 'failed', errorCode, retryAfterSeconds };
+  return { status: 'failed', errorCode, retryAfterSeconds, redirectUrls: [] };
 }
 
 async function extractResponse(
@@ -76,6 +82,7 @@ async function fetchUncachedListing(
   dependencies: ListingDependencies,
   url: URL,
   hostRateLimit: RateLimit,
+  onRedirect: (url: string) => void,
 ): Promise<ListingResult> {
   const host = getDomain(url.hostname, { allowPrivateDomains: true }) ?? url.host;
   const retryAfterSeconds = await dependencies.rateLimiter.consume(hostRateLimit, host);
@@ -85,7 +92,7 @@ async function fetchUncachedListing(
     const accept = 'text/html,application/xhtml+xml;q=0.9,*/*;q=0.5';
     return await extractResponse(
       dependencies,
-      await dependencies.httpClient.get(url.href, { accept }),
+      await dependencies.httpClient.get(url.href, { accept, onRedirect }),
     );
   } catch (error) {
     if (error instanceof HttpClientError) return createFailure(ERROR_CODES[error.code]);
@@ -112,8 +119,12 @@ export async function fetchListing(
   const cachedResult = cache.get(url.href);
   if (cachedResult) return cachedResult;
 
-  const result = await fetchUncachedListing(dependencies, url, hostRateLimit);
+  const redirectUrls: string[] = [];
+  const result = await fetchUncachedListing(dependencies, url, hostRateLimit, (redirectUrl) =>
+    redirectUrls.push(redirectUrl),
+  );
   // Failures are not cached, so that a retry reaches the site.
-  if (result.status === 'extracted') cache.set(url.href, result);
+  if (result.status === 'failed') return { ...result, redirectUrls };
+  cache.set(url.href, result);
   return result;
 }

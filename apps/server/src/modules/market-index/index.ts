@@ -16,5 +16,5 @@ export { getCurrentPriceType } from './listing-choice';
 export { NOT_MY_PIECE_REASON, type SelectedListing, selectListings } from './selection';
 export { fetchSitePages, hasSitePagesToFetch } from './sites/page-fetching';
 export { listings, products } from './tables';
-export { hashUrl } from './urls';
+export { hashUrl, isMarketplaceItemUrl } from './urls';
 export { addSite, hasListedSites } from './sites/site-list';

@@ -47,6 +47,10 @@ function findMarketplaceKey(url: URL): string | null {
   return null;
 }
 
+export function isMarketplaceItemUrl(urlText: string): boolean {
+  return findMarketplaceKey(new URL(urlText)) !== null;
+}
+
 /**
  * A comparison key, not a link: equal for two URLs of one listing. It drops the scheme, "www.",
  * the fragment and tracking parameters, and keeps the rest, such as size and variant parameters.
