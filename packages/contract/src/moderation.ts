@@ -53,6 +53,8 @@ export const pendingSourceSchema = sourceSchema
     submitted: sourceChangesSchema,
     extracted: extractedListingSchema.omit({ imageUrl: true }).nullable(),
     extractionErrorCode: linkErrorCodeSchema.nullable(),
+    /** The page shows a sale by best offer, whose price stays unconfirmed. */
+    isBestOffer: z.boolean(),
     submittedAt: timestampSchema,
   });
 export type PendingSource = z.infer<typeof pendingSourceSchema>;
@@ -73,6 +75,8 @@ export const approvedValuesSchema = z.strictObject({
   match: matchSchema,
   /** "I saw this price" */
   isPriceSeen: z.boolean(),
+  /** "Best offer accepted": the price stays unconfirmed, whatever `isPriceSeen` says. */
+  isBestOffer: z.boolean().optional(),
 });
 export type ApprovedValues = z.infer<typeof approvedValuesSchema>;
 

@@ -19,9 +19,16 @@ const targetUrlsByPath = new Map<string, string>();
 const linkShortener = await startLoopbackServer(({ url = '' }, response) => {
   response.writeHead(302, { location: targetUrlsByPath.get(url) }).end();
 });
-afterAll(() => Promise.all([shop.close(), linkShortener.close()]));
+/** Sends the server to one challenge page for every item under /challenged/, and refuses the rest. */
+const blockingShop = await startLoopbackServer(({ url = '' }, response) => {
+  if (url.startsWith('/challenged/')) response.writeHead(302, { location: '/are-you-a-human' });
+  else response.writeHead(403);
+  response.end();
+});
+const sites = [shop, linkShortener, blockingShop];
+afterAll(() => Promise.all(sites.map((site) => site.close())));
 
-const server = await startTestServer({ allowedOrigins: [shop.origin, linkShortener.origin] });
+const server = await startTestServer({ allowedOrigins: sites.map((site) => site.origin) });
 const moderator = await server.createAccount({ role: 'moderator' });
 
 function shortenUrl(url: string): string {
@@ -113,6 +120,42 @@ describe('a listing behind a short link', () => {
   });
 });
 
+describe('a short link to a site that blocks the server', () => {
+  async function countApprovedLinks(urls: string[]): Promise<number | undefined> {
+    const fixture = await createOwner(buildProduct());
+    for (const url of urls) await addApprovedSource(fixture, { url });
+    return (await fixture.runJobsAndGetEvidence()).estimate?.exactCount;
+  }
+
+  it.each(['/items/100001', '/products/nike-dunk-low', '/challenged/100002'])(
+    'counts once with its target %s',
+    async (path) => {
+      const url = blockingShop.origin + path;
+
+      expect(await countApprovedLinks([url, shortenUrl(url)])).toBe(1);
+    },
+  );
+
+  it.each([
+    ['two items behind one challenge page', '/challenged/1', '/challenged/2'],
+    ['two links to a sign-in page', '/sign-in', '/sign-in'],
+  ])('does not merge %s', async (_description, ...paths) => {
+    const urls = paths.map((path) => shortenUrl(blockingShop.origin + path));
+
+    expect(await countApprovedLinks(urls)).toBe(2);
+  });
+
+  it("makes its target a duplicate when it is the piece's own link", async () => {
+    const url = `${blockingShop.origin}/items/100003`;
+    const { owner, params } = await createOwner({ ...buildProduct(), sourceUrl: shortenUrl(url) });
+    await server.runJobs();
+
+    const error = await owner.callForError('submitSource', { params, body: { url } });
+
+    expect(error.code).toBe('duplicate_source');
+  });
+});
+
 describe('an approval', () => {
   const WATCH = {
     name: 'Explorer',
@@ -171,20 +214,48 @@ describe('an approval', () => {
 
     expect((await fixture.runJobsAndGetEvidence()).estimate?.exactCount).toBe(0);
   });
+});
 
+describe('"I saw this price" on a sale by best offer', () => {
   it.each([
-    { amount: 'the ask that the page shows', priceCents: 25_000, expected: false },
-    { amount: 'another amount', priceCents: 21_000, expected: true },
-  ])(
-    'of a best offer, seen at $amount, sets priceConfirmed to $expected',
-    async ({ priceCents, expected }) => {
-      const { product, url } = createListing({ isBestOffer: true });
-      const fixture = await createOwner(product);
-      await addApprovedSource(fixture, { url, priceCents, isPriceSeen: true });
+    ['the ask that the page shows', 25_000],
+    ['another amount', 21_000],
+  ])('does not confirm %s', async (_description, priceCents) => {
+    const { product, url } = createListing({ isBestOffer: true });
+    const fixture = await createOwner(product);
+    await addApprovedSource(fixture, { url, priceCents, isPriceSeen: true });
 
-      expect((await fixture.runJobsAndGetEvidence()).sources[0]?.priceConfirmed).toBe(expected);
+    expect((await fixture.runJobsAndGetEvidence()).sources[0]?.priceConfirmed).toBe(false);
+  });
+
+  it.each(['submitter', 'otherOwner'] as const)(
+    'does not confirm the price of an unreadable page for the %s',
+    async (role) => {
+      const product = buildProduct();
+      const owners = {
+        submitter: await createOwner(product),
+        otherOwner: await createOwner(product),
+      };
+      await addApprovedSource(owners.submitter, { isPriceSeen: true, isBestOffer: true });
+
+      const { sources } = await owners[role].runJobsAndGetEvidence();
+
+      expect(sources).toMatchObject([{ status: 'active', priceConfirmed: false }]);
     },
   );
+
+  it('is explained by a flag in the queue when the page shows the offer', async () => {
+    const { product, url } = createListing({ isBestOffer: true });
+    const { owner, pieceId } = await createOwner(product);
+    const { id } = await submitSource(owner, pieceId, { url });
+    await server.runJobs();
+
+    const { groups } = await moderator.call('listPendingSources');
+
+    expect(groups.flatMap((group) => group.sources)).toContainEqual(
+      expect.objectContaining({ id, isBestOffer: true }),
+    );
+  });
 });
 
 describe('a listing that two owners submitted', () => {

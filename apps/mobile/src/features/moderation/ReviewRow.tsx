@@ -22,7 +22,13 @@ import { useOpenLink } from '../evidence/use-open-link';
 import { LINK_ERROR_REASONS } from '../link-import/link-error-reasons';
 import { joinFacts } from '../pieces/piece-text';
 import { Checkbox } from './Checkbox';
-import { agreesWithPage, type Review, type ReviewDraft } from './review-drafts';
+import {
+  agreesWithPage,
+  canMarkBestOffer,
+  isBestOffer,
+  type Review,
+  type ReviewDraft,
+} from './review-drafts';
 
 export interface ReviewActions {
   onChange: (review: Review, changes: ReviewDraft) => void;
@@ -92,13 +98,27 @@ export function ReviewRow({ review, actions, isApprovePrimary }: ReviewRowProps)
           {doubt}
         </Text>
       ) : null}
+      {isBestOffer(review) ? (
+        <Text variant="small" color="textSecondary">
+          Sold by best offer, so the price stays unconfirmed.
+        </Text>
+      ) : null}
       <Row wrap style={styles.checkboxes}>
         <Checkbox
           label="Exact match"
           isChecked={review.match === 'exact'}
           onChange={(isExact) => actions.onChange(review, { match: isExact ? 'exact' : 'similar' })}
         />
-        {review.isOnPage || priceCents === null ? null : (
+        {canMarkBestOffer(review) ? (
+          <Checkbox
+            label="Best offer accepted"
+            isChecked={isBestOffer(review)}
+            onChange={(isChecked) =>
+              actions.onChange(review, { isBestOffer: isChecked, isPriceSeen: false })
+            }
+          />
+        ) : null}
+        {review.isOnPage || priceCents === null || isBestOffer(review) ? null : (
           <Checkbox
             label="I saw this price"
             isChecked={review.isPriceSeen}

@@ -41,6 +41,17 @@ export function agreesWithPage({ isOnPage, priceType, match, source }: Review): 
   return isOnPage && priceType === pagePriceType && isSameProduct;
 }
 
+/** By the page, or by the moderator. */
+export function isBestOffer(review: Review): boolean {
+  return review.source.isBestOffer || review.isBestOffer === true;
+}
+
+/** Only the moderator can tell when the server could not read the sale on its page. */
+export function canMarkBestOffer(review: Review): boolean {
+  const isUnreadSale = review.priceType === 'sold' && !review.isOnPage;
+  return !review.source.isBestOffer && (isUnreadSale || review.isBestOffer === true);
+}
+
 /** A source with no price cannot be approved, and is left out. */
 export function createApprovals(reviews: readonly Review[]): SourceDecision[] {
   return reviews.flatMap(({ source, isOnPage, priceCents, ...values }) =>

@@ -27,6 +27,7 @@ function toPendingSource(state: FakeState, source: Source): PendingSource {
           state: priceType === 'sold' ? 'sold' : 'ask',
         }
       : null,
+    isBestOffer: false,
     submittedAt: source.observedAt,
   };
 }

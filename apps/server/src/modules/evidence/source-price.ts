@@ -33,15 +33,15 @@ export function derivePrice(
     approval ?? suggestPrice(row, observedDate);
   const isPagePrice = extracted?.priceCents === priceCents && extracted.currency === currency;
   const isConfirmedByPage = isPagePrice && extracted.priceConfirmed;
-  const isConfirmedByModerator =
-    approval?.isPriceSeen === true && !(isPagePrice && row.isBestOffer);
+  // The amount that was accepted is never shown, so no one can have seen it.
+  const isBestOffer = row.isBestOffer || approval?.isBestOffer === true;
 
   return {
     priceCents,
     currency,
     priceType: getCurrentPriceType({ priceType, sortDate: priceDate ?? observedDate }, today),
     priceDate,
-    priceConfirmed: isConfirmedByPage || isConfirmedByModerator,
+    priceConfirmed: !isBestOffer && (isConfirmedByPage || approval?.isPriceSeen === true),
   };
 }
 

@@ -30,13 +30,14 @@ function runSourceWrite<Result>(
 
 function summarizeDecision(decision: SourceDecision, url: string): string {
   if (decision.action === 'reject') return `${getDomain(url)} · ${decision.reason}`;
-  const { priceCents, currency, priceType, match, isPriceSeen } = decision.values;
+  const { priceCents, currency, priceType, match, isPriceSeen, isBestOffer } = decision.values;
   return [
     getDomain(url),
     formatMoney(priceCents, currency),
     PRICE_TYPE_LABELS[priceType],
     match === 'exact' ? 'Exact' : 'Similar',
     ...(isPriceSeen ? ['Price seen'] : []),
+    ...(isBestOffer ? ['Best offer'] : []),
   ].join(' · ');
 }
 

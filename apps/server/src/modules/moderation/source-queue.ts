@@ -16,6 +16,7 @@ function toPendingSource({ source, piece }: PieceSource): PendingSource {
     piece: { name, brand, model, colorway, styleCode, category, size, condition },
     submitted: source.submitted,
     extracted: source.extracted,
+    isBestOffer: source.isBestOffer,
     submittedAt: source.createdAt.toISOString(),
   };
 }
