@@ -150,6 +150,16 @@ describe('similar products', () => {
 
 describe('excluded listings', () => {
   it.each([
+    ['Navy wool varsity jacket', 'Saint Laurent wool varsity jacket navy'],
+    ['Gold signet ring', 'Tiffany & Co. gold signet ring'],
+  ])('does not price the unbranded "%s" by "%s"', (pieceTitle, title) => {
+    expect(matchListing({ title: pieceTitle }, { title })).toMatchObject({
+      match: 'excluded',
+      reason: 'Add your brand to compare',
+    });
+  });
+
+  it.each([
     [CODED_SNEAKER, 'Jordan 1 DZ5485-612 BOX ONLY', 'Packaging or papers only'],
     [CODED_SNEAKER, 'Jordan 1 Chicago DZ5485-612 box', 'Packaging or papers only'],
     [

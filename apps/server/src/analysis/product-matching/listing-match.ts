@@ -6,7 +6,7 @@ import { listModelWords } from './model-names';
 import { describeMissingDetails, getCodeLabel } from './piece-identity';
 import { compareProducts, type ProductComparison } from './product-comparison';
 import type { ProductDescription } from './product-description';
-import { extractFeatures, type ProductFeatures } from './product-features';
+import { extractFeatures, NOUN_CATEGORIES, type ProductFeatures } from './product-features';
 import { findSize, normalizeSize } from './sizes';
 import { areDisjoint, subtract } from './word-sets';
 
@@ -40,6 +40,15 @@ function hasSameModel(piece: ProductFeatures, listing: ProductFeatures): boolean
   );
 }
 
+/** Such a name only describes the piece: any maker's "wool varsity jacket" would price it. */
+function isUnbrandedLookalike(piece: ProductFeatures, listing: ProductFeatures): boolean {
+  return (
+    NOUN_CATEGORIES.includes(piece.category) &&
+    piece.brandKeys.length === 0 &&
+    listing.brandKeys.length > 0
+  );
+}
+
 /** Some reference numbers cover every dial of a model. */
 function hasOtherDial(piece: ProductFeatures, listing: ProductFeatures): boolean {
   return (
@@ -68,6 +77,9 @@ function classifyMatch(
     return hasOtherDial(piece, listing)
       ? { match: 'similar', reason: 'Another dial color' }
       : { match: 'exact', reason: `Same ${codeLabel}` };
+  }
+  if (isUnbrandedLookalike(piece, listing)) {
+    return { match: 'excluded', reason: 'Add your brand to compare' };
   }
   if (!hasSameModel(piece, listing)) return { match: 'excluded', reason: 'Another model' };
   if (decidedBy === 'code') {

@@ -1,4 +1,5 @@
 import type { Category } from '@worthrobe/contract';
+import { LRUCache } from 'lru-cache';
 import { normalizeBarcode } from './barcodes';
 import { findBrand, findBrands, getBrandKey } from './brands';
 import { inferCategory } from './categories';
@@ -51,7 +52,7 @@ const MAX_TITLE_LENGTH = 300;
 const MIN_STYLE_CODE_LENGTH = 3;
 
 /** In these categories the noun is part of the name: a Love ring is no Love bracelet. */
-const NOUN_CATEGORIES: readonly (Category | null)[] = ['jewelry', 'apparel', 'accessory'];
+export const NOUN_CATEGORIES: readonly (Category | null)[] = ['jewelry', 'apparel', 'accessory'];
 
 function listValues(terms: readonly Term[], ...kinds: Term['kind'][]): string[] {
   return [...new Set(terms.filter((term) => kinds.includes(term.kind)).map((term) => term.value))];
@@ -88,10 +89,9 @@ function listBagSizeWords(size: string): string[] {
   return tokens.length === 1 && tokens.every(isBagSizeWord) ? tokens : [];
 }
 
-/** `defaultCategory` applies when the description neither states nor implies one. */
-export function extractFeatures(
+function computeFeatures(
   description: ProductDescription,
-  defaultCategory: Category | null = null,
+  defaultCategory: Category | null,
 ): ProductFeatures {
   const title = description.title.slice(0, MAX_TITLE_LENGTH);
   const brand = description.brand || (findBrand(title)?.name ?? null);
@@ -162,6 +162,24 @@ export function extractFeatures(
     size: normalizeSize(description.size, sizeCategory) ?? findSize(title, sizeCategory),
     exclusion: findExclusion(title, category),
   };
+}
+
+/** One research of a piece asks for the same features many times. */
+const featuresByDescription = new LRUCache<string, ProductFeatures>({ max: 500 });
+
+/**
+ * `defaultCategory` applies when the description neither states nor implies one. Callers share the
+ * result, so they must not change it.
+ */
+export function extractFeatures(
+  { title, category, brand, model, colorway, styleCode, barcode, size }: ProductDescription,
+  defaultCategory: Category | null = null,
+): ProductFeatures {
+  const description = { title, category, brand, model, colorway, styleCode, barcode, size };
+  const key = JSON.stringify([description, defaultCategory]);
+  const features = featuresByDescription.get(key) ?? computeFeatures(description, defaultCategory);
+  featuresByDescription.set(key, features);
+  return features;
 }
 
 /** The size that is worn does not tell products apart; a watch's case size does. */
