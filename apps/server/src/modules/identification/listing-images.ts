@@ -22,7 +22,7 @@ export async function indexListingImage(
   if (listing === null || indexed?.imageUrl === listing.imageUrl) return;
 
   const variants = await downloadImage(httpClient, listing, (bytes) =>
-    normalizeImage(workerPools, () => bytes, WEB_FORMATS),
+    normalizeImage(workerPools, bytes, WEB_FORMATS),
   );
   if (variants === null) {
     await database.delete(indexedImages).where(isOfListing);

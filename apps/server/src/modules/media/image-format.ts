@@ -1,3 +1,6 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+
 export type ImageFormat = 'jpeg' | 'png' | 'webp' | 'gif' | 'avif' | 'heic';
 
 const SIGNATURE_LENGTH = 32;
@@ -16,4 +19,8 @@ const SIGNATURES: [ImageFormat, RegExp][] = [
 export function detectImageFormat(bytes: Uint8Array): ImageFormat | null {
   const header = Buffer.from(bytes.subarray(0, SIGNATURE_LENGTH)).toString('latin1');
   return SIGNATURES.find(([, pattern]) => pattern.test(header))?.[0] ?? null;
+}
+
+export async function detectFileFormat(path: string): Promise<ImageFormat | null> {
+  return detectImageFormat(await buffer(createReadStream(path, { end: SIGNATURE_LENGTH - 1 })));
 }

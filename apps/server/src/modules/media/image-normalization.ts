@@ -1,3 +1,4 @@
+import { readFile, stat } from 'node:fs/promises';
 import { LIMITS } from '@worthrobe/contract';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
@@ -8,8 +9,11 @@ import {
   type WorkerTask,
 } from '../../infrastructure/worker-pool';
 import type encodeHeicVariants from './heic-encoding.worker';
-import { detectImageFormat, type ImageFormat } from './image-format';
+import { detectFileFormat, detectImageFormat, type ImageFormat } from './image-format';
 import { encodeVariants, type EncodingResult, type PhotoVariants } from './variant-encoding';
+
+/** The image's bytes, or the path of its file. sharp streams a file, which takes less memory. */
+type ImageSource = Uint8Array | string;
 
 const MAX_CONCURRENT_IMAGE_COUNT = 2;
 const MAX_WAITING_IMAGE_COUNT = 200;
@@ -26,9 +30,9 @@ const heicEncodingTask: WorkerTask<typeof encodeHeicVariants> = {
 
 const limitConcurrency = pLimit(MAX_CONCURRENT_IMAGE_COUNT);
 
-async function encodeWithSharp(bytes: Uint8Array): Promise<EncodingResult> {
+async function encodeWithSharp(source: ImageSource): Promise<EncodingResult> {
   // Some cameras write JPEGs that cause harmless warnings, so only errors and truncation fail.
-  const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
+  const image = sharp(source, { failOn: 'error', limitInputPixels: false });
   return encodeVariants(await image.metadata(), () => image.autoOrient());
 }
 
@@ -40,27 +44,26 @@ function assertSizeWithinLimit(fileSizeBytes: number): void {
   );
 }
 
-/**
- * Re-encodes an image as upright JPEG variants with no metadata. `readBytes` is called only when
- * the image's turn comes, so that waiting uploads hold no memory.
- */
+/** Re-encodes an image as upright JPEG variants with no metadata. */
 export async function normalizeImage(
   workerPools: WorkerPools,
-  readBytes: () => Uint8Array | Promise<Uint8Array>,
+  source: ImageSource,
   formats: readonly ImageFormat[],
 ): Promise<PhotoVariants> {
   if (limitConcurrency.pendingCount >= MAX_WAITING_IMAGE_COUNT) {
     throw new ApiError('service_unavailable', `${MAX_WAITING_IMAGE_COUNT} images are waiting`);
   }
   const result = await limitConcurrency(async () => {
-    const bytes = await readBytes();
-    assertSizeWithinLimit(bytes.byteLength);
-    const format = detectImageFormat(bytes);
+    const isFile = typeof source === 'string';
+    assertSizeWithinLimit(isFile ? (await stat(source)).size : source.byteLength);
+    const format = isFile ? await detectFileFormat(source) : detectImageFormat(source);
     if (format === null || !formats.includes(format)) {
       throw new ApiError('unsupported_image', `The content is none of ${formats.join(', ')}`);
     }
     const encoding =
-      format === 'heic' ? workerPools.run(heicEncodingTask, bytes) : encodeWithSharp(bytes);
+      format === 'heic'
+        ? workerPools.run(heicEncodingTask, isFile ? await readFile(source) : source)
+        : encodeWithSharp(source);
     return encoding.catch((): EncodingResult => ({ status: 'corrupt' }));
   });
 

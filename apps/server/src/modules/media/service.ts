@@ -102,7 +102,7 @@ export async function storeImage(
   bytes: Uint8Array,
 ): Promise<string> {
   const key = randomUUID();
-  const variants = await normalizeImage(dependencies.workerPools, () => bytes, WEB_FORMATS);
+  const variants = await normalizeImage(dependencies.workerPools, bytes, WEB_FORMATS);
   await savePhotos(dependencies, ownerId, [{ key, variants }], {
     job: indexPhotoJob,
     priority: BACKGROUND_PRIORITY,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ApiError } from '../../http/api-error';
@@ -30,11 +30,7 @@ export async function uploadPhotos(
 
     const newPhotos: NewPhoto[] = [];
     for (const path of paths) {
-      const variants = await normalizeImage(
-        dependencies.workerPools,
-        () => readFile(path),
-        CAMERA_FORMATS,
-      );
+      const variants = await normalizeImage(dependencies.workerPools, path, CAMERA_FORMATS);
       newPhotos.push({ key: clientPhotoKey ?? randomUUID(), variants });
     }
     await savePhotos(dependencies, ownerId, newPhotos, {
