@@ -1,8 +1,24 @@
-import type { ClosetRefresh, ValueSnapshot } from '@worthrobe/contract';
+import type { ClosetRefresh, NewPiece, ValueSnapshot } from '@worthrobe/contract';
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { MAX_FETCH_COUNT_PER_BATCH } from '../../src/modules/evidence/refresh-all/batch-research';
+import { PIECES_PER_TRANSACTION } from '../../src/modules/evidence/research';
+import { createSourceRow } from '../../src/modules/evidence/source-rows';
+import { researchStates, sources } from '../../src/modules/evidence/tables';
+import { saveApprovedListing } from '../../src/modules/market-index';
 import { addApprovedSource, buildProduct } from '../support/evidence';
 import type { TestAccount } from '../support/test-account';
 import { startTestServer } from '../support/test-server';
+
+const LISTING = {
+  url: 'https://shop.example/items/cortez',
+  priceCents: 9000,
+  currency: 'USD',
+  priceType: 'sold',
+  priceConfirmed: true,
+  priceDate: '2026-05-30',
+  observedAt: new Date('2026-05-30'),
+} as const;
 
 const server = await startTestServer();
 let owner: TestAccount;
@@ -17,6 +33,10 @@ async function addPieceWithNewListing(): Promise<void> {
   const submitter = await server.createAccount();
   const { id: pieceId } = await submitter.createPiece(product);
   await addApprovedSource({ owner: submitter, moderator, pieceId });
+}
+
+async function createPieces(pieceCount: number, fields: Partial<NewPiece>): Promise<void> {
+  for (let index = 0; index < pieceCount; index++) await owner.createPiece(fields);
 }
 
 const getRefresh = (): Promise<ClosetRefresh> => owner.call('getClosetRefresh', request);
@@ -51,8 +71,7 @@ describe('Refresh all', () => {
   });
 
   it('covers every unsold piece across batches', async () => {
-    for (let pieceCount = 1; pieceCount < 9; pieceCount += 1)
-      await owner.createPiece({ list: 'wishlist' });
+    await createPieces(PIECES_PER_TRANSACTION, { list: 'wishlist' });
     const { id: pieceId } = await owner.createPiece();
     await owner.call('saveSale', {
       params: { pieceId },
@@ -61,7 +80,55 @@ describe('Refresh all', () => {
     await owner.call('startClosetRefresh', request);
     await server.runJobs();
 
-    expect(await getRefresh()).toEqual({ status: 'finished', completedCount: 9, totalCount: 9 });
+    const pieceCount = PIECES_PER_TRANSACTION + 1;
+    expect(await getRefresh()).toEqual({
+      status: 'finished',
+      completedCount: pieceCount,
+      totalCount: pieceCount,
+    });
+  });
+
+  it('reads every due link when they are more than one batch fetches', async () => {
+    const linkCount = 2 * MAX_FETCH_COUNT_PER_BATCH + 1;
+    await createPieces(linkCount, { sourceUrl: 'https://shop.example/items/1' });
+    await server.runJobs();
+    const refreshTime = new Date('2026-06-02T12:00:00Z');
+    server.setTime(refreshTime);
+    await owner.call('startClosetRefresh', request);
+    await server.runJobs();
+
+    const isFetched = eq(researchStates.linkFetchedAt, refreshTime);
+    expect(await server.dependencies.database.$count(researchStates, isFetched)).toBe(linkCount);
+  });
+
+  it('finishes when a piece is deleted during the run', async () => {
+    const { id: pieceId } = await owner.createPiece();
+    await owner.call('startClosetRefresh', request);
+    await owner.call('deletePiece', { params: { pieceId } });
+    await server.runJobs();
+
+    expect(await getRefresh()).toMatchObject({ status: 'finished' });
+  });
+
+  it('researches the other pieces of a batch in which one fails', async () => {
+    const { database } = server.dependencies;
+    const { id: pieceId } = await owner.createPiece();
+    // A URL that does not parse makes the research of its piece throw.
+    const columns = { pieceId, url: 'invalid', createdAt: new Date() };
+    await server.runJobs();
+    await database
+      .insert(sources)
+      .values(createSourceRow({ ...columns, origin: 'user', status: 'pending' }));
+    const listing = { ...LISTING, title: 'Nike Cortez Lagoon' };
+    await owner.createPiece({ name: listing.title, purchasePriceCents: 100 });
+    await server.runJobs();
+    await saveApprovedListing(database, { listing, confirmedProduct: null });
+    await owner.call('startClosetRefresh', request);
+    await server.runJobs();
+
+    expect(await listSnapshots()).toMatchObject([
+      { totalEstimateCents: 25_000 + LISTING.priceCents },
+    ]);
   });
 
   it('writes no snapshot once cancelled', async () => {

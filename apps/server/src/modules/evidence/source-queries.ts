@@ -1,5 +1,5 @@
 import type { Source } from '@worthrobe/contract';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
 import { definePreparedQuery, type Executor } from '../../infrastructure/database';
 import { pieces, type PieceRow } from '../pieces/tables';
@@ -9,7 +9,23 @@ export function getDomain(url: string): string {
   return new URL(url).hostname.replace(/^www\./, '');
 }
 
-export function toSource(row: SourceRow): Source {
+/** The other columns are the server's own, and include the largest. */
+const {
+  urlHash,
+  createdAt,
+  isPieceLink,
+  listingId,
+  submitted,
+  extracted,
+  redirectUrl,
+  isBestOffer,
+  approval,
+  revision,
+  matchedProduct,
+  ...SOURCE_COLUMNS
+} = getTableColumns(sources);
+
+export function toSource(row: Pick<SourceRow, keyof typeof SOURCE_COLUMNS>): Source {
   return {
     id: row.id,
     pieceId: row.pieceId,
@@ -36,27 +52,39 @@ export function toSource(row: SourceRow): Source {
   };
 }
 
-const getSourcesQuery = definePreparedQuery((executor) =>
+const IS_SOURCE_OF_PIECES = sql`${sources.pieceId} = any(${sql.placeholder('pieceIds')})`;
+const OLDEST_FIRST = [sources.createdAt, sources.id];
+
+const getSourceRowsQuery = definePreparedQuery((executor) =>
   executor
     .select()
     .from(sources)
-    .where(sql`${sources.pieceId} = any(${sql.placeholder('pieceIds')})`)
-    .orderBy(sources.createdAt, sources.id)
-    .prepare('select_sources'),
+    .where(IS_SOURCE_OF_PIECES)
+    .orderBy(...OLDEST_FIRST)
+    .prepare('select_source_rows'),
 );
 
 export function listSourceRows(
   executor: Executor,
   pieceIds: readonly string[],
 ): Promise<SourceRow[]> {
-  return getSourcesQuery(executor).execute({ pieceIds });
+  return getSourceRowsQuery(executor).execute({ pieceIds });
 }
+
+const getSourcesQuery = definePreparedQuery((executor) =>
+  executor
+    .select(SOURCE_COLUMNS)
+    .from(sources)
+    .where(IS_SOURCE_OF_PIECES)
+    .orderBy(...OLDEST_FIRST)
+    .prepare('select_sources'),
+);
 
 export async function listSourcesOfPieces(
   executor: Executor,
   pieceIds: readonly string[],
 ): Promise<Source[]> {
-  return (await listSourceRows(executor, pieceIds)).map(toSource);
+  return (await getSourcesQuery(executor).execute({ pieceIds })).map(toSource);
 }
 
 export interface PieceSource {
@@ -64,15 +92,20 @@ export interface PieceSource {
   piece: PieceRow;
 }
 
+const getPieceSourceQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ source: sources, piece: pieces })
+    .from(sources)
+    .innerJoin(pieces, eq(pieces.id, sources.pieceId))
+    .where(eq(sources.id, sql.placeholder('sourceId')))
+    .prepare('select_piece_source'),
+);
+
 export async function findPieceSource(
   executor: Executor,
   sourceId: string,
 ): Promise<PieceSource | null> {
-  const [row] = await executor
-    .select({ source: sources, piece: pieces })
-    .from(sources)
-    .innerJoin(pieces, eq(pieces.id, sources.pieceId))
-    .where(eq(sources.id, sourceId));
+  const [row] = await getPieceSourceQuery(executor).execute({ sourceId });
   return row ?? null;
 }
 

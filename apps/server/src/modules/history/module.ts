@@ -15,8 +15,10 @@ export const historyModule: ServerModule = {
       return getClosetHistory(database, closet.id, today);
     }),
     defineRoute(endpoints.getPieceHistory, async ({ dependencies: { database }, user, params }) => {
-      const piece = await getOwnedPiece(database, user.id, params.pieceId);
-      return { values: await listPieceValues(database, user.id, piece.id) };
+      const values = await listPieceValues(database, user.id, params.pieceId);
+      // Values prove that the piece is the caller's; without any, it may not exist.
+      if (values.length === 0) await getOwnedPiece(database, user.id, params.pieceId);
+      return { values };
     }),
   ],
 };

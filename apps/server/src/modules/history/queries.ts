@@ -3,6 +3,7 @@ import { addDays } from '@worthrobe/valuation';
 import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../infrastructure/database';
 import { closets } from '../closets/tables';
+import { pieces } from '../pieces/tables';
 import { computeMovement } from './movement';
 import { pieceValuePeriods as periods, valueSnapshots, type PieceValuePeriodRow } from './tables';
 
@@ -66,6 +67,7 @@ const getPiecePeriodsQuery = definePreparedQuery((executor) => {
     .select({ period: periods, dates })
     .from(periods)
     .innerJoin(closets, eq(closets.id, periods.closetId))
+    .innerJoin(pieces, and(eq(pieces.id, periods.pieceId), eq(pieces.ownerId, closets.ownerId)))
     .where(
       and(
         eq(periods.pieceId, sql.placeholder('pieceId')),
@@ -76,7 +78,10 @@ const getPiecePeriodsQuery = definePreparedQuery((executor) => {
     .prepare('select_piece_periods');
 });
 
-/** Follows the piece through the owner's closets. On a day in two of them, the later period wins. */
+/**
+ * Follows the piece through the owner's closets. On a day in two of them, the later period wins.
+ * Empty for a piece that is deleted or another user's.
+ */
 export async function listPieceValues(
   executor: Executor,
   ownerId: string,

@@ -45,7 +45,9 @@ export function removeDuplicatePages(
   const listingsByPage = new Map<string, ListingRow[]>();
   for (const listing of listings) {
     const pageKey = listing.urlHash ?? listing.id;
-    listingsByPage.set(pageKey, [...(listingsByPage.get(pageKey) ?? []), listing]);
+    const pageListings = listingsByPage.get(pageKey) ?? [];
+    pageListings.push(listing);
+    listingsByPage.set(pageKey, pageListings);
   }
   return [...listingsByPage].flatMap(([pageKey, pageListings]) => {
     const importedSales = pageListings.filter(isImportedSale);

@@ -56,5 +56,6 @@ export function listNewestListings(
   return executor
     .select()
     .from(listings)
-    .where(sql`${listings.id} = any(array(${ids}))`);
+    .where(sql`${listings.id} = any(array(${ids}))`)
+    .execute();
 }
