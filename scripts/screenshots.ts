@@ -18,10 +18,17 @@ interface SceneGroup {
 }
 
 /** A filter is a scene file's name, optionally followed by `/` and part of a scene's name. */
-async function loadSceneGroup(filter: string): Promise<SceneGroup> {
-  const [groupName = '', sceneFilter = ''] = filter.split('/');
-  const { scenes } = (await import(join(SCENE_DIRECTORY, `${groupName}.ts`))) as SceneGroup;
-  return { groupName, scenes: scenes.filter(({ name }) => name.includes(sceneFilter)) };
+async function loadSceneGroups(filters: string[]): Promise<SceneGroup[]> {
+  const parsedFilters = filters.map((filter) => filter.split('/'));
+  const groupNames = new Set(parsedFilters.map(([groupName = '']) => groupName));
+  return Promise.all(
+    [...groupNames].map(async (groupName) => {
+      const { scenes } = (await import(join(SCENE_DIRECTORY, `${groupName}.ts`))) as SceneGroup;
+      const isSelected = ({ name }: Scene): boolean =>
+        parsedFilters.some(([group, part = '']) => group === groupName && name.includes(part));
+      return { groupName, scenes: scenes.filter(isSelected) };
+    }),
+  );
 }
 
 async function captureGroup(
@@ -57,7 +64,7 @@ const widths = z.tuple([widthSchema], widthSchema).parse(values.widths.split(','
 const themes = z.array(z.enum(['dark', 'light'])).parse(values.themes.split(','));
 const allGroupNames = (await readdir(SCENE_DIRECTORY)).map((name) => basename(name, '.ts'));
 const filters = positionals.length > 0 ? positionals : allGroupNames;
-const groups = await Promise.all(filters.map(loadSceneGroup));
+const groups = await loadSceneGroups(filters);
 const usesSeedAccount = groups.some(({ scenes }) => scenes.some(({ account }) => account?.email));
 
 // Each child process also ends when this one does, after an error.

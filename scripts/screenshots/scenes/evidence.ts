@@ -1,5 +1,6 @@
 import { createSampleListingUrl } from '../../../apps/server/dev/sample-shop/sample-listing';
 import { SEED_ACCOUNTS } from '../../../apps/server/dev/seed/accounts';
+import { closeSheet, scrollToCenter } from '../gestures';
 import type { Scene, SceneContext } from '../scene';
 
 async function openSources({ page, pressButton }: SceneContext, name: RegExp): Promise<void> {
@@ -14,21 +15,26 @@ export const scenes: Scene[] = [
     account: { email: SEED_ACCOUNTS.free.email },
     async run(context) {
       const { page, pressButton, capture } = context;
-      await page.getByText(/pieces valued/).waitFor();
-      await capture('closet');
       await openSources(context, /^Speedmaster Moonwatch,/);
       await capture('sources');
-      await page.getByText(/^An estimate is not an appraisal/).scrollIntoViewIfNeeded();
+      await scrollToCenter(page.getByRole('heading', { name: 'Awaiting review' }));
       await capture('sources-in-review');
-      await page
-        .getByRole('button', { name: /^Actions for/ })
-        .first()
-        .click();
+      await pressButton(/^Actions for/);
       await capture('source-actions');
-      await pressButton('Copy link');
+      await pressButton('Withdraw');
+      await page.getByText('Withdraw this source?').waitFor();
+      await capture('withdraw');
+      await closeSheet(context);
+      await pressButton(/^Actions for/);
+      await pressButton('Edit');
+      await page.getByText('Edit source').waitFor();
+      await capture('edit-source');
+      await pressButton('Back');
       await page.context().setOffline(true);
-      await page.getByText(/^These are the sources from your last sync/).scrollIntoViewIfNeeded();
+      await scrollToCenter(page.getByText(/^These are the sources from your last sync/));
       await capture('sources-offline');
+      await pressButton('Submit a source');
+      await capture('submit-offline');
     },
   },
   {
@@ -44,9 +50,16 @@ export const scenes: Scene[] = [
       await capture('no-sources');
       await pressButton('Find listings');
       await capture('find-listings');
-      await page.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 10 } });
+      await closeSheet(context);
       await pressButton('Submit a source');
       await capture('submit');
+      await pressButton('Submit for review');
+      await capture('submit-error');
+      await page.route('**/link/extract', () => {});
+      await page.getByLabel('Link', { exact: true }).fill(`${urls.shopUrl}/slow`);
+      await page.getByText('Reading the page…').waitFor();
+      await capture('submit-reading');
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
       await page.getByLabel('Link', { exact: true }).fill(`${urls.shopUrl}/members/air-max-1`);
       await page.getByText("Couldn't read that page").waitFor();
       await capture('submit-blocked');
@@ -65,37 +78,11 @@ export const scenes: Scene[] = [
       await page.getByLabel('Price', { exact: true }).fill('150');
       await page.getByText('You entered').waitFor();
       await capture('submit-extracted');
+      await scrollToCenter(page.getByText(/^It counts once a moderator/));
+      await capture('submit-fields');
       await pressButton('Submit for review');
       await page.getByRole('button', { name: 'Next piece' }).waitFor();
       await capture('submitted');
-    },
-  },
-  {
-    name: 'moderation',
-    account: { email: SEED_ACCOUNTS.moderator.email },
-    async run({ page, pressButton, capture }) {
-      await page.getByRole('tab', { name: 'Settings' }).click();
-      await pressButton(/^Moderation/);
-      await page.getByRole('button', { name: 'Edit' }).first().click({ trial: true });
-      await capture('moderation');
-      await page.getByRole('button', { name: 'Edit' }).first().click();
-      await capture('moderation-edit');
-      await pressButton('Cancel');
-      await page.getByRole('button', { name: 'Reject', exact: true }).first().click();
-      await capture('moderation-reject');
-      await pressButton('Cancel');
-      await page.getByRole('tab', { name: 'Log' }).click();
-      await page.getByText('Approved').first().waitFor();
-      await capture('moderation-log');
-    },
-  },
-  {
-    name: 'help',
-    async run({ page, pressButton, capture }) {
-      await page.getByRole('tab', { name: 'Settings' }).click();
-      await pressButton(/^Help/);
-      await pressButton('How is an estimate worked out?');
-      await capture('help');
     },
   },
 ];

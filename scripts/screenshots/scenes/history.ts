@@ -7,6 +7,8 @@ import {
   buildSnapshot,
 } from '../../../apps/mobile/test/fake-api/handlers/history';
 import { addApprovedSource } from '../../../apps/mobile/test/support/approved-sources';
+import { scrollToCenter } from '../gestures';
+import { SERVER_ERROR_RESPONSE } from '../request-states';
 import type { Scene, SceneContext } from '../scene';
 
 const HISTORY_URL_PATTERN = '**/closets/*/snapshots';
@@ -51,9 +53,7 @@ export const scenes: Scene[] = [
       await page.getByRole('radio', { name: /^1Y/ }).click();
       await page.getByRole('slider').click({ position: { x: 150, y: 80 } });
       await capture('selected-day');
-      await page
-        .getByText('By category')
-        .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+      await scrollToCenter(page.getByText('By category'));
       await capture('breakdown');
     },
   },
@@ -74,12 +74,6 @@ export const scenes: Scene[] = [
       await page.unrouteAll();
       await page.getByRole('slider').waitFor();
       await capture('one-point');
-      await page.getByRole('tab', { name: 'Closet' }).click();
-      await pressButton(/^Air Jordan 1 Chicago,/);
-      await page
-        .getByText('Dashed: paid')
-        .evaluate((legend) => legend.scrollIntoView({ block: 'center' }));
-      await capture('piece');
     },
   },
   {
@@ -88,18 +82,26 @@ export const scenes: Scene[] = [
       page.route(HISTORY_URL_PATTERN, (route) => route.fulfill({ json: buildLongHistory() })),
     async run({ page, capture }) {
       await openHistoryTab(page);
-      await page.getByRole('slider').waitFor();
+      await page.getByRole('radio', { name: 'All time' }).click();
       await capture('gaps');
     },
   },
   {
     name: 'unavailable',
     prepare: ({ page }) => page.route(HISTORY_URL_PATTERN, () => undefined),
-    async run({ page, capture }) {
+    async run({ page, pressButton, capture }) {
       await openHistoryTab(page);
       await capture('loading');
-      await page.getByText('Needs a connection').waitFor({ timeout: 15_000 });
+      await page.getByText('Needs a connection').waitFor();
       await capture('offline');
+      await page.route(HISTORY_URL_PATTERN, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+      await pressButton('Try again');
+      await page.getByText("That didn't load").waitFor();
+      await capture('failed');
+      await page.unroute(HISTORY_URL_PATTERN);
+      await pressButton('Try again');
+      await page.getByText('No history yet').waitFor();
+      await capture('nothing-valued');
     },
   },
 ];

@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { drawLabelPhoto } from '../../../apps/server/test/support/label-photo';
 import { choosePhotos } from '../choose-files';
+import { closeSheet } from '../gestures';
+import { captureRequestStates, SERVER_ERROR_RESPONSE } from '../request-states';
 import { IDENTIFICATION_WAIT, type Scene, type SceneContext } from '../scene';
 
 const LABEL_LINES = ['NIKE DUNK LOW RETRO', 'DD1391-100', 'US 10'];
@@ -26,9 +28,24 @@ export const scenes: Scene[] = [
       await capture('add-from-photo');
       await pressButton('From library');
       await capture('limits');
-      await choosePhotos(context, [await drawLabelPhoto({ lines: LABEL_LINES })]);
+      await choosePhotos(context, [
+        await drawLabelPhoto({ lines: LABEL_LINES }),
+        await drawPlainPhoto('#f4f4f4'),
+      ]);
       await page.getByText('Identification is not authentication.').waitFor(IDENTIFICATION_WAIT);
       await capture('candidates');
+      await pressButton('Photo 1 of 2');
+      await capture('photo-actions');
+      await pressButton('View photo');
+      await page.getByRole('heading', { name: 'Photo 1 of 2' }).waitFor();
+      await capture('label-viewer');
+      await pressButton('Back');
+      await pressButton('Use this one');
+      await capture('candidate-form');
+      await page.getByLabel('Condition').selectOption('new');
+      await pressButton('Save');
+      await page.getByRole('button', { name: 'More actions' }).waitFor();
+      await capture('saved-piece');
     },
   },
   {
@@ -40,12 +57,30 @@ export const scenes: Scene[] = [
       await choosePhotos(context, [await drawPlainPhoto('#8a6f52')]);
       await page.getByText('No match yet').waitFor(IDENTIFICATION_WAIT);
       await capture('no-match');
+      await pressButton(/^Add a photo of the label/);
+      await capture('label-locations');
+      await closeSheet(context);
+      await pressButton('Search the catalog');
+      await capture('categories');
+      await captureRequestStates(context, {
+        name: 'catalog',
+        urlPattern: '**/catalog/brands*',
+        openScreen: () => pressButton('Sneakers'),
+      });
+      await pressButton('Back');
       await pressButton('Sneakers');
       await page.getByText('adidas').waitFor();
       await capture('brands');
-      await page.getByRole('searchbox', { name: 'Search the catalog' }).fill('dunk low');
-      await page.getByText(/Panda/).first().waitFor();
-      await capture('search');
+      await pressButton('Nike');
+      await pressButton('Air Force 1 Low');
+      await page
+        .getByText(/^Nike Air Force 1 Low/)
+        .first()
+        .waitFor();
+      await capture('products');
+      await page.getByRole('searchbox', { name: 'Search the catalog' }).fill('umbrella');
+      await page.getByText('Not in the catalog').waitFor();
+      await capture('catalog-empty');
     },
   },
   {
@@ -64,6 +99,31 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'progress',
+    async run(context) {
+      const { page, pressButton, capture } = context;
+      const photos = [await drawLabelPhoto({ lines: LABEL_LINES })];
+      await openAddFromPhoto(context);
+      let resumeUpload = (): void => {};
+      const resumed = new Promise<void>((resolve) => (resumeUpload = resolve));
+      await page.route('**/media', (route) => resumed.then(() => route.continue()));
+      await page.route('**/identify', () => {});
+      await pressButton('From library');
+      await choosePhotos(context, photos);
+      await page.getByText('Uploading').waitFor();
+      await capture('uploading');
+      resumeUpload();
+      await page.getByText('Identifying').waitFor();
+      await capture('identifying');
+      await pressButton('Cancel');
+      await capture('cancelled');
+      await page.route('**/identify', (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+      await pressButton('Try again');
+      await page.getByText("Couldn't identify it").waitFor();
+      await capture('failed');
+    },
+  },
+  {
     name: 'offline',
     async run(context) {
       const { page, pressButton, capture } = context;
@@ -73,8 +133,9 @@ export const scenes: Scene[] = [
       await choosePhotos(context, [await drawLabelPhoto({ lines: LABEL_LINES })]);
       await capture('offline');
       await pressButton('Save and identify later');
-      await page.context().setOffline(false);
       await pressButton(/^Unidentified piece/);
+      await capture('unidentified-offline');
+      await page.context().setOffline(false);
       await page.getByText('Style code on label').waitFor(IDENTIFICATION_WAIT);
       await capture('suggestions');
     },

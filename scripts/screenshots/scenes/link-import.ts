@@ -1,3 +1,4 @@
+import { SERVER_ERROR_RESPONSE } from '../request-states';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -27,9 +28,19 @@ export const scenes: Scene[] = [
       await capture('unconfirmed');
       await readLink(`${urls.shopUrl}/products/air-jordan-1-chicago-dz5485-612`, 'Asking price');
       await capture('extracted');
+      await pressButton('Continue');
+      await capture('prefilled-form');
+      await pressButton('Back');
       await page.route('**/link/extract', () => {});
       await readLink(`${urls.shopUrl}/products/omega-speedmaster-moonwatch`, /^Reading/);
       await capture('reading');
+      await pressButton('Cancel');
+      await page.route('**/link/extract', (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+      await readLink(`${urls.shopUrl}/products/unavailable`, 'Try again');
+      await capture('failed');
+      await pressButton('Clear link');
+      await page.context().setOffline(true);
+      await capture('offline');
     },
   },
 ];
