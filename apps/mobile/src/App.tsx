@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary, ToastHost, ToastOffsetProvider } from './components';
+import { ErrorBoundary, ToastHost, ToastPlacementProvider } from './components';
 import { DeviceProvider, useDevice, type Device } from './device';
 import { AppNavigation } from './navigation/AppNavigation';
 import { SyncProvider, useOptionalUser } from './sync';
@@ -23,10 +23,10 @@ function ThemedApp(): ReactElement {
     <ThemeContext value={THEMES[colorScheme]}>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       <ErrorBoundary onError={device.crashReporter.reportError}>
-        <ToastOffsetProvider>
+        <ToastPlacementProvider>
           <AppNavigation />
           <ToastHost />
-        </ToastOffsetProvider>
+        </ToastPlacementProvider>
       </ErrorBoundary>
     </ThemeContext>
   );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { NavigationProp, ParamListBase } from '@react-navigation/native';
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
@@ -27,6 +28,7 @@ function createPopulatedApi() {
 
   const paramsByRoute: Record<string, object> = {
     SignInCode: { email: api.user.email },
+    PhotoViewer: { photoKeys: [randomUUID()], initialIndex: 0 },
     CatalogSearch: { context: {} },
     PublicCloset: { closetId: publicCloset.id },
     PrivacyPreview: { closetId: api.closet.id },

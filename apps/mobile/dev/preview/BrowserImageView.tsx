@@ -30,7 +30,11 @@ export const browserImageCache: ImageCache = {
   clearCache: async () => objectUrlsByUri.clear(),
 };
 
-export function BrowserImageView({ source, ...imageProps }: ImageViewProps): ReactElement {
+export function BrowserImageView({
+  source,
+  contentFit = 'cover',
+  ...imageProps
+}: ImageViewProps): ReactElement {
   const [imageUrl, setImageUrl] = useState<string | null>(null);
   const loadImage = useEffectEvent(() =>
     resolveImageUrl(source).then(setImageUrl, () => imageProps.onError?.()),
@@ -41,6 +45,6 @@ export function BrowserImageView({ source, ...imageProps }: ImageViewProps): Rea
   return imageUrl === null ? (
     <View style={imageProps.style} />
   ) : (
-    <Image {...imageProps} source={{ uri: imageUrl }} resizeMode="cover" />
+    <Image {...imageProps} source={{ uri: imageUrl }} resizeMode={contentFit} />
   );
 }

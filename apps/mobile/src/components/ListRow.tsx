@@ -30,12 +30,17 @@ export function ListRow({
   icon,
   leading,
   onPress,
-  trailing = onPress ? <Icon icon={ChevronRight} size={18} color="textSecondary" /> : null,
+  disabled = false,
+  trailing = onPress && !disabled ? (
+    <Icon icon={ChevronRight} size={18} color="textSecondary" />
+  ) : null,
   isDestructive = false,
   isFlush = false,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const { isLargeText } = useBreakpoints();
+  const tone = isDestructive ? 'danger' : 'accent';
+  const titleColor = isDestructive ? 'danger' : 'text';
   const style = [styles.row, isFlush ? styles.flush : null];
   const valueText = value ? (
     <Text variant="footnote" color="textSecondary" style={isLargeText ? null : styles.value}>
@@ -45,9 +50,9 @@ export function ListRow({
 
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} /> : leading}
+      {icon ? <IconTile icon={icon} tone={disabled ? 'neutral' : tone} /> : leading}
       <Stack fill>
-        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+        <Text variant="bodyStrong" color={disabled ? 'textSecondary' : titleColor}>
           {title}
         </Text>
         {subtitle ? (
@@ -66,6 +71,7 @@ export function ListRow({
   return (
     <Touchable
       aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      disabled={disabled}
       onPress={() => onPress()}
       style={style}
       {...touchableProps}
@@ -83,6 +89,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
+    // Not dimmed when disabled: the subtitle often says why.
+    opacity: 1,
   },
   flush: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
   value: { maxWidth: '60%', textAlign: 'right' },

@@ -1,36 +1,31 @@
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, MAX_CONTENT_WIDTH, SPACING, useTheme } from '../theme';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { useReportToastOffset } from './toast-offset';
+import { useReportBottomBar } from './toast-placement';
 import { useRevealFocusedInput } from './use-reveal-focused-input';
 
 /** Clears the add button, which rises above the tab bar. */
 export const LIST_CONTENT_STYLE = { paddingHorizontal: SPACING.gutter, paddingBottom: 36 };
 
-/** Fills the display and keeps its content above the keyboard, on edge-to-edge Android too. */
 export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.frame}
-    >
+    <KeyboardAvoider style={styles.frame}>
       <View style={styles.column}>{children}</View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const reportToastOffset = useReportToastOffset();
+  const reportBottomBar = useReportBottomBar();
   return (
     <View
-      onLayout={reportToastOffset}
+      onLayout={reportBottomBar}
       style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
     >
       {children}

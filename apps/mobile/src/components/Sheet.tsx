@@ -1,12 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import { Animated, Platform, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +11,9 @@ import {
   RADII,
   SPACING,
 } from '../theme';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { Text } from './Text';
+import { SheetToastHost } from './ToastHost';
 import { useDragToClose } from './use-drag-to-close';
 import type { SheetController } from './use-sheet';
 
@@ -62,14 +57,12 @@ export function Sheet({ sheet, title, children, footer }: SheetProps): ReactElem
       style={styles.modal}
       {...dismissalProps}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+      <KeyboardAvoider
+        aria-modal
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
         <Animated.View
           role="dialog"
-          aria-modal
           onAccessibilityEscape={sheet.close}
           style={[
             styles.sheet,
@@ -91,7 +84,8 @@ export function Sheet({ sheet, title, children, footer }: SheetProps): ReactElem
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
-      </KeyboardAvoidingView>
+        {sheet.isOpen ? <SheetToastHost /> : null}
+      </KeyboardAvoider>
     </Modal>
   );
 }

@@ -1,31 +1,23 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactElement } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToast } from '../sync';
-import { CONTROL_HEIGHT, createStyles, MOTION_DURATION_MS, RADII, SPACING } from '../theme';
-import { Button } from './Button';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { useToastOffset } from './toast-offset';
+import { SPACING } from '../theme';
+import { KeyboardAvoider } from './KeyboardAvoider';
+import { Toast } from './Toast';
+import { useReportOpenSheet, useToastPlacement } from './toast-placement';
 import { useAnnouncement } from './use-announcement';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
-const TONE_ICONS = {
-  info: { icon: Info, color: 'accentText' },
-  success: { icon: CircleCheck, color: 'accentText' },
-  error: { icon: CircleAlert, color: 'danger' },
-} as const;
-
-function CurrentToast(): ReactElement | null {
-  const styles = useStyles();
+/**
+ * Announces and times each toast, and shows it above the footer, the tab bar and the keyboard,
+ * where its action is within reach.
+ */
+export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const offset = useToastOffset() ?? insets.bottom;
+  const { bottomBarHeight = insets.bottom, isSheetOpen } = useToastPlacement();
   const { toast, dismissToast } = useToast();
   useAnnouncement(toast?.message);
 
@@ -36,49 +28,31 @@ function CurrentToast(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast, dismissToast]);
 
-  if (!toast) return null;
-  const { id, message, tone = 'info', action } = toast;
   return (
-    <Animated.View
-      key={id}
-      entering={FadeInDown.duration(MOTION_DURATION_MS)}
-      style={[styles.toast, action ? null : styles.passive, { marginBottom: offset + SPACING.xl }]}
-    >
-      <Icon {...TONE_ICONS[tone]} />
-      <Text role="alert" variant="footnoteStrong" style={styles.message}>
-        {message}
-      </Text>
-      {action ? (
-        <Button
-          label={action.label}
-          variant="plain"
-          size="small"
-          onPress={() => {
-            dismissToast();
-            action.onPress();
-          }}
-        />
-      ) : null}
-    </Animated.View>
+    <KeyboardAvoider style={[styles.host, styles.bottomAligned]}>
+      {isSheetOpen ? null : <Toast style={{ marginBottom: bottomBarHeight + SPACING.xl }} />}
+    </KeyboardAvoider>
   );
 }
 
-/** Above the footer, the tab bar and the keyboard, where a toast's action is within reach. */
-export function ToastHost(): ReactElement {
-  const styles = useStyles();
+/**
+ * A sheet is a native modal that covers ToastHost, so it shows toasts itself, at the top. A toast
+ * from before it opened is about something else, and stays hidden.
+ */
+export function SheetToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
+  const { toast } = useToast();
+  const [earlierToast] = useState(toast);
+  useReportOpenSheet();
+  if (toast === null || toast === earlierToast) return null;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.host}
-    >
-      <CurrentToast />
-    </KeyboardAvoidingView>
+    <View style={styles.host}>
+      <Toast style={{ marginTop: insets.top + SPACING.sm }} />
+    </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   host: {
     position: 'absolute',
     top: 0,
@@ -86,22 +60,7 @@ const useStyles = createStyles(({ colors }) => ({
     bottom: 0,
     left: SPACING.gutter,
     alignItems: 'center',
-    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  toast: {
-    maxWidth: '100%',
-    minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    borderRadius: RADII.card,
-    backgroundColor: colors.surfaceVariant,
-    boxShadow: `0 6px 20px ${colors.shadow}`,
-  },
-  passive: { pointerEvents: 'none' },
-  message: { flexShrink: 1, padding: SPACING.md },
-}));
+  bottomAligned: { justifyContent: 'flex-end' },
+});

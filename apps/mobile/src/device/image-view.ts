@@ -6,9 +6,11 @@ export interface ImageViewSource {
   headers?: Record<string, string>;
 }
 
-/** The image covers its frame. Without `accessibilityLabel` it is decorative. */
+/** Without `accessibilityLabel` the image is decorative. */
 export interface ImageViewProps {
   source: ImageViewSource;
+  /** By default the image covers its frame. */
+  contentFit?: 'cover' | 'contain';
   style?: StyleProp<ImageStyle>;
   accessibilityLabel?: string;
   onLoad?: () => void;

@@ -7,7 +7,7 @@ export function NativeImageView(props: ImageViewProps): ReactElement {
     <Image
       {...props}
       accessible={props.accessibilityLabel !== undefined}
-      contentFit="cover"
+      contentFit={props.contentFit ?? 'cover'}
       cachePolicy="memory-disk"
       // Keeps a recycled list row from showing the previous row's image.
       recyclingKey={props.source.uri}

@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, Touchable, useReportToastOffset, type IconComponent } from '../components';
+import { Icon, Text, Touchable, useReportBottomBar, type IconComponent } from '../components';
 import { AddPieceButton } from '../features/pieces/AddPieceButton';
 import { createStyles, MAX_CONTENT_WIDTH, SPACING } from '../theme';
 
@@ -21,7 +21,7 @@ const MAX_LABEL_FONT_SCALE = 1.2;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const reportToastOffset = useReportToastOffset();
+  const reportBottomBar = useReportBottomBar();
 
   const tabs = state.routes.map((route, index) => {
     const isSelected = index === state.index;
@@ -55,7 +55,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 
   const middleIndex = tabs.length / 2;
   return (
-    <View onLayout={reportToastOffset} style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View onLayout={reportBottomBar} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {tabs.slice(0, middleIndex)}
         <View style={styles.addButton}>

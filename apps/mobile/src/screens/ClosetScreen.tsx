@@ -2,12 +2,12 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { PieceList } from '@worthrobe/contract';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { describeError, isConnectionError } from '../api';
-import { ErrorState, IconButton, Screen, Skeleton, SkeletonRows } from '../components';
+import { IconButton, Screen, Skeleton, SkeletonRows } from '../components';
 import { ClosetList } from '../features/closet/ClosetList';
 import { ClosetSwitcher } from '../features/closet-switcher/ClosetSwitcher';
 import { HistoryPrefetcher } from '../features/history/HistoryPrefetcher';
 import { RefreshAllButton } from '../features/history/RefreshAllButton';
+import { LoadError } from '../features/sync-status/LoadError';
 import { useSelectedCloset, useSyncNow, useSyncStatus } from '../sync';
 import { RADII } from '../theme';
 
@@ -24,13 +24,9 @@ export function ClosetScreen({ route }: ClosetScreenProps): ReactElement {
     return (
       <Screen title="Closet" isTab>
         {error && !isSyncing ? (
-          <ErrorState
-            isOffline={isConnectionError(error)}
-            message={
-              isConnectionError(error)
-                ? 'Connect once to load your closet. After that it works offline.'
-                : describeError(error)
-            }
+          <LoadError
+            error={error}
+            offlineMessage="Connect once to load your closet. After that it works offline."
             onRetry={syncNow}
           />
         ) : (

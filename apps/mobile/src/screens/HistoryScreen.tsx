@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
-import { Screen } from '../components';
-import { ClosetHistoryView, HistoryError } from '../features/history/ClosetHistoryView';
+import type { ReactElement } from 'react';
+import { Screen, usePullToRefresh } from '../components';
+import { ClosetHistoryView, HISTORY_OFFLINE_MESSAGE } from '../features/history/ClosetHistoryView';
 import { HistorySkeleton } from '../features/history/HistorySkeleton';
 import { RefreshAllProgress } from '../features/history/RefreshAllProgress';
+import { LoadError } from '../features/sync-status/LoadError';
 import { getApiQueryKey, useSelectedCloset, useSyncNow, useSyncStatus } from '../sync';
 
 export function HistoryScreen(): ReactElement {
@@ -11,21 +12,21 @@ export function HistoryScreen(): ReactElement {
   const { hasSynced, error } = useSyncStatus();
   const syncNow = useSyncNow();
   const queryClient = useQueryClient();
-  const [isReloading, setIsReloading] = useState(false);
-
-  async function reloadHistory(): Promise<void> {
-    setIsReloading(true);
-    await Promise.all([
+  const { refreshing, onRefresh } = usePullToRefresh(() =>
+    Promise.all([
       syncNow(),
       queryClient.invalidateQueries({ queryKey: getApiQueryKey('getClosetHistory') }),
-    ]);
-    setIsReloading(false);
-  }
+    ]),
+  );
 
   function renderContent(): ReactElement {
     if (closet === null || !hasSynced) {
       return error ? (
-        <HistoryError error={error} onRetry={() => void syncNow()} />
+        <LoadError
+          error={error}
+          offlineMessage={HISTORY_OFFLINE_MESSAGE}
+          onRetry={() => void syncNow()}
+        />
       ) : (
         <HistorySkeleton />
       );
@@ -39,12 +40,7 @@ export function HistoryScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title="Value history"
-      isTab
-      onRefresh={() => void reloadHistory()}
-      isRefreshing={isReloading}
-    >
+    <Screen title="Value history" isTab onRefresh={onRefresh} isRefreshing={refreshing}>
       {renderContent()}
     </Screen>
   );

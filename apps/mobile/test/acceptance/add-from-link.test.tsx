@@ -6,8 +6,8 @@ import {
   pressButton,
   renderAppWithServer,
   selectOption,
+  type ServerAccount,
 } from '../support';
-
 import { openAddFromLink, readLink } from '../support/link-actions';
 
 const PAGE_TIMEOUT = { timeout: 60_000 };
@@ -17,6 +17,11 @@ async function launchAddFromLink() {
   await renderAppWithServer(account);
   await openAddFromLink();
   return account;
+}
+
+async function listPieces(account: ServerAccount) {
+  const params = { closetId: account.closetId };
+  return (await account.call('listPieces', { params, query: {} })).pieces;
 }
 
 describe('Acceptance 4: Bad link is caught', () => {
@@ -56,11 +61,7 @@ describe('Adding a piece from a link', () => {
 
     await waitFor(
       async () => {
-        const { pieces } = await account.call('listPieces', {
-          params: { closetId: account.closetId },
-          query: {},
-        });
-        expect(pieces).toMatchObject([
+        expect(await listPieces(account)).toMatchObject([
           {
             sourceUrl,
             styleCode: 'DZ5485-612',
@@ -86,12 +87,9 @@ describe('Adding a piece from a link', () => {
 
     await waitFor(
       async () => {
-        const { pieces } = await account.call('listPieces', {
-          params: { closetId: account.closetId },
-          query: {},
-        });
+        const [piece] = await listPieces(account);
         const { sources } = await account.call('listSources', {
-          params: { pieceId: pieces[0]!.id },
+          params: { pieceId: piece!.id },
         });
         expect(sources).toContainEqual(expect.objectContaining({ url, status: 'pending' }));
       },

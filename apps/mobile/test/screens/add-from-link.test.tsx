@@ -33,6 +33,17 @@ describe('Add from link', () => {
     expect(screen.getByLabelText('Product link')).toHaveDisplayValue(longLink);
   });
 
+  it('removes the format error when the link is cleared', async () => {
+    await launchAddFromLink();
+    await readLink('notaurl');
+    await screen.findByText(/^Enter a full link/);
+
+    await pressButton('Clear link');
+
+    await screen.findByLabelText('Paste');
+    expect(screen.queryByText(/^Enter a full link/)).toBeNull();
+  });
+
   it('labels a price that the page does not confirm', async () => {
     const api = createFakeApi();
     const listing = { ...FAKE_LISTING, priceConfirmed: false };

@@ -135,6 +135,17 @@ describe('uploads', () => {
     expect((await saveNewPiece())?.photoKeys).toEqual([secondKey, firstKey]);
   });
 
+  it('keeps the photos after one is viewed', async () => {
+    await launchWithPhotos(createPhotos(2));
+    await pressButton('Photo 2 of 2');
+    await pressButton('View photo');
+    await screen.findByRole('heading', { name: 'Photo 2 of 2' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+  });
+
   it('asks before Back discards the photos', async () => {
     await launchWithPhotos();
     await screen.findByText(CANDIDATES_HEADING);

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { RefreshControl } from 'react-native';
 import type { ImageViewProps } from '../../src/device';
 import { buildEstimate, createFakeApi, type FakeApi } from '../fake-api';
 import {
   enterText,
+  findOpenSheet,
   pressButton,
   pressControl,
   renderApp,
@@ -69,6 +70,34 @@ describe('the closet', () => {
 
     await waitFor(() => expect(screen.queryByText('Dunk')).toBeNull());
     expect(screen.getByText('Birkin')).toBeOnTheScreen();
+  });
+
+  it('shows a toast inside the sheet that is open when it arrives', async () => {
+    let status: 'running' | 'finished' = 'running';
+    api.handlers.getClosetRefresh = () => ({ status, completedCount: 1, totalCount: 1 });
+    await renderApp(api);
+    await pressButton('Refresh all');
+    await pressButton('Add a piece');
+    const sheet = within(await findOpenSheet());
+
+    status = 'finished';
+
+    expect(await sheet.findByText('Refreshed 1 piece.')).toBeOnTheScreen();
+    expect(screen.getAllByText('Refreshed 1 piece.', { includeHiddenElements: true })).toHaveLength(
+      1,
+    );
+  });
+
+  it('keeps an earlier toast out of a sheet', async () => {
+    await renderApp(api);
+    await screen.findByText('Add your first piece');
+    setOnline(false);
+    await pressButton('Refresh all');
+    await screen.findByText('Needs a connection');
+
+    await pressButton('Add a piece');
+
+    expect(within(await findOpenSheet()).queryByText('Needs a connection')).toBeNull();
   });
 
   it('loads changes on pull to refresh', async () => {

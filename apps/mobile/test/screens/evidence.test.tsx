@@ -120,6 +120,13 @@ describe('Submit a source', () => {
     expect(screen.getByLabelText('You entered: $260')).toBeOnTheScreen();
   });
 
+  it('shows only the extracted price until one is typed', async () => {
+    await openSourceForm();
+    await enterText('Link', LISTING_URL);
+    await screen.findByLabelText('On the page: $250, Sold');
+    expect(screen.queryByLabelText(/^You entered/)).toBeNull();
+  });
+
   it('asks for the price when the site blocks the server', async () => {
     const api = await openSourceForm();
     const suggestion = { name: null, brand: null, category: null, styleCode: null };
@@ -201,6 +208,16 @@ describe('Moderation', () => {
     expect(api.state.sources).toMatchObject([
       { priceCents: 19_900, priceType: 'ask', match: 'similar', isPriceSeen: true },
     ]);
+  });
+
+  it('withdraws "I saw this price" from a sale that is marked as a best offer', async () => {
+    const api = await openModeration([{ priceConfirmed: false, priceType: 'sold' }]);
+    await pressControl('checkbox', 'I saw this price');
+    await pressControl('checkbox', 'Best offer accepted');
+    expect(screen.queryByText('I saw this price')).toBeNull();
+    await pressButton(/^Approve \$/);
+    await screen.findByText('1 source approved.');
+    expect(api.state.sources).toMatchObject([{ isBestOffer: true, isPriceSeen: false }]);
   });
 
   it('approves in one batch only the sources that agree with their page', async () => {

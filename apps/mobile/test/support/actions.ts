@@ -11,6 +11,14 @@ function getOpenModals() {
   return screen.UNSAFE_root.findAll((node) => String(node.type) === 'Modal');
 }
 
+export function findOpenSheet(): Promise<typeof screen.root> {
+  return waitFor(() => {
+    const topModal = getOpenModals().at(-1);
+    if (!topModal) throw new Error('No sheet is open');
+    return topModal;
+  });
+}
+
 /** Waits for an enabled control and presses it. An open sheet covers the controls behind it. */
 export async function pressControl(role: Role, name: string | RegExp): Promise<void> {
   const control = await waitFor(() => {

@@ -30,6 +30,7 @@ export function SwitchField({
         <View aria-hidden style={styles.indicator}>
           <Switch
             value={value}
+            disabled={rowProps.disabled}
             trackColor={{ false: colors.borderStrong, true: colors.accent }}
             thumbColor={colors.onAccent}
             ios_backgroundColor={colors.borderStrong}

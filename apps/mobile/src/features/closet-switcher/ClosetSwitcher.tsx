@@ -7,8 +7,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider, Icon, ListRow, Sheet, Stack, Text, Touchable, useSheet } from '../../components';
 import { useClosets, useSelectCloset, useSelectedCloset } from '../../sync';
-import { SPACING } from '../../theme';
+import { SPACING, useBreakpoints } from '../../theme';
 import { ClosetOption } from './ClosetOption';
+
+/** A longer name does not fit beside the header's buttons at the title's size. */
+const MAX_TITLE_LENGTH = 12;
 
 /** The Closet screen's title, which opens the list of closets. */
 export function ClosetSwitcher(): ReactElement | null {
@@ -17,6 +20,7 @@ export function ClosetSwitcher(): ReactElement | null {
   const closets = useClosets();
   const selectedCloset = useSelectedCloset();
   const selectCloset = useSelectCloset();
+  const longNameVariant = useBreakpoints().isNarrow ? 'subheading' : 'heading';
   if (selectedCloset === null) return null;
 
   const isAtLimit = closets.length >= LIMITS.maxClosetCount.member;
@@ -30,7 +34,11 @@ export function ClosetSwitcher(): ReactElement | null {
         onPress={sheet.open}
         style={styles.title}
       >
-        <Text variant="title" numberOfLines={1} style={styles.name}>
+        <Text
+          variant={selectedCloset.name.length > MAX_TITLE_LENGTH ? longNameVariant : 'title'}
+          numberOfLines={2}
+          style={styles.name}
+        >
           {selectedCloset.name}
         </Text>
         <Icon icon={ChevronDown} color="textSecondary" />

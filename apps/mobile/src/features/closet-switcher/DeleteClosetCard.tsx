@@ -6,6 +6,12 @@ import { describeError, NEEDS_CONNECTION_MESSAGE } from '../../api';
 import { ConfirmSheet, DividedCard, ListRow, useSheet } from '../../components';
 import { useApiMutation, useClosets, useIsOnline, usePieces, useShowToast } from '../../sync';
 
+function describeLoss(pieceCount: number): string {
+  return pieceCount === 0
+    ? 'The closet is empty, so only its value history is deleted with it.'
+    : `This deletes its ${formatCount(pieceCount, 'piece')} (owned, sold and wishlist) and its value history.`;
+}
+
 export function DeleteClosetCard({
   closet,
   onDeleted,
@@ -44,7 +50,7 @@ export function DeleteClosetCard({
       <ConfirmSheet
         sheet={sheet}
         title={`Delete ${closet.name}?`}
-        message={`This deletes its ${formatCount(pieceCount, 'piece')} (owned, sold and wishlist) and its value history. It can't be undone.`}
+        message={`${describeLoss(pieceCount)} It can't be undone.`}
         confirmLabel="Delete"
         isDestructive
         onConfirm={() => deleteCloset.mutate({ params: { closetId: closet.id } })}

@@ -48,13 +48,13 @@ function PieceStep({ piece, reason }: { piece: Piece; reason: AttentionReason })
   const hasEstimate = (piece.estimate?.valueCents ?? null) !== null;
   const figures = joinFacts([
     hasEstimate ? `Estimate ${formatEstimateValue(piece)}` : null,
-    describePaid(piece),
+    reason === 'no_price' ? null : describePaid(piece),
   ]);
   const spokenParts = [piece.name, figures, ...getEvidenceLabels(piece.estimate), nextStep.label];
 
   return (
     <Touchable
-      aria-label={spokenParts.join(', ')}
+      aria-label={spokenParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate(nextStep.routeName, { pieceId: piece.id })}
       style={styles.row}
     >
@@ -63,9 +63,11 @@ function PieceStep({ piece, reason }: { piece: Piece; reason: AttentionReason })
         <Text variant="bodyStrong" numberOfLines={2}>
           {piece.name}
         </Text>
-        <Text variant="footnote" color="textSecondary">
-          {figures}
-        </Text>
+        {figures ? (
+          <Text variant="footnote" color="textSecondary">
+            {figures}
+          </Text>
+        ) : null}
         {hasEstimate ? <EvidenceBadges estimate={piece.estimate} /> : null}
         <Text variant="footnoteStrong" color="accentText">
           {nextStep.label}

@@ -73,7 +73,7 @@ function SoldSummary({ pieces }: SummaryProps): ReactElement {
       note={
         totals.countedCount < totals.pieceCount
           ? 'A sale counts once its price and what you paid are both known in USD.'
-          : 'Sold pieces are not part of your estimate.'
+          : 'Not part of your total estimate.'
       }
     />
   );
@@ -87,7 +87,7 @@ function WishlistSummary({ pieces }: SummaryProps): ReactElement {
       figure={totals.valuedCount > 0 ? formatMoney(totals.totalEstimateCents) : null}
       coverage={describeValuedCount(totals)}
       evidence={totals}
-      note="Wishlist pieces are not part of your totals."
+      note="Not part of your closet's totals."
     />
   );
 }

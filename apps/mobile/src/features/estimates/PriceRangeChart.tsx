@@ -1,4 +1,4 @@
-import type { Estimate, Source } from '@worthrobe/contract';
+import type { Source } from '@worthrobe/contract';
 import { formatCount, formatMoney, selectBasisSources } from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
@@ -9,7 +9,7 @@ const AXIS_Y = 23;
 const LABEL_FLIP_PERCENT = 70;
 
 interface PriceRangeChartProps {
-  estimate: Pick<Estimate, 'lowCents' | 'highCents'> & { valueCents: number };
+  estimate: Record<'valueCents' | 'lowCents' | 'highCents', number>;
   sources: readonly Source[];
   paidCents: number | null;
 }
@@ -23,7 +23,7 @@ export function PriceRangeChart({
   const styles = useStyles();
   const { valueCents, lowCents, highCents } = estimate;
   const prices = selectBasisSources(sources)?.sources ?? [];
-  const evidenceCents = [valueCents, lowCents ?? valueCents, highCents ?? valueCents].concat(
+  const evidenceCents = [valueCents, lowCents, highCents].concat(
     prices.map((source) => source.priceUsdCents),
   );
   const minCents = Math.min(...evidenceCents, paidCents ?? valueCents);
@@ -43,11 +43,9 @@ export function PriceRangeChart({
     <View accessible role="img" aria-label={description}>
       <View style={styles.axis} />
       <View style={styles.plot}>
-        {lowCents !== null && highCents !== null ? (
-          <View
-            style={[styles.range, getOffset(lowCents), { right: `${100 - toPercent(highCents)}%` }]}
-          />
-        ) : null}
+        <View
+          style={[styles.range, getOffset(lowCents), { right: `${100 - toPercent(highCents)}%` }]}
+        />
         {prices.map((source) => (
           <View
             key={source.id}

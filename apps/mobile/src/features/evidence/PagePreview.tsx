@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { LINK_ERROR_REASONS } from '../link-import/link-error-reasons';
 import { joinFacts } from '../pieces/piece-text';
-import { comparePrices, doPricesDiffer } from './price-comparison';
+import { comparePrices, doPricesDiffer, getPagePriceStatistic } from './price-comparison';
 import type { LinkExtractionState } from './use-link-extraction';
 
 const PRICE_REQUEST = 'Enter the price below, and say whether it sold.';
@@ -72,7 +72,13 @@ export function PagePreview({ extraction, typed }: PagePreviewProps): ReactEleme
           </Text>
         ) : null}
       </CardSection>
-      <StatisticRow statistics={comparePrices(listing, typed, 'You entered')} />
+      <StatisticRow
+        statistics={
+          typed.priceCents
+            ? comparePrices(listing, typed, 'You entered')
+            : [getPagePriceStatistic(listing)]
+        }
+      />
       <CardSection>
         <Text variant="footnote" color="textSecondary">
           {describeOutcome(listing, typed)}

@@ -7,8 +7,13 @@ import { PieceImage } from '../pieces/PieceImage';
 
 const IMAGE_SIZE = 48;
 
-/** The details that decide whether a listing matches the piece. */
-export function PieceHeading({ piece }: { piece: ReviewedPiece }): ReactElement {
+interface PieceHeadingProps {
+  piece: ReviewedPiece;
+  /** By default, the details that decide whether a listing matches the piece. */
+  details?: string;
+}
+
+export function PieceHeading({ piece, details }: PieceHeadingProps): ReactElement {
   const { brand, styleCode, colorway, size, condition } = piece;
   return (
     <Row gap="md">
@@ -18,7 +23,7 @@ export function PieceHeading({ piece }: { piece: ReviewedPiece }): ReactElement 
           {piece.name}
         </Text>
         <Text variant="footnote" color="textSecondary">
-          {joinFacts([brand, styleCode ?? colorway, size, CONDITION_LABELS[condition]])}
+          {details ?? joinFacts([brand, styleCode ?? colorway, size, CONDITION_LABELS[condition]])}
         </Text>
       </Stack>
     </Row>

@@ -18,6 +18,14 @@ export function doPricesDiffer(page: PagePrice | null, typed: SourceChanges): bo
   return page.priceCents !== typed.priceCents || page.currency !== (typed.currency ?? 'USD');
 }
 
+export function getPagePriceStatistic(page: PagePrice | null): Statistic {
+  return {
+    label: 'On the page',
+    value: formatPrice(page?.priceCents, page?.currency),
+    detail: page ? PRICE_TYPE_LABELS[PRICE_TYPE_BY_LISTING_STATE[page.state]] : undefined,
+  };
+}
+
 /** The extracted price beside the typed one. */
 export function comparePrices(
   page: PagePrice | null,
@@ -25,11 +33,7 @@ export function comparePrices(
   typedLabel: string,
 ): Statistic[] {
   return [
-    {
-      label: 'On the page',
-      value: formatPrice(page?.priceCents, page?.currency),
-      detail: page ? PRICE_TYPE_LABELS[PRICE_TYPE_BY_LISTING_STATE[page.state]] : undefined,
-    },
+    getPagePriceStatistic(page),
     {
       label: typedLabel,
       value: formatPrice(typed.priceCents, typed.currency),

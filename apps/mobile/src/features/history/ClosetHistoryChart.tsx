@@ -1,8 +1,8 @@
 import { historyRangeSchema, type ClosetHistory, type HistoryRange } from '@worthrobe/contract';
 import { describeValuedCount } from '@worthrobe/valuation';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Row, SegmentedControl, Stack, Text } from '../../components';
+import { useBreakpoints } from '../../theme';
 import { WeakEvidenceBadges } from '../estimates/WeakEvidenceBadges';
 import { useSelectedDay } from './chart/use-selected-day';
 import { ValueChart } from './chart/ValueChart';
@@ -12,6 +12,8 @@ import { SnapshotReadout } from './SnapshotReadout';
 import { selectRangeSnapshots } from './use-closet-history';
 
 export const CLOSET_CHART_HEIGHT = 200;
+/** Leaves room for the evidence labels below the chart. */
+const SHORT_CHART_HEIGHT = 136;
 
 const RANGE_NAMES: Record<HistoryRange, string> = {
   '1M': '1M, one month',
@@ -32,6 +34,7 @@ interface ClosetHistoryChartProps {
 }
 
 export function ClosetHistoryChart({ closetName, history }: ClosetHistoryChartProps): ReactElement {
+  const chartHeight = useBreakpoints().isShort ? SHORT_CHART_HEIGHT : CLOSET_CHART_HEIGHT;
   const [range, setRange] = useState<HistoryRange>('6M');
   const snapshots = useMemo(() => selectRangeSnapshots(history, range), [history, range]);
   const points = useMemo(() => snapshots.map(createSnapshotPoint), [snapshots]);
@@ -48,9 +51,9 @@ export function ClosetHistoryChart({ closetName, history }: ClosetHistoryChartPr
     <>
       {snapshot ? <SnapshotReadout closetName={closetName} snapshot={snapshot} /> : null}
       {points.some((point) => point.estimateCents !== null) ? (
-        <ValueChart points={points} height={CLOSET_CHART_HEIGHT} {...selection} />
+        <ValueChart points={points} height={chartHeight} {...selection} />
       ) : (
-        <Stack align="center" justify="center" style={styles.emptyRange}>
+        <Stack align="center" justify="center" style={{ minHeight: chartHeight }}>
           <Text color="textSecondary" align="center">
             Nothing was valued in this period.
           </Text>
@@ -86,5 +89,3 @@ export function ClosetHistoryChart({ closetName, history }: ClosetHistoryChartPr
     </>
   );
 }
-
-const styles = StyleSheet.create({ emptyRange: { minHeight: CLOSET_CHART_HEIGHT } });

@@ -1,10 +1,12 @@
 import type { Piece, PieceValue } from '@worthrobe/contract';
 import { formatDate, formatMoney, MISSING_VALUE } from '@worthrobe/valuation';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo, type ReactElement } from 'react';
-import { describeError, hasErrorCode, NEEDS_CONNECTION_MESSAGE } from '../../api';
-import { Button, Row, Section, Skeleton, Stack, Text } from '../../components';
+import { describeError, hasErrorCode } from '../../api';
+import { Button, InlineAlert, Row, Section, Skeleton, Stack, Text } from '../../components';
 import { useApiQuery, useIsOnline } from '../../sync';
 import { ConfidenceBadge, UnconfirmedBadge } from '../estimates/EvidenceBadges';
+import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { useSelectedDay } from './chart/use-selected-day';
 import { ValueChart } from './chart/ValueChart';
 import { createPiecePoint } from './chart-points';
@@ -56,28 +58,23 @@ export function PieceHistoryChart({ piece }: { piece: Pick<Piece, 'id'> }): Reac
     if (values !== undefined && values.length > 0) return <PieceValueChart values={values} />;
     if (values !== undefined) {
       return (
-        <Text variant="footnote" color="textSecondary">
-          No history yet. Once this piece has an estimate, its value is recorded once a day.
-        </Text>
+        <InlineAlert
+          icon={ChartLine}
+          title="No history yet"
+          message="While this piece has an estimate, it is recorded once a day."
+        />
       );
     }
     if (!isOnline) {
       return (
-        <Text variant="footnote" color="textSecondary">
-          {NEEDS_CONNECTION_MESSAGE}. Once it has loaded, this history also works offline.
-        </Text>
+        <OfflineNotice message="Open this piece once while online, and its chart stays on this phone." />
       );
     }
     if (error === null) return <Skeleton height={CHART_HEIGHT} />;
     return (
-      <Row gap="sm">
-        <Stack fill>
-          <Text variant="footnote" color="textSecondary">
-            {describeError(error)}
-          </Text>
-        </Stack>
+      <InlineAlert title="The chart didn't load" message={describeError(error)}>
         <Button label="Try again" variant="outline" size="small" onPress={() => void refetch()} />
-      </Row>
+      </InlineAlert>
     );
   }
 

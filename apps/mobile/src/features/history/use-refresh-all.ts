@@ -23,10 +23,10 @@ interface RefreshAll {
 
 function describeOutcome({ status, completedCount }: ClosetRefresh): ToastContent {
   if (status === 'finished') {
-    return { message: `Refreshed ${formatCount(completedCount, 'piece')}`, tone: 'success' };
+    return { message: `Refreshed ${formatCount(completedCount, 'piece')}.`, tone: 'success' };
   }
   return status === 'cancelled'
-    ? { message: 'Refresh stopped' }
+    ? { message: 'Refresh stopped.' }
     : { message: "The refresh didn't finish. Try again.", tone: 'error' };
 }
 

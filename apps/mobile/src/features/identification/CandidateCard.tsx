@@ -4,8 +4,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { Badge, Icon, Stack, Text, Touchable } from '../../components';
-import { createStyles, RADII, SPACING, useBreakpoints } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { Badge, Icon, OptionCard, Stack, Text } from '../../components';
+import { SPACING, useBreakpoints } from '../../theme';
+import { joinFacts } from '../pieces/piece-text';
 import { PieceImage } from '../pieces/PieceImage';
 
 const REASON_LABELS: Record<CandidateReason, string> = {
@@ -22,7 +24,6 @@ export function getCandidatesHeading(candidates: readonly Candidate[]): string {
 
 interface CandidateCardProps {
   candidate: Candidate;
-  /** Set when the card is one option of a single choice; without it the card is a button. */
   isSelected?: boolean;
   onPress: () => void;
 }
@@ -32,22 +33,20 @@ export function CandidateCard({
   isSelected,
   onPress,
 }: CandidateCardProps): ReactElement {
-  const styles = useStyles();
   const { isNarrow } = useBreakpoints();
   const { name, brand, colorway, category, styleCode, size, reason } = candidate;
-  const description = [brand, colorway, CATEGORY_LABELS[category]].filter(Boolean).join(' · ');
-  const identifiers = [styleCode, size].filter(Boolean).join(' · ');
+  const description = joinFacts([brand, colorway, CATEGORY_LABELS[category]]);
+  const identifiers = joinFacts([styleCode, size]);
   const radioIcon = isSelected ? CircleCheck : Circle;
 
   return (
-    <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-checked={isSelected}
+    <OptionCard
+      isSelected={isSelected}
       aria-label={[name, description, identifiers, REASON_LABELS[reason]]
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
-      style={[styles.card, isSelected ? styles.selected : null]}
+      style={styles.card}
     >
       <PieceImage piece={candidate} size={isNarrow ? 56 : 76} />
       <Stack fill gap="xs">
@@ -72,20 +71,10 @@ export function CandidateCard({
         size={22}
         color={isSelected ? 'accentText' : 'textSecondary'}
       />
-    </Touchable>
+    </OptionCard>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADII.card,
-    backgroundColor: colors.surface,
-  },
-  selected: { borderColor: colors.accentText, backgroundColor: colors.accentSoft },
-}));
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+});

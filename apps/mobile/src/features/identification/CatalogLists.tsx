@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Divider, EmptyState, LIST_CONTENT_STYLE, ListRow, SkeletonRows } from '../../components';
 import { useApiQuery } from '../../sync';
+import { joinFacts } from '../pieces/piece-text';
 import { PieceImage } from '../pieces/PieceImage';
 import { LoadError } from '../sync-status/LoadError';
 
@@ -25,7 +26,13 @@ interface CatalogListProps<Item> {
 function CatalogListPlaceholder({ query }: { query: UseQueryResult }): ReactElement {
   if (query.isPending) return <SkeletonRows rowCount={6} />;
   if (query.isError) {
-    return <LoadError error={query.error} onRetry={() => void query.refetch()} />;
+    return (
+      <LoadError
+        error={query.error}
+        offlineMessage="Reconnect to search the catalog, or enter the details by hand."
+        onRetry={() => void query.refetch()}
+      />
+    );
   }
   return (
     <EmptyState
@@ -124,9 +131,7 @@ export function ProductList({ filter, colors, onSelect }: ProductListProps): Rea
           isFlush
           leading={<PieceImage piece={product} size={52} />}
           title={product.name}
-          subtitle={[CATEGORY_LABELS[product.category], product.styleCode]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinFacts([CATEGORY_LABELS[product.category], product.styleCode])}
           onPress={() => onSelect(product)}
         />
       )}

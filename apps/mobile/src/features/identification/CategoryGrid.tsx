@@ -1,8 +1,9 @@
 import { categorySchema, type Category } from '@worthrobe/contract';
 import { CATEGORY_LABELS } from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
-import { Row, Text, Touchable } from '../../components';
-import { createStyles, RADII, SPACING } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { OptionCard, Row, Text } from '../../components';
+import { SPACING } from '../../theme';
 import { CategoryImage } from './CategoryImage';
 
 const CATALOG_CATEGORIES = categorySchema.exclude(['other']).options;
@@ -12,11 +13,10 @@ export function CategoryGrid({
 }: {
   onSelect: (category: Category) => void;
 }): ReactElement {
-  const styles = useStyles();
   return (
     <Row gap="sm" align="stretch" wrap>
       {CATALOG_CATEGORIES.map((category) => (
-        <Touchable
+        <OptionCard
           key={category}
           aria-label={CATEGORY_LABELS[category]}
           onPress={() => onSelect(category)}
@@ -26,22 +26,18 @@ export function CategoryGrid({
           <Text variant="footnoteStrong" align="center">
             {CATEGORY_LABELS[category]}
           </Text>
-        </Touchable>
+        </OptionCard>
       ))}
     </Row>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADII.card,
-    backgroundColor: colors.surface,
+    paddingHorizontal: 0,
   },
-}));
+});

@@ -12,11 +12,13 @@ import {
   Stack,
   Text,
 } from '../../components';
+import { useBreakpoints } from '../../theme';
 import { UnconfirmedBadge } from '../estimates/EvidenceBadges';
 import { PieceImage } from '../pieces/PieceImage';
 import { joinFacts } from '../pieces/piece-text';
 
 const IMAGE_SIZE = 96;
+const SMALL_IMAGE_SIZE = 64;
 
 const PRICE_LABELS: Record<ExtractedListing['state'], string> = {
   ask: 'Asking price',
@@ -39,6 +41,8 @@ export function ProductHeading({
   colorway,
   photoKey,
 }: ProductHeadingProps): ReactElement {
+  const { isNarrow, isLargeText } = useBreakpoints();
+  const isCompact = isNarrow || isLargeText;
   const piece = {
     name,
     colorway,
@@ -49,9 +53,9 @@ export function ProductHeading({
   return (
     <CardSection>
       <Row gap="md">
-        <PieceImage piece={piece} size={IMAGE_SIZE} />
+        <PieceImage piece={piece} size={isCompact ? SMALL_IMAGE_SIZE : IMAGE_SIZE} />
         <Stack gap="xs" fill>
-          <Text variant="subheading" numberOfLines={4}>
+          <Text variant={isCompact ? 'bodyStrong' : 'subheading'} numberOfLines={4}>
             {name}
           </Text>
           {facts === '' ? null : (

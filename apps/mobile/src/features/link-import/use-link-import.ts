@@ -26,7 +26,11 @@ interface LinkImport {
 }
 
 export function useLinkImport(): LinkImport {
-  const form = useForm({ resolver: zodResolver(linkFormSchema), defaultValues: { url: '' } });
+  const form = useForm({
+    resolver: zodResolver(linkFormSchema),
+    defaultValues: { url: '' },
+    reValidateMode: 'onSubmit',
+  });
   const { field, fieldState } = useController({ control: form.control, name: 'url' });
   const [url, setUrl] = useState<string | null>(null);
   const query = useApiQuery(
@@ -52,6 +56,7 @@ export function useLinkImport(): LinkImport {
     urlError: fieldState.error?.message,
     changeUrlText(text) {
       field.onChange(text);
+      form.clearErrors();
       setUrl(null);
     },
     readLink: () => void submitForm(),

@@ -23,8 +23,7 @@ export function PlanOption({ plan, isSelected, onPress }: PlanOptionProps): Reac
       <Text variant="subheading">
         {plan.priceLabel}
         <Text variant="footnote" color="textSecondary">
-          {' '}
-          a {plan.period}
+          {` a\u00a0${plan.period}`}
         </Text>
       </Text>
     </OptionCard>

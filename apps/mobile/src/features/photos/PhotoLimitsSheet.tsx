@@ -1,10 +1,11 @@
+import { formatCount } from '@worthrobe/valuation';
 import Images from 'lucide-react-native/icons/images';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { Button, ButtonRow, ListRow, Sheet, Stack, type SheetController } from '../../components';
 import type { ImageSource } from '../../device';
-import { formatPhotoCount, MAX_PHOTO_SIZE_LABEL } from './photo-limits';
+import { MAX_PHOTO_SIZE_LABEL } from './photo-limits';
 
 const OPEN_LABELS: Record<ImageSource, string> = { camera: 'Open camera', library: 'Open library' };
 
@@ -46,7 +47,7 @@ export function PhotoLimitsSheet(props: PhotoLimitsSheetProps): ReactElement {
         <ListRow
           isFlush
           icon={Images}
-          title={`Up to ${formatPhotoCount(maxCount)}`}
+          title={`Up to ${formatCount(maxCount, 'photo')}`}
           subtitle={`JPEG or HEIC, max ${MAX_PHOTO_SIZE_LABEL} each`}
         />
         {isForPiece ? (

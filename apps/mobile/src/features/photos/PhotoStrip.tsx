@@ -6,6 +6,7 @@ import { Icon, Row, Stack, Text, Touchable, useSheet } from '../../components';
 import { usePhotoUploads } from '../../sync';
 import { createStyles, RADII, SPACING, useBreakpoints } from '../../theme';
 import { PhotoActionsSheet } from './PhotoActionsSheet';
+import { describePhotoIndex } from './PhotoPager';
 import { PhotoTile } from './PhotoTile';
 import { UploadFailureAlert } from './UploadFailureAlert';
 import { usePhotoEditor, type PhotoEditor, type PhotoEditorOptions } from './use-photo-editor';
@@ -27,7 +28,7 @@ export function PhotoSlots({ editor }: { editor: PhotoEditor }): ReactElement {
       return (
         <PhotoTile
           photoKey={photoKey}
-          label={`Photo ${index + 1} of ${photoKeys.length}`}
+          label={describePhotoIndex(index, photoKeys.length)}
           isCover={index === 0 && photoKeys.length > 1}
           hasFailed={failedPhotoKeys.includes(photoKey)}
           onPress={() => {

@@ -1,6 +1,7 @@
 import { LIMITS } from '@worthrobe/contract';
+import { formatCount } from '@worthrobe/valuation';
 import type { ImagePickerResult, ImageSource, PickedImage } from '../../device';
-import { formatPhotoCount, MAX_PHOTO_SIZE_LABEL } from './photo-limits';
+import { MAX_PHOTO_SIZE_LABEL } from './photo-limits';
 
 export interface PickerProblem {
   message: string;
@@ -23,7 +24,7 @@ export const STORAGE_PROBLEM: PickerProblem = {
 };
 
 function describeSkippedPhotos(count: number): string {
-  return `${formatPhotoCount(count)} ${count === 1 ? "wasn't" : "weren't"} added`;
+  return `${formatCount(count, "photo wasn't", "photos weren't")} added`;
 }
 
 /** Some Android pickers ignore the selection limit, and none limits the file size. */
@@ -43,7 +44,7 @@ function applyLimits(
   if (acceptedImages.length < validImages.length) {
     problems.push({
       title: describeSkippedPhotos(validImages.length - acceptedImages.length),
-      message: `You can add up to ${formatPhotoCount(maxCount)}. Remove one to add another.`,
+      message: `You can add up to ${formatCount(maxCount, 'photo')}. Remove one to add another.`,
     });
   }
   return { acceptedImages, problems };

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../../device';
 import { createStyles, RADII } from '../../theme';
+import { usePhotoFallback } from '../photos/use-photo-fallback';
 import { CategoryIllustration } from './illustrations/CategoryIllustration';
 import type { IllustrationSubject } from './illustrations/illustration-colors';
 import { IllustrationBackdrop } from './illustrations/IllustrationBackdrop';
-import { usePhotoFallback } from './use-photo-fallback';
 
 interface PieceImageProps {
   piece: IllustrationSubject & { photoKeys?: readonly string[] };

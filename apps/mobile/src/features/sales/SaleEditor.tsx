@@ -20,13 +20,14 @@ import {
   useDiscardGuard,
 } from '../../components';
 import { useWrites } from '../../sync';
+import { useBreakpoints } from '../../theme';
 import { ProfitText } from '../estimates/ProfitText';
+import { PieceHeading } from '../evidence/PieceHeading';
 import { parseAmount } from '../money/amount-input';
 import { FormUsdValueField } from '../money/FormUsdValueField';
 import { FormCurrencyField, FormMoneyField } from '../money/MoneyFields';
 import { useUsdConversion } from '../money/use-usd-conversion';
 import { APPROXIMATE_LABEL, describePaid } from '../pieces/piece-text';
-import { PieceImage } from '../pieces/PieceImage';
 import { useSaveChange } from '../pieces/use-save-change';
 import {
   createSaleFormSchema,
@@ -45,11 +46,12 @@ function RealizedResult({
   paidUsd,
   netUsd,
 }: Record<'paidUsd' | 'netUsd', UsdValue | null>): ReactElement {
+  const { isLargeText } = useBreakpoints();
   const profit = paidUsd && netUsd ? computeProfit(paidUsd.cents, netUsd.cents) : null;
   const hasApproximateValue = isApproximate(paidUsd) || isApproximate(netUsd);
   return (
-    <Row gap="md" justify="space-between" wrap accessible>
-      <Stack>
+    <Row gap="sm" justify="space-between" wrap={isLargeText} accessible>
+      <Stack fill={!isLargeText}>
         <Text variant="caption">
           {hasApproximateValue ? `Realized, ${APPROXIMATE_LABEL}` : 'Realized'}
         </Text>
@@ -58,12 +60,12 @@ function RealizedResult({
         </Text>
       </Stack>
       {profit ? (
-        <Row gap="sm" align="baseline">
-          <ProfitText profit={profit} unit="usd" variant="heading" />
+        <Stack align={isLargeText ? 'flex-start' : 'flex-end'}>
+          <ProfitText profit={profit} unit="usd" variant="subheading" />
           <ProfitText profit={profit} unit="percent" />
-        </Row>
+        </Stack>
       ) : (
-        <Text variant="heading" color="textSecondary">
+        <Text variant="subheading" color="textSecondary">
           {MISSING_VALUE}
         </Text>
       )}
@@ -122,17 +124,7 @@ export function SaleEditor({ piece }: { piece: Piece }): ReactElement {
 
   return (
     <Screen title={sale ? 'Edit sale' : 'Mark sold'} footer={footer}>
-      <Row gap="md">
-        <PieceImage piece={piece} size={56} />
-        <Stack fill>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {piece.name}
-          </Text>
-          <Text variant="footnote" color="textSecondary">
-            {describePaid(piece)}
-          </Text>
-        </Stack>
-      </Row>
+      <PieceHeading piece={piece} details={describePaid(piece)} />
       <FieldRow>
         <FormMoneyField
           control={control}

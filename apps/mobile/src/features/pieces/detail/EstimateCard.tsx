@@ -24,6 +24,7 @@ export function EstimateCard({ piece }: { piece: Piece }): ReactElement {
   const sources = usePieceSources(piece.id).data ?? [];
   const { estimate } = piece;
   const { valueCents = null, lowCents = null, highCents = null } = estimate ?? {};
+  const hasRange = lowCents !== null && highCents !== null;
   const isOwned = piece.list === 'owned';
   const profit = computeEstimatedProfit(piece);
   const today = toLocalCalendarDate(new Date());
@@ -44,13 +45,13 @@ export function EstimateCard({ piece }: { piece: Piece }): ReactElement {
       <CardSection>
         <Row gap="sm" justify="space-between" wrap>
           <EvidenceBadges estimate={estimate} style={styles.badges} />
-          {lowCents !== null && highCents !== null ? (
+          {hasRange ? (
             <Text variant="footnote" color="textSecondary">
               Range {formatMoney(lowCents)}–{formatMoney(highCents)}
             </Text>
           ) : null}
         </Row>
-        {valueCents === null ? null : (
+        {valueCents === null || !hasRange ? null : (
           <PriceRangeChart
             estimate={{ valueCents, lowCents, highCents }}
             sources={sources}

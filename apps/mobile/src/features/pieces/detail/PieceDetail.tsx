@@ -15,7 +15,7 @@ import {
   Text,
 } from '../../../components';
 import { useIsOnline, useIsPiecePending } from '../../../sync';
-import { createStyles, SPACING } from '../../../theme';
+import { createStyles, SPACING, useBreakpoints } from '../../../theme';
 import { ReadOnlyNotice } from '../../closet/ReadOnlyNotice';
 import { useIsClosetWritable } from '../../closet/use-is-closet-writable';
 import { PieceHistoryChart } from '../../history/PieceHistoryChart';
@@ -28,12 +28,13 @@ import { PieceHero } from './PieceHero';
 import { PieceMenu } from './PieceMenu';
 
 /** From this offset the title is about to pass under the header's buttons. */
-const SOLID_HEADER_OFFSET = 160;
+const SOLID_HEADER_OFFSETS = { regular: 160, short: 80 };
 
 export function PieceDetail({ piece }: { piece: Piece }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const solidHeaderOffset = SOLID_HEADER_OFFSETS[useBreakpoints().isShort ? 'short' : 'regular'];
   const isWritable = useIsClosetWritable(piece.closetId);
   const isPending = useIsPiecePending(piece.id);
   const isOnline = useIsOnline();
@@ -78,7 +79,7 @@ export function PieceDetail({ piece }: { piece: Piece }): ReactElement {
       <ScrollView
         ref={scrollRef}
         onScroll={(event) =>
-          setIsHeaderSolid(event.nativeEvent.contentOffset.y > SOLID_HEADER_OFFSET)
+          setIsHeaderSolid(event.nativeEvent.contentOffset.y > solidHeaderOffset)
         }
         scrollEventThrottle={32}
       >

@@ -1,133 +1,77 @@
 import type { Piece } from '@worthrobe/contract';
 import { CONDITION_LABELS, formatDate } from '@worthrobe/valuation';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Gradient, Row, Stack, Text } from '../../../components';
-import { createStyles, RADII, SPACING, useBreakpoints, useTheme } from '../../../theme';
+import { Stack, Text } from '../../../components';
+import { SPACING, useBreakpoints, type TextVariant } from '../../../theme';
 import { CategoryIllustration } from '../illustrations/CategoryIllustration';
 import { IllustrationBackdrop } from '../illustrations/IllustrationBackdrop';
 import { joinFacts, LIST_LABELS } from '../piece-text';
-import { PieceImage } from '../PieceImage';
+import { Fade } from './Fade';
+import { HeroPhotos } from './HeroPhotos';
 
-const ILLUSTRATION_SIZE = 260;
-const MAX_PHOTO_HEIGHT = 480;
-const TITLE_OVERLAP = 52;
+const ILLUSTRATION_SIZES = { regular: 260, short: 168 };
+const LONG_NAME_LENGTH = 40;
 
-function PhotoPager({ piece }: { piece: Piece }): ReactElement {
-  const styles = useStyles();
-  const width = useBreakpoints().contentWidth + 2 * SPACING.gutter;
-  const [pageIndex, setPageIndex] = useState(0);
-  const photoCount = piece.photoKeys.length;
+function HeroIllustration({ piece }: { piece: Piece }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { isShort } = useBreakpoints();
   return (
-    <View>
-      <ScrollView
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        onScroll={(event) => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
-        scrollEventThrottle={50}
-      >
-        {piece.photoKeys.map((photoKey, index) => (
-          <View
-            key={photoKey}
-            accessible
-            role="img"
-            aria-label={`Photo ${index + 1} of ${photoCount}`}
-            style={styles.page}
-          >
-            <PieceImage
-              piece={{ ...piece, photoKeys: [photoKey] }}
-              size={width}
-              variant="full"
-              style={styles.photo}
-            />
-          </View>
-        ))}
-      </ScrollView>
-      {photoCount > 1 ? (
-        <Row gap="xs" style={styles.dots}>
-          {piece.photoKeys.map((photoKey, index) => (
-            <View
-              key={photoKey}
-              style={[styles.dot, index === pageIndex ? styles.currentDot : null]}
-            />
-          ))}
-        </Row>
-      ) : null}
+    <View style={[styles.illustration, { paddingTop: insets.top }]}>
+      <IllustrationBackdrop piece={piece} />
+      <Fade opacities={[0, 0.6, 1]} style={styles.illustrationFade} />
+      <View aria-hidden style={piece.category === 'sneakers' ? styles.wideDrawing : null}>
+        <CategoryIllustration
+          piece={piece}
+          size={ILLUSTRATION_SIZES[isShort ? 'short' : 'regular']}
+        />
+      </View>
     </View>
   );
 }
 
-/** An illustration fades into the title. A fade would fog a photo, so a panel covers its edge. */
+function getNameVariant(name: string, isShort: boolean): TextVariant {
+  if (name.length > LONG_NAME_LENGTH) return isShort ? 'subheading' : 'heading';
+  return isShort ? 'heading' : 'title';
+}
+
+/** The photos or the illustration, which fade into the piece's name. */
 export function PieceHero({ piece }: { piece: Piece }): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const hasPhotos = piece.photoKeys.length > 0;
-  const createStops = (...opacities: number[]): { color: string; opacity: number }[] =>
-    opacities.map((opacity) => ({ color: colors.background, opacity }));
+  const { isShort } = useBreakpoints();
   const identifiers = joinFacts([piece.brand, piece.styleCode]);
   const purchase = piece.purchaseDate ? `Bought ${formatDate(piece.purchaseDate)}` : null;
+  const facts = joinFacts([
+    piece.size,
+    piece.status === 'pending_identification' ? null : CONDITION_LABELS[piece.condition],
+    piece.list === 'wishlist' ? LIST_LABELS.wishlist : purchase,
+  ]);
 
   return (
     <View>
-      {hasPhotos ? (
-        <View>
-          <PhotoPager piece={piece} />
-          <Gradient
-            stops={createStops(0.7, 0)}
-            style={[styles.topFade, { height: insets.top + 24 }]}
-          />
-        </View>
+      {piece.photoKeys.length > 0 ? (
+        <HeroPhotos piece={piece} />
       ) : (
-        <View style={[styles.illustration, { paddingTop: insets.top }]}>
-          <IllustrationBackdrop piece={piece} />
-          <Gradient stops={createStops(0, 0.6, 1)} style={styles.bottomFade} />
-          <View aria-hidden style={piece.category === 'sneakers' ? styles.wideDrawing : null}>
-            <CategoryIllustration piece={piece} size={ILLUSTRATION_SIZE} />
-          </View>
-        </View>
+        <HeroIllustration piece={piece} />
       )}
-      <Stack gap="xs" style={[styles.titles, hasPhotos ? styles.titlePanel : null]}>
+      <Stack gap="xs" style={styles.titles}>
         {identifiers ? <Text variant="caption">{identifiers}</Text> : null}
-        <Text role="heading" variant={piece.name.length > 40 ? 'heading' : 'title'}>
+        <Text role="heading" variant={getNameVariant(piece.name, isShort)}>
           {piece.name}
         </Text>
-        <Text variant="footnote" color="textSecondary">
-          {joinFacts([
-            piece.size,
-            piece.status === 'pending_identification' ? null : CONDITION_LABELS[piece.condition],
-            piece.list === 'wishlist' ? LIST_LABELS.wishlist : purchase,
-          ])}
-        </Text>
+        {facts ? (
+          <Text variant="footnote" color="textSecondary">
+            {facts}
+          </Text>
+        ) : null}
       </Stack>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  illustration: { alignItems: 'center', paddingBottom: TITLE_OVERLAP - SPACING.md },
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center', marginBottom: -52, paddingBottom: 40 },
+  illustrationFade: { bottom: -1, height: 104 },
   wideDrawing: { transform: [{ translateY: 8 }, { scale: 1.12 }] },
-  page: { maxHeight: MAX_PHOTO_HEIGHT, justifyContent: 'center', overflow: 'hidden' },
-  photo: { borderWidth: 0, borderRadius: 0 },
-  topFade: { position: 'absolute', top: 0, right: 0, left: 0 },
-  bottomFade: { position: 'absolute', right: 0, bottom: -1, left: 0, height: 2 * TITLE_OVERLAP },
-  dots: {
-    position: 'absolute',
-    bottom: TITLE_OVERLAP + SPACING.sm,
-    alignSelf: 'center',
-    padding: 5,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
-  },
-  dot: { width: 6, height: 6, borderRadius: RADII.pill, backgroundColor: colors.borderStrong },
-  currentDot: { backgroundColor: colors.accentText },
-  titles: { marginTop: -TITLE_OVERLAP, paddingHorizontal: SPACING.gutter },
-  titlePanel: {
-    paddingTop: SPACING.lg,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    backgroundColor: colors.background,
-  },
-}));
+  titles: { paddingHorizontal: SPACING.gutter },
+});

@@ -1,11 +1,12 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { LIMITS, type CatalogProduct } from '@worthrobe/contract';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Chip,
   ChipRow,
   DividedCard,
+  FieldRow,
   FormTextField,
   ListRow,
   Stack,
@@ -101,7 +102,13 @@ export function NameField({ form }: { form: PieceForm }): ReactElement {
   );
 }
 
-export function BrandField({ form }: { form: PieceForm }): ReactElement {
+interface BrandFieldProps {
+  form: PieceForm;
+  /** The field beside it. Suggestions span both. */
+  children: ReactNode;
+}
+
+export function BrandField({ form, children }: BrandFieldProps): ReactElement {
   const [selectedBrand, setSelectedBrand] = useState(form.getValues('brand'));
   const { search, isEnabled, focusProps } = useCatalogSearch(form, 'brand', selectedBrand);
   const { data } = useApiQuery(
@@ -118,15 +125,20 @@ export function BrandField({ form }: { form: PieceForm }): ReactElement {
 
   return (
     <Stack gap="xs">
-      <FormTextField
-        control={form.control}
-        name="brand"
-        label="Brand"
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-        {...focusProps}
-      />
+      <FieldRow>
+        <FormTextField
+          control={form.control}
+          name="brand"
+          label="Brand"
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('size')}
+          {...focusProps}
+        />
+        {children}
+      </FieldRow>
       {brands.length > 0 ? (
         <ChipRow>
           {brands.map((brand) => (

@@ -10,6 +10,7 @@ import {
   SegmentedControl,
   Stack,
 } from '../../../components';
+import { useBreakpoints } from '../../../theme';
 import { PhotoStrip } from '../../photos/PhotoStrip';
 import { LIST_LABELS } from '../piece-text';
 import { BrandField, NameField } from './CatalogFields';
@@ -35,11 +36,14 @@ export function PieceFormFields({ form, piece, listedPrice }: PieceFormFieldsPro
   const list = useController({ control, name: 'list' }).field;
   const { errors } = useFormState({ control, name: PURCHASE_FIELD_NAMES });
   const hasPurchaseError = PURCHASE_FIELD_NAMES.some((name) => errors[name] !== undefined);
+  // On a small phone the photos follow the fields, so that the price needs no scrolling.
+  const { isNarrow } = useBreakpoints();
+  const photoStrip = <PhotoStrip photoKeys={photoKeys.value} onChange={photoKeys.onChange} />;
 
   return (
     <Stack gap="xl">
       <Stack gap="lg">
-        <PhotoStrip photoKeys={photoKeys.value} onChange={photoKeys.onChange} />
+        {isNarrow ? null : photoStrip}
         {piece?.list === 'sold' ? null : (
           <SegmentedControl
             label="List"
@@ -49,7 +53,15 @@ export function PieceFormFields({ form, piece, listedPrice }: PieceFormFieldsPro
           />
         )}
         <NameField form={form} />
-        <BrandField form={form} />
+        <BrandField form={form}>
+          <FormTextField
+            control={control}
+            name="size"
+            label="Size"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        </BrandField>
         <FieldRow>
           <FormSelectField
             control={control}
@@ -67,26 +79,16 @@ export function PieceFormFields({ form, piece, listedPrice }: PieceFormFieldsPro
         {list.value === 'owned' || hasPurchaseError ? (
           <PurchaseFields form={form} piece={piece} listedPrice={listedPrice} />
         ) : null}
-        <FieldRow>
-          <FormTextField
-            control={control}
-            name="size"
-            label="Size"
-            autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('styleCode')}
-          />
-          <FormTextField
-            control={control}
-            name="styleCode"
-            label="Style code"
-            hint="Or reference number"
-            autoCapitalize="characters"
-            autoCorrect={false}
-            returnKeyType="done"
-          />
-        </FieldRow>
+        <FormTextField
+          control={control}
+          name="styleCode"
+          label="Style code"
+          hint="Or reference number, for exact matches"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        {isNarrow ? photoStrip : null}
       </Stack>
       <FormTextField
         control={control}
