@@ -59,12 +59,12 @@ export function sharpenMat(mat: Mat, sigma: number, amount: number): void {
   });
 }
 
-/** Cuts out a rotated rectangle and turns it upright. */
-export function cropRotated(source: Mat, box: RotatedBox): Mat {
+/** Cuts out a rotated rectangle, turns it upright and enlarges it by `scale`. */
+export function cropRotated(source: Mat, box: RotatedBox, scale = 1): Mat {
   return withAllocations((track) => {
-    const size = new cv.Size(Math.round(box.width), Math.round(box.height));
-    const cos = Math.cos(box.angle);
-    const sin = Math.sin(box.angle);
+    const size = new cv.Size(Math.round(box.width * scale), Math.round(box.height * scale));
+    const cos = Math.cos(box.angle) / scale;
+    const sin = Math.sin(box.angle) / scale;
     const originX = Math.round(box.x - (cos * (size.width - 1) - sin * (size.height - 1)) / 2);
     const originY = Math.round(box.y - (sin * (size.width - 1) + cos * (size.height - 1)) / 2);
     const transform = track(
@@ -76,7 +76,7 @@ export function cropRotated(source: Mat, box: RotatedBox): Mat {
       crop,
       transform,
       size,
-      cv.INTER_LINEAR | cv.WARP_INVERSE_MAP,
+      cv.INTER_CUBIC | cv.WARP_INVERSE_MAP,
       cv.BORDER_REPLICATE,
     );
     return crop;

@@ -1,4 +1,4 @@
-import { decodeBarcodes } from './barcode-decoding';
+import { decodeBarcodes } from './barcode/barcode-decoding';
 import { createLineReader, type LineReader } from './text/tesseract';
 import type { TextLine } from './text/text-line';
 import { recognizeText } from './text/text-recognition';

@@ -17,3 +17,13 @@ export function computeQuantile(values: ArrayLike<number>, fraction: number): nu
 export function clampToUnit(value: number): number {
   return Math.min(1, Math.max(0, value));
 }
+
+/** Expresses `values` in standard deviations from the mean of `population`. */
+export function standardize(
+  values: readonly number[],
+  population: readonly number[],
+): Float32Array {
+  const mean = computeMean(population);
+  const deviation = Math.sqrt(computeMean(population.map((value) => (value - mean) ** 2)));
+  return Float32Array.from(values, (value) => (value - mean) / deviation);
+}
