@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCloset, createFakeApi, type FakeApi } from '../fake-api';
 import { buildClosetHistory, buildSnapshot, getFakeHistory } from '../fake-api/handlers/history';
-import { pressButton, pressControl, renderApp, setOnline } from '../support';
+import { phoneState, pressButton, pressControl, renderApp, setOnline } from '../support';
 
 const MOVEMENT = {
   startDate: '2024-01-01',
