@@ -63,15 +63,19 @@ const getPiecePeriodsQuery = definePreparedQuery((executor) => {
   const dates = sql<
     string[]
   >`to_json(array(select ${date} from ${valueSnapshots} where ${isInPeriod}))`;
+  const currentOwnerId = executor
+    .select({ ownerId: pieces.ownerId })
+    .from(pieces)
+    .where(eq(pieces.id, sql.placeholder('pieceId')));
   return executor
     .select({ period: periods, dates })
     .from(periods)
     .innerJoin(closets, eq(closets.id, periods.closetId))
-    .innerJoin(pieces, and(eq(pieces.id, periods.pieceId), eq(pieces.ownerId, closets.ownerId)))
     .where(
       and(
         eq(periods.pieceId, sql.placeholder('pieceId')),
         eq(closets.ownerId, sql.placeholder('ownerId')),
+        eq(closets.ownerId, currentOwnerId),
       ),
     )
     .orderBy(periods.startDate)

@@ -28,11 +28,13 @@ export async function uploadPhotos(
       );
     }
 
-    const newPhotos: NewPhoto[] = [];
-    for (const path of paths) {
-      const variants = await normalizeImage(dependencies.workerPools, path, CAMERA_FORMATS);
-      newPhotos.push({ key: clientPhotoKey ?? randomUUID(), variants });
-    }
+    // Queued together, so that an upload ends, and frees its variants, before later ones begin.
+    const newPhotos = await Promise.all(
+      paths.map(async (path): Promise<NewPhoto> => ({
+        key: clientPhotoKey ?? randomUUID(),
+        variants: await normalizeImage(dependencies.workerPools, path, CAMERA_FORMATS),
+      })),
+    );
     await savePhotos(dependencies, ownerId, newPhotos, {
       job: analyzePhotoJob,
       priority: ANALYSIS_PRIORITY,

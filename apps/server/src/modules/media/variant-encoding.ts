@@ -1,8 +1,10 @@
 import { LIMITS, type PhotoVariant } from '@worthrobe/contract';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type JpegOptions, type Sharp } from 'sharp';
 
 const FULL_SIDE_LENGTH = 2048;
 const THUMBNAIL_SIDE_LENGTH = 480;
+/** Optimized Huffman tables would save a few percent, but need the whole image in memory. */
+const FULL_OPTIONS: JpegOptions = { quality: 88, optimizeCoding: false };
 
 export type PhotoVariants = Record<PhotoVariant, Uint8Array>;
 
@@ -19,11 +21,11 @@ interface Size {
 // Every image is decoded once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
 
-function encodeJpeg(image: Sharp, sideLength: number, quality: number): Promise<Buffer> {
+function encodeJpeg(image: Sharp, sideLength: number, options: JpegOptions): Promise<Buffer> {
   return image
     .resize(sideLength, sideLength, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality })
+    .jpeg(options)
     .toBuffer();
 }
 
@@ -35,7 +37,7 @@ export async function encodeVariants(
   const pixelCount = size.width * size.height;
   if (pixelCount > LIMITS.maxPhotoPixelCount) return { status: 'too_many_pixels', pixelCount };
 
-  const full = await encodeJpeg(await decodeImage(), FULL_SIDE_LENGTH, 88);
-  const thumbnail = await encodeJpeg(sharp(full), THUMBNAIL_SIDE_LENGTH, 80);
+  const full = await encodeJpeg(await decodeImage(), FULL_SIDE_LENGTH, FULL_OPTIONS);
+  const thumbnail = await encodeJpeg(sharp(full), THUMBNAIL_SIDE_LENGTH, { quality: 80 });
   return { status: 'encoded', variants: { full, thumbnail } };
 }
