@@ -20,6 +20,7 @@ export * from './Gradient';
 export * from './Icon';
 export * from './IconButton';
 export * from './InlineAlert';
+export * from './List';
 export * from './ListRow';
 export * from './OptionCard';
 export * from './options';

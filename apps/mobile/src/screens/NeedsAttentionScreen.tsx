@@ -1,9 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { computeClosetTotals, describeValuedCount } from '@worthrobe/valuation';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card, EmptyState, LIST_CONTENT_STYLE, ProgressBar, Screen, Text } from '../components';
+import { Card, EmptyState, List, ProgressBar, Screen, Text } from '../components';
 import { listAttentionItems } from '../features/closet/attention';
 import { AttentionRow } from '../features/closet/AttentionRow';
 import { usePieces, useSelectedCloset } from '../sync';
@@ -15,12 +13,11 @@ export function NeedsAttentionScreen(): ReactElement {
 
   return (
     <Screen title="Needs attention" isScrollable={false}>
-      <FlashList
+      <List
         data={items}
         renderItem={({ item }) => <AttentionRow item={item} />}
         keyExtractor={(item) => (item.type === 'piece' ? item.piece.id : item.reason)}
         getItemType={(item) => item.type}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Card>
             <Text variant="subheading">{describeValuedCount(totals)}</Text>
@@ -44,5 +41,3 @@ export function NeedsAttentionScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { ...LIST_CONTENT_STYLE, flexGrow: 1 } });

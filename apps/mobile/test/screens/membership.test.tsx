@@ -147,6 +147,12 @@ describe('the import preview', () => {
     ]);
   });
 
+  it("says that a row's price is for each of its pieces", async () => {
+    await previewFile('name,price,qty\nSamba,90,2');
+
+    expect(await screen.findByText('$90 each')).toBeOnTheScreen();
+  });
+
   it('imports a column that the user maps', async () => {
     const { importPieces } = await previewFile('name,Damage\nSamba,90');
     await pressControl('tab', /^Columns/);

@@ -83,6 +83,14 @@ describe('the share card builder', () => {
     expect(device.viewCapture.capturePng.mock.calls[0]?.[1]).toEqual({ width: 1080, height: 1350 });
   });
 
+  it('says offline that recording the card needs a connection', async () => {
+    await openBuilder();
+
+    setOnline(false);
+
+    expect(await screen.findByText(/^Needs a connection to be recorded/)).toBeOnTheScreen();
+  });
+
   it('captures the card only after its photo has loaded', async () => {
     const { device } = await openBuilder(createFakeApi(), PendingImageView);
     await pressButton('Share');

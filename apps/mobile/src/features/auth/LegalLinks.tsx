@@ -17,7 +17,7 @@ export function LegalLinks(): ReactElement {
             </Text>
           ) : null}
           <Touchable role="link" onPress={() => openLink(url)}>
-            <Text variant="footnote" color="textSecondary" align="center" style={styles.link}>
+            <Text variant="footnote" color="textSecondary" align="right" style={styles.link}>
               {label}
             </Text>
           </Touchable>

@@ -52,26 +52,28 @@ export function ImportSettings({ table, options, onChange }: ImportSettingsProps
         <Text variant="footnote" color="textSecondary">
           Used where a row has no value that we understand.
         </Text>
-        <SelectField
-          label="Default category"
-          options={createOptions(CATEGORY_LABELS)}
-          placeholder={`Not set (${CATEGORY_LABELS[DEFAULT_CATEGORY]})`}
-          value={options.category}
-          onChange={(category) => onChange({ category })}
-        />
-        <SelectField
-          label="Default condition"
-          options={createOptions(CONDITION_LABELS)}
-          placeholder={`Not set (${CONDITION_LABELS[DEFAULT_CONDITION]})`}
-          value={options.condition}
-          onChange={(condition) => onChange({ condition })}
-        />
-        <SelectField
-          label="Default currency"
-          options={currencies.map((value) => ({ value, label: value }))}
-          value={options.currency}
-          onChange={(currency) => onChange({ currency })}
-        />
+        <Stack gap="md">
+          <SelectField
+            label="Default category"
+            options={createOptions(CATEGORY_LABELS)}
+            placeholder={`Not set (${CATEGORY_LABELS[DEFAULT_CATEGORY]})`}
+            value={options.category}
+            onChange={(category) => onChange({ category })}
+          />
+          <SelectField
+            label="Default condition"
+            options={createOptions(CONDITION_LABELS)}
+            placeholder={`Not set (${CONDITION_LABELS[DEFAULT_CONDITION]})`}
+            value={options.condition}
+            onChange={(condition) => onChange({ condition })}
+          />
+          <SelectField
+            label="Default currency"
+            options={currencies.map((value) => ({ value, label: value }))}
+            value={options.currency}
+            onChange={(currency) => onChange({ currency })}
+          />
+        </Stack>
       </Section>
       <Section title="What each column holds" variant="caption">
         <Stack gap="md">

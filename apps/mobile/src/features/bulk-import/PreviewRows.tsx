@@ -1,15 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import type { FailedRow, ValidRow } from '@worthrobe/csv';
 import Check from 'lucide-react-native/icons/check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
-import { Divider, EmptyState, LIST_CONTENT_STYLE, Sheet, useSheet } from '../../components';
+import { Divider, EmptyState, List, Sheet, useSheet } from '../../components';
 import { FailedRowItem } from './FailedRowItem';
 import { applyUsdCorrection, getCorrectionKey, type UsdCorrections } from './usd-corrections';
 import { UsdCorrectionForm } from './UsdCorrectionForm';
 import { ValidRowItem } from './ValidRowItem';
-
-const CONTENT_STYLE = { ...LIST_CONTENT_STYLE, flexGrow: 1 };
 
 interface ValidRowListProps {
   rows: ValidRow[];
@@ -32,7 +29,7 @@ export function ValidRowList({
 
   return (
     <>
-      <FlashList
+      <List
         data={rows}
         extraData={corrections}
         keyExtractor={(row) => String(row.rowNumber)}
@@ -50,7 +47,6 @@ export function ValidRowList({
             message="Rows appear here once their dates, errors and columns are settled."
           />
         }
-        contentContainerStyle={CONTENT_STYLE}
       />
       <Sheet sheet={sheet} title={correctedRow?.piece.name ?? ''}>
         {correctedRow ? (
@@ -69,7 +65,7 @@ export function ValidRowList({
 
 export function FailedRowList({ rows }: { rows: FailedRow[] }): ReactElement {
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={(row) => String(row.rowNumber)}
       renderItem={({ item }) => <FailedRowItem row={item} />}
@@ -77,7 +73,6 @@ export function FailedRowList({ rows }: { rows: FailedRow[] }): ReactElement {
       ListEmptyComponent={
         <EmptyState icon={Check} title="No errors" message="Nothing needs fixing." />
       }
-      contentContainerStyle={CONTENT_STYLE}
     />
   );
 }

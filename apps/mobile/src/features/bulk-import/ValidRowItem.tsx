@@ -10,7 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack, Text, Touchable } from '../../components';
-import { SPACING } from '../../theme';
+import { SPACING, useBreakpoints } from '../../theme';
 import { useUsdConversion, type UsdConversion } from '../money/use-usd-conversion';
 import { joinFacts, LIST_LABELS } from '../pieces/piece-text';
 import { PieceImage } from '../pieces/PieceImage';
@@ -23,9 +23,11 @@ function describeUsdValue(overrideCents: number | null, { usdValue }: UsdConvers
   return `${prefix}${formatMoney(usdValue.cents)} at the rate of ${formatDate(usdValue.rateDate)}`;
 }
 
-function describePrice({ purchasePriceCents, currency }: ValidRow['piece']): string {
+function describePrice({ piece: { purchasePriceCents, currency }, quantity }: ValidRow): string {
   if (purchasePriceCents === null) return MISSING_VALUE;
-  return purchasePriceCents === 0 ? 'Gift' : formatMoney(purchasePriceCents, currency);
+  if (purchasePriceCents === 0) return 'Gift';
+  const price = formatMoney(purchasePriceCents, currency);
+  return quantity > 1 ? `${price} each` : price;
 }
 
 interface ValidRowItemProps {
@@ -35,6 +37,7 @@ interface ValidRowItemProps {
 
 export function ValidRowItem({ row, onCorrectUsdValue }: ValidRowItemProps): ReactElement {
   const { piece, quantity } = row;
+  const { isLargeText } = useBreakpoints();
   const conversion = useUsdConversion(getRowPayment(row), null);
   const usdText = describeUsdValue(piece.paidUsdOverrideCents, conversion);
   const facts = [
@@ -44,6 +47,16 @@ export function ValidRowItem({ row, onCorrectUsdValue }: ValidRowItemProps): Rea
     piece.size,
     CONDITION_LABELS[piece.condition],
   ];
+  const purchase = (
+    <Stack align={isLargeText ? 'flex-start' : 'flex-end'}>
+      <Text variant="figure">{describePrice(row)}</Text>
+      {piece.purchaseDate ? (
+        <Text variant="small" color="textSecondary">
+          {formatDate(piece.purchaseDate)}
+        </Text>
+      ) : null}
+    </Stack>
+  );
 
   return (
     <Stack style={styles.row}>
@@ -53,18 +66,12 @@ export function ValidRowItem({ row, onCorrectUsdValue }: ValidRowItemProps): Rea
           <Text variant="bodyStrong" numberOfLines={2}>
             {quantity > 1 ? `${quantity} × ${piece.name}` : piece.name}
           </Text>
-          <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+          <Text variant="footnote" color="textSecondary">
             {joinFacts(facts)}
           </Text>
+          {isLargeText ? purchase : null}
         </Stack>
-        <Stack align="flex-end">
-          <Text variant="figure">{describePrice(piece)}</Text>
-          {piece.purchaseDate ? (
-            <Text variant="small" color="textSecondary">
-              {formatDate(piece.purchaseDate)}
-            </Text>
-          ) : null}
-        </Stack>
+        {isLargeText ? null : purchase}
       </Row>
       {conversion.status === 'not_needed' ? null : (
         <Touchable

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Closet, Piece, PieceList } from '@worthrobe/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
@@ -8,7 +8,7 @@ import {
   createOptions,
   Divider,
   EmptyState,
-  LIST_CONTENT_STYLE,
+  List,
   Row,
   SearchField,
   Stack,
@@ -31,9 +31,6 @@ import { SortButton } from './SortButton';
 
 const renderRow = ({ item }: { item: Piece }): ReactElement => <PieceRow piece={item} />;
 const getRowKey = (piece: Piece): string => piece.id;
-
-/** Sorting and searching reorder the rows; the list must not scroll to follow one of them. */
-const NO_POSITION_TRACKING = { disabled: true };
 
 interface ClosetListProps {
   closet: Closet;
@@ -110,7 +107,7 @@ export function ClosetList({ closet, list, onListChange }: ClosetListProps): Rea
     );
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={piecesByList[list]}
       renderItem={renderRow}
@@ -118,10 +115,6 @@ export function ClosetList({ closet, list, onListChange }: ClosetListProps): Rea
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      contentContainerStyle={LIST_CONTENT_STYLE}
-      maintainVisibleContentPosition={NO_POSITION_TRACKING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl {...refreshProps} tintColor={colors.textSecondary} />}
     />
   );

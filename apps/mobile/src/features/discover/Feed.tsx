@@ -36,7 +36,7 @@ function EmptyFeed({ query, onClearFilters }: FeedProps): ReactElement {
       message="Pieces appear here when collectors make a closet public. Yours could be the first."
     >
       <Button
-        label="Make my closet public"
+        label="Choose who sees yours"
         variant="secondary"
         onPress={() => navigation.navigate('Privacy')}
       />

@@ -1,13 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { PublicPiece } from '@worthrobe/contract';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LIST_CONTENT_STYLE, Row, Skeleton, Stack } from '../../components';
+import { List, Row, Skeleton, Stack } from '../../components';
 import { SPACING, useBreakpoints } from '../../theme';
 
 const CELL_PADDING = SPACING.md / 2;
-const NO_POSITION_TRACKING = { disabled: true };
 
 export type GridListProps = Pick<
   FlashListProps<PublicPiece>,
@@ -37,7 +36,7 @@ export function PieceGrid<Item extends PublicPiece>({
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={pieces}
       numColumns={useColumnCount()}
@@ -50,9 +49,6 @@ export function PieceGrid<Item extends PublicPiece>({
       }
       ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={NO_POSITION_TRACKING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       {...listProps}
     />
   );
@@ -79,7 +75,7 @@ export function PieceGridSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { ...LIST_CONTENT_STYLE, flexGrow: 1, paddingHorizontal: SPACING.gutter - CELL_PADDING },
+  content: { paddingHorizontal: SPACING.gutter - CELL_PADDING },
   section: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.sm },
   placeholder: { flexGrow: 1, paddingHorizontal: CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.lg },

@@ -1,11 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { CatalogProduct, Category } from '@worthrobe/contract';
 import { CATEGORY_LABELS } from '@worthrobe/valuation';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Divider, EmptyState, LIST_CONTENT_STYLE, ListRow, SkeletonRows } from '../../components';
+import {
+  Divider,
+  EmptyState,
+  LIST_CONTENT_STYLE,
+  List,
+  ListRow,
+  SkeletonRows,
+} from '../../components';
 import { useApiQuery } from '../../sync';
 import { joinFacts } from '../pieces/piece-text';
 import { PieceImage } from '../pieces/PieceImage';
@@ -44,18 +50,16 @@ function CatalogListPlaceholder({ query }: { query: UseQueryResult }): ReactElem
 }
 
 function CatalogList<Item>({ query, items = [], renderRow }: CatalogListProps<Item>): ReactElement {
-  const scrollProps = {
-    keyboardShouldPersistTaps: 'handled',
-    keyboardDismissMode: 'on-drag',
-    contentContainerStyle: LIST_CONTENT_STYLE,
-  } as const;
   return items.length === 0 ? (
-    <ScrollView {...scrollProps}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={LIST_CONTENT_STYLE}
+    >
       <CatalogListPlaceholder query={query} />
     </ScrollView>
   ) : (
-    <FlashList
-      {...scrollProps}
+    <List
       data={items}
       renderItem={({ item }) => renderRow(item)}
       ItemSeparatorComponent={Divider}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen, Text } from '../../components';
 import { useDevice } from '../../device';
+import { useBreakpoints } from '../../theme';
 import { LegalLinks } from '../auth/LegalLinks';
 import { MembershipBenefits } from './MembershipBenefits';
 import { MembershipHero } from './MembershipHero';
@@ -16,15 +17,18 @@ interface PaywallProps {
 /** A members' screen renders this in its own place, so a purchase continues the task. */
 export function Paywall({ intent, onMembershipStarted }: PaywallProps): ReactElement {
   const { membershipService } = useDevice();
-  const footer = membershipService ? (
+  const { isLargeText } = useBreakpoints();
+  const panel = membershipService ? (
     <PurchasePanel service={membershipService} onMembershipStarted={onMembershipStarted} />
   ) : (
     <NoBillingNotice />
   );
 
+  // With large text, a pinned panel would leave no room for the rest.
   return (
-    <Screen title="Membership" footer={footer}>
+    <Screen title="Membership" footer={isLargeText ? null : panel}>
       <MembershipHero {...PAYWALL_TEXT[intent ?? 'general']} />
+      {isLargeText ? panel : null}
       <MembershipBenefits />
       {membershipService ? (
         <Text variant="footnote" color="textSecondary" align="center">

@@ -12,7 +12,7 @@ export const PAYWALL_TEXT: Record<PaywallIntent | 'general', { title: string; me
   },
   closets: {
     title: 'Add another closet',
-    message: `A free account has one closet. Members have up to ${MAX_CLOSET_COUNT}.`,
+    message: `A free account has one closet.\nMembers have up to ${MAX_CLOSET_COUNT}.`,
   },
   import: {
     title: 'Import your spreadsheet',

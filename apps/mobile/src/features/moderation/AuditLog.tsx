@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { AuditAction, AuditEntry } from '@worthrobe/contract';
 import { formatDate, toLocalCalendarDate } from '@worthrobe/valuation';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -9,14 +8,14 @@ import {
   Button,
   Divider,
   EmptyState,
-  LIST_CONTENT_STYLE,
+  List,
   Row,
   Stack,
   Text,
   usePullToRefresh,
 } from '../../components';
 import { useApiInfiniteQuery } from '../../sync';
-import { SPACING, type Tone } from '../../theme';
+import { SPACING, useBreakpoints, type Tone } from '../../theme';
 import { getPagingProps } from '../discover/paging-props';
 import { ListPlaceholder } from './ListPlaceholder';
 import { useUndoDecisions } from './use-decisions';
@@ -38,10 +37,11 @@ function describeAuthor({ action, moderatorName }: AuditEntry): string {
 }
 
 function AuditRow({ entry, onUndo }: { entry: AuditEntry; onUndo: () => void }): ReactElement {
+  const Layout = useBreakpoints().isLargeText ? Stack : Row;
   const date = formatDate(toLocalCalendarDate(new Date(entry.createdAt)));
   return (
-    <Row gap="md" style={styles.row}>
-      <Stack gap="xs" fill>
+    <Layout gap="md" style={styles.row}>
+      <Stack gap="xs" style={styles.details}>
         <Row gap="sm" wrap>
           <Badge {...ACTION_BADGES[entry.action]} />
           <Text variant="small" color="textSecondary">
@@ -64,7 +64,7 @@ function AuditRow({ entry, onUndo }: { entry: AuditEntry; onUndo: () => void }):
           onPress={onUndo}
         />
       ) : null}
-    </Row>
+    </Layout>
   );
 }
 
@@ -75,7 +75,7 @@ export function AuditLog(): ReactElement {
 
   if (!log.data) return <ListPlaceholder error={log.error} onRetry={log.refetch} />;
   return (
-    <FlashList
+    <List
       data={log.data.pages.flatMap((page) => page.entries)}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item }) => <AuditRow entry={item} onUndo={() => undoDecisions([item.id])} />}
@@ -84,17 +84,16 @@ export function AuditLog(): ReactElement {
         <EmptyState
           icon={ScrollText}
           title="No decisions yet"
-          message="Every approval, rejection and undo is recorded here."
+          message="Every decision is recorded here."
         />
       }
       {...getPagingProps(log)}
-      contentContainerStyle={styles.content}
       {...refreshProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...LIST_CONTENT_STYLE, flexGrow: 1 },
+  details: { flexGrow: 1, flexShrink: 1 },
   row: { paddingVertical: SPACING.md },
 });

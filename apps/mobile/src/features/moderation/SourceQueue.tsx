@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { formatCount } from '@worthrobe/valuation';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +6,7 @@ import {
   Button,
   EmptyState,
   InlineAlert,
-  LIST_CONTENT_STYLE,
+  List,
   ReasonSheet,
   Stack,
   usePullToRefresh,
@@ -94,7 +93,7 @@ export function SourceQueue(): ReactElement {
 
   return (
     <>
-      <FlashList
+      <List
         data={groups}
         keyExtractor={({ productKey }) => productKey}
         renderItem={({ item }) => <ReviewGroup reviews={item.reviews} actions={actions} />}
@@ -110,7 +109,6 @@ export function SourceQueue(): ReactElement {
             />
           )
         }
-        contentContainerStyle={styles.content}
         {...refreshProps}
       />
       {selected ? (
@@ -139,6 +137,5 @@ export function SourceQueue(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { ...LIST_CONTENT_STYLE, flexGrow: 1 },
   batchOffer: { marginTop: SPACING.lg },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  cardStyleSchema,
   isMemberOnlyCard,
   type CardBackground,
   type CardStyle,
@@ -11,6 +12,7 @@ import { toLocalCalendarDate } from '@worthrobe/valuation';
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { NEEDS_CONNECTION_MESSAGE } from '../../api';
 import {
   Button,
   Row,
@@ -20,10 +22,9 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { usePieces, useUser } from '../../sync';
+import { useIsOnline, usePieces, useUser } from '../../sync';
 import { useBreakpoints } from '../../theme';
 import { usePhotoPicker } from '../photos/use-photo-picker';
-import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { BackgroundPicker } from './BackgroundPicker';
 import { createClosetContent, createPieceContent } from './card-content';
 import { CardPreview } from './CardPreview';
@@ -55,6 +56,7 @@ export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
   const navigation = useNavigation();
   const { isNarrow } = useBreakpoints();
   const isMember = useUser().membership === 'member';
+  const isOnline = useIsOnline();
   const pieces = usePieces(closet.id);
   const [scope, setScope] = useState<ShareCard['scope']>(piece ? 'piece' : 'closet');
   const [unit, setUnit] = useState<ShareCard['unit']>('usd');
@@ -97,6 +99,11 @@ export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
           ? 'This card shows what you paid, not the sale.'
           : 'This card shows what you paid.'}
       </Text>
+      {isOnline ? null : (
+        <Text variant="footnote" color="textSecondary" align="center">
+          {NEEDS_CONNECTION_MESSAGE} to be recorded in your account. You can still share it.
+        </Text>
+      )}
       {isMember || !isMemberOnlyCard(card) ? (
         <Button label="Share" isLoading={sharing.isSharing} onPress={sharing.requestShare} />
       ) : (
@@ -140,7 +147,7 @@ export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
           />
         </Row>
         <Stack>
-          {renderCaption('Style')}
+          {renderCaption(`${cardStyleSchema.options.length} styles`)}
           <StylePicker value={style} isMember={isMember} onSelect={setStyle} />
         </Stack>
         <Stack gap="xs">
@@ -153,7 +160,6 @@ export function CardBuilder({ closet, piece }: CardBuilderProps): ReactElement {
         </Stack>
       </Stack>
       {photoPicker.element}
-      <OfflineNotice message="The card won't be recorded in your account, but you can still share or save the image." />
     </Screen>
   );
 }

@@ -5,13 +5,13 @@ import { CardPicture, type PicturedPiece } from './CardPicture';
 
 const EMPTY_CLOSET_PICTURE: PicturedPiece = { id: '', name: '', category: 'other', photoKeys: [] };
 
-interface ArtProps {
+interface MosaicArtProps {
   content: CardContent;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Fills its frame with one picture, or with a mosaic of a closet's pieces. */
-export function MosaicArt({ content: { pieces }, style }: ArtProps): ReactElement {
+export function MosaicArt({ content: { pieces }, style }: MosaicArtProps): ReactElement {
   const pictured = pieces.length > 0 ? pieces : [EMPTY_CLOSET_PICTURE];
   const splitIndex = Math.max(1, Math.floor(pictured.length / 2));
   const columns = [pictured.slice(0, splitIndex), pictured.slice(splitIndex)].filter(
@@ -31,10 +31,10 @@ export function MosaicArt({ content: { pieces }, style }: ArtProps): ReactElemen
 }
 
 /** Takes the height that the text leaves: one picture, or a closet's pieces fanned out. */
-export function FloatingArt({ content: { pieces }, style }: ArtProps): ReactElement {
+export function FloatingArt({ content: { pieces } }: { content: CardContent }): ReactElement {
   const [first = EMPTY_CLOSET_PICTURE, second, third] = pieces;
   return (
-    <View style={[styles.stage, style]}>
+    <View style={styles.stage}>
       {second ? (
         <View style={styles.fan}>
           {third ? (
