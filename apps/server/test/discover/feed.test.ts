@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MAX_FEED_PIECES_PER_CLOSET_PER_DAY } from '../../src/modules/discover/feed';
-import { FIRST_SCAN_LIMIT } from '../../src/modules/discover/feed-search';
+import { FIRST_SCAN_LIMIT, LIMIT_GROWTH_FACTOR } from '../../src/modules/discover/feed-search';
 import { createPieces } from '../../src/modules/pieces/creation';
 import { users } from '../../src/modules/users/tables';
 import { runUserWrite } from '../../src/modules/users/user-write';
@@ -138,7 +138,7 @@ describe('feed search', () => {
   ])('finds a piece behind a large private import, of which %s match', async (_count, search) => {
     await owner.createPiece({ name: 'Imported Tank' });
     server.setTime('2024-06-15T13:00:00Z');
-    await importPieces(FIRST_SCAN_LIMIT + 1, viewer);
+    await importPieces(FIRST_SCAN_LIMIT * LIMIT_GROWTH_FACTOR, viewer);
 
     expect(await listFeed(viewer, { search })).toMatchObject([{ name: 'Imported Tank' }]);
   });

@@ -1,4 +1,15 @@
-import { and, count, desc, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  inArray,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+  type Subquery,
+} from 'drizzle-orm';
 import { getFirstRow, type Executor } from '../../infrastructure/database';
 import { closets } from '../closets/tables';
 import { isOlderThan } from '../pieces/pagination';
@@ -6,11 +17,20 @@ import { pieces, searchEntries, toSearchKeys } from '../pieces/tables';
 import { selectNewestRows, type FeedRow, type FeedRowQuery } from './feed-rows';
 
 export const FIRST_SCAN_LIMIT = 2000;
-/** Reading an entry through the index costs about as much as scanning this many by date. */
-const LOOKUP_COST_RATIO = 4;
-const LIMIT_GROWTH_FACTOR = 4;
+export const LIMIT_GROWTH_FACTOR = 3;
 
-const ENTRY_POSITION = { createdAt: searchEntries.createdAt, id: searchEntries.pieceId };
+type EntryColumns = Record<'pieceId' | 'createdAt', Column>;
+
+function isOlderEntry(
+  { pieceId, createdAt }: EntryColumns,
+  { position }: FeedRowQuery,
+): SQL | undefined {
+  return position && isOlderThan(position, { id: pieceId, createdAt });
+}
+
+function listNewestFirstOrder({ pieceId, createdAt }: EntryColumns): SQL[] {
+  return [desc(createdAt), desc(pieceId)];
+}
 
 /** Every one of `words` must begin a word of the entry. */
 function matchesWords(entryWords: SQLWrapper, words: readonly string[]): SQL {
@@ -34,35 +54,14 @@ export function isPieceMatch(words: readonly string[]): SQL {
   return matchesWords(entryWords, words);
 }
 
-async function countIndexMatches(
+/** Of `entries`, which are sorted newest first, the first whose pieces meet the query's filter. */
+function selectVisibleIds(
   executor: Executor,
-  words: readonly string[],
-  maxCount: number,
-): Promise<number> {
-  const matches = executor
-    .select({ pieceId: searchEntries.pieceId })
-    .from(searchEntries)
-    .where(hasKeysOfWords(words))
-    .limit(maxCount)
-    .as('matches');
-  return getFirstRow(await executor.select({ matchCount: count() }).from(matches)).matchCount;
-}
-
-/** Of the newest `entryLimit` entries that meet `entryFilter`, the ids of the pieces that match. */
-async function selectMatchingIds(
-  executor: Executor,
-  words: readonly string[],
-  { filter, position, limit }: FeedRowQuery,
-  { entryFilter, entryLimit }: { entryFilter?: SQL; entryLimit: number },
-): Promise<string[]> {
-  const entries = executor
-    .select()
-    .from(searchEntries)
-    .where(and(entryFilter, position && isOlderThan(position, ENTRY_POSITION)))
-    .orderBy(desc(searchEntries.createdAt), desc(searchEntries.pieceId))
-    .limit(entryLimit)
-    .as('entries');
-  // The limit keeps this a lookup for each match, so that it stops at a full page.
+  entries: Subquery & EntryColumns,
+  { filter, limit }: FeedRowQuery,
+  entryFilter?: SQL,
+): SQLWrapper & PromiseLike<{ id: string }[]> {
+  // The limit keeps this a lookup for each entry, so that the search stops at a full page.
   const visiblePiece = executor
     .select({ id: pieces.id })
     .from(pieces)
@@ -70,19 +69,70 @@ async function selectMatchingIds(
     .where(and(eq(pieces.id, entries.pieceId), filter))
     .limit(1)
     .as('visible_piece');
-  const rows = await executor
+  return executor
     .select({ id: visiblePiece.id })
     .from(entries)
     .crossJoinLateral(visiblePiece)
-    .where(matchesWords(entries.words, words))
-    .orderBy(desc(entries.createdAt), desc(entries.pieceId))
+    .where(entryFilter)
+    .orderBy(...listNewestFirstOrder(entries))
     .limit(limit);
+}
+
+/** The matches among the newest `entryLimit` entries. */
+async function scanByDate(
+  executor: Executor,
+  words: readonly string[],
+  query: FeedRowQuery,
+  entryLimit: number,
+): Promise<string[]> {
+  const entries = executor
+    .select()
+    .from(searchEntries)
+    .where(isOlderEntry(searchEntries, query))
+    .orderBy(...listNewestFirstOrder(searchEntries))
+    .limit(entryLimit)
+    .as('entries');
+  const rows = await selectVisibleIds(executor, entries, query, matchesWords(entries.words, words));
   return rows.map((row) => row.id);
+}
+
+/** The newest matches, or null when the index has `entryLimit` of them or more. */
+async function lookUpInIndex(
+  executor: Executor,
+  words: readonly string[],
+  query: FeedRowQuery,
+  entryLimit: number,
+): Promise<string[] | null> {
+  const matches = executor
+    .$with('matches')
+    .as(
+      executor
+        .select({ pieceId: searchEntries.pieceId, createdAt: searchEntries.createdAt })
+        .from(searchEntries)
+        .where(hasKeysOfWords(words))
+        .limit(entryLimit),
+    );
+  const entries = executor
+    .select()
+    .from(matches)
+    .where(isOlderEntry(matches, query))
+    .orderBy(...listNewestFirstOrder(matches))
+    .as('entries');
+  const { matchCount, pieceIds } = getFirstRow(
+    await executor
+      .with(matches)
+      .select({
+        matchCount: count(),
+        pieceIds: sql<string[]>`array${selectVisibleIds(executor, entries, query)}`,
+      })
+      .from(matches),
+  );
+  return matchCount < entryLimit ? pieceIds : null;
 }
 
 /**
  * A scan by date soon fills a page when many pieces match, and the index is cheap when few do.
- * The planner cannot tell which holds, so the two take turns, with limits that grow.
+ * The planner cannot tell which holds, so the two take turns, with a limit that grows.
  */
 async function findMatchingIds(
   executor: Executor,
@@ -90,16 +140,15 @@ async function findMatchingIds(
   query: FeedRowQuery,
 ): Promise<string[]> {
   for (let scanLimit = FIRST_SCAN_LIMIT; ; scanLimit *= LIMIT_GROWTH_FACTOR) {
-    const recentIds = await selectMatchingIds(executor, words, query, { entryLimit: scanLimit });
+    const recentIds = await scanByDate(executor, words, query, scanLimit);
     if (recentIds.length === query.limit) return recentIds;
 
-    const lookupLimit = scanLimit / LOOKUP_COST_RATIO;
-    const matchCount = await countIndexMatches(executor, words, lookupLimit);
-    if (matchCount === 0) return [];
-    if (matchCount < lookupLimit) {
-      const entryFilter = hasKeysOfWords(words);
-      return selectMatchingIds(executor, words, query, { entryFilter, entryLimit: scanLimit });
-    }
+    // A longer scan is expected to fill the page. Once that has failed, the index goes first.
+    const isNextScanPromising = recentIds.length * LIMIT_GROWTH_FACTOR >= query.limit;
+    if (isNextScanPromising && scanLimit === FIRST_SCAN_LIMIT) continue;
+
+    const indexIds = await lookUpInIndex(executor, words, query, scanLimit * LIMIT_GROWTH_FACTOR);
+    if (indexIds !== null) return indexIds;
   }
 }
 
