@@ -22,6 +22,7 @@ import {
   tokenizeText,
 } from '../../analysis/product-matching';
 import type { Executor } from '../../infrastructure/database';
+import { getSeedRank } from './catalog/seed-ranks';
 import { type ProductRow, products } from './tables';
 
 export interface CatalogFilter {
@@ -32,7 +33,8 @@ export interface CatalogFilter {
 }
 
 const DEFAULT_RESULT_COUNT = 50;
-const MAX_SCANNED_PRODUCT_COUNT = 1000;
+/** More than the seed catalog holds, so that the alphabet cuts off no seeded product. */
+const MAX_SCANNED_PRODUCT_COUNT = 2000;
 const MAX_IDENTIFIED_PRODUCT_COUNT = 20;
 
 function toCatalogProduct(row: ProductRow): CatalogProduct {
@@ -107,7 +109,8 @@ export async function searchProducts(
     .sort(
       (left, right) =>
         countWholeWords(right) - countWholeWords(left) ||
-        scoreColors(right.colors, colors) - scoreColors(left.colors, colors),
+        scoreColors(right.colors, colors) - scoreColors(left.colors, colors) ||
+        getSeedRank(left) - getSeedRank(right),
     )
     .slice(0, limit)
     .map(toCatalogProduct);

@@ -1,7 +1,7 @@
 import { and, eq, notInArray, sql } from 'drizzle-orm';
 import { type Database, splitIntoBatches } from '../../infrastructure/database';
 import { listSeedProducts } from './catalog/seed-products';
-import { buildCatalogProduct } from './product-storage';
+import { buildCatalogProduct, deleteProductIfUnused } from './product-storage';
 import { catalogVersions, products } from './tables';
 import { hashText } from './urls';
 
@@ -38,7 +38,7 @@ export async function loadSeedCatalog(database: Database): Promise<void> {
           },
         });
     }
-    await transaction
+    const retired = await transaction
       .update(products)
       .set({ isSeeded: false, catalogText: null })
       .where(
@@ -46,6 +46,9 @@ export async function loadSeedCatalog(database: Database): Promise<void> {
           eq(products.isSeeded, true),
           notInArray(products.identityHash, [...seededByHash.keys()]),
         ),
-      );
+      )
+      .returning({ id: products.id });
+    // A retired product's name would otherwise still imply its style code.
+    for (const { id } of retired) await deleteProductIfUnused(transaction, id);
   });
 }

@@ -81,12 +81,21 @@ export const BAGS: CatalogSection = {
   'Louis Vuitton': {
     'Neverfull MM': [
       ['Monogram', 'brown'],
+      ['Monogram M40995', 'brown', 'M40995'],
+      ['Monogram M41178', 'brown', 'M41178'],
+      ['Monogram M46975', 'brown', 'M46975'],
+      ['Monogram M46987', 'brown', 'M46987'],
+      ['Monogram M40156', 'brown', 'M40156'],
       ['Damier Ebene', 'brown'],
+      ['Damier Ebene N41358', 'brown', 'N41358'],
+      ['Damier Ebene N51105', 'brown', 'N51105'],
       ['Damier Azur', 'white gray'],
     ],
     'Neverfull GM': [
       ['Monogram', 'brown'],
+      ['Monogram M41180', 'brown', 'M41180'],
       ['Damier Ebene', 'brown'],
+      ['Damier Ebene N41357', 'brown', 'N41357'],
     ],
     'Speedy 25': [
       ['Monogram', 'brown'],
@@ -94,11 +103,15 @@ export const BAGS: CatalogSection = {
     ],
     'Speedy 30': [
       ['Monogram', 'brown'],
+      ['Monogram M41108', 'brown', 'M41108'],
+      ['Monogram M41526', 'brown', 'M41526'],
       ['Damier Ebene', 'brown'],
+      ['Damier Ebene N41531', 'brown', 'N41531'],
       ['Damier Azur', 'white gray'],
     ],
     'Alma BB': [
       ['Monogram', 'brown'],
+      ['Monogram M53152', 'brown', 'M53152'],
       ['Damier Ebene', 'brown'],
       ['Epi Noir', 'black'],
     ],
@@ -107,14 +120,21 @@ export const BAGS: CatalogSection = {
       ['Monogram Eclipse', 'black gray'],
     ],
     'Keepall 50': [],
-    'Pochette Métis': [['Monogram', 'brown']],
+    'Pochette Métis': [
+      ['Monogram', 'brown'],
+      ['Monogram M44875', 'brown', 'M44875'],
+      ['Monogram Reverse M41465', 'brown', 'M41465'],
+      ['Monogram Empreinte M41487', 'black', 'M41487'],
+    ],
     'Pochette Accessoires': [['Monogram', 'brown']],
-    'Multi Pochette': [],
+    'Multi Pochette': [['Accessoires M44813', 'brown', 'M44813']],
     OnTheGo: [],
     Capucines: [],
     'Petite Malle': [],
-    'Palm Springs Mini': [],
+    'Palm Springs Mini': [['Monogram M41562', 'brown', 'M41562']],
     Noé: [],
+    'Keepall Bandoulière 55': [['Monogram M41414', 'brown', 'M41414']],
+    'Keepall Bandoulière 45': [['Monogram Eclipse M40569', 'black gray', 'M40569']],
   },
   Dior: {
     'Lady Dior Medium': [

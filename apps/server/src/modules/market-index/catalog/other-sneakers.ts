@@ -1,143 +1,120 @@
 import type { CatalogSection } from './catalog-section';
 
 export const OTHER_SNEAKERS: CatalogSection = {
-  adidas: {
-    'Yeezy Boost 350 V2': [
-      ['Zebra', 'white black', 'CP9654'],
-      ['Bred', 'black red', 'CP9652'],
-      ['Beluga', 'gray orange', 'BB1826'],
-      ['Beluga 2.0', 'gray', 'AH2203'],
-      ['Cream White', 'white', 'CP9366'],
-      ['Blue Tint', 'gray blue', 'B37571'],
-      ['Static', 'white gray'],
-      ['Black', 'black', 'FU9006'],
-      ['Oreo', 'black white'],
-      ['Sesame', 'beige gray'],
-      ['Butter', 'yellow'],
-      ['Clay', 'orange beige'],
-      ['Onyx', 'black gray'],
-      ['Bone', 'white'],
-      ['Semi Frozen Yellow', 'yellow', 'B37572'],
-    ],
-    'Yeezy Boost 350': [
-      ['Turtle Dove', 'gray white'],
-      ['Pirate Black', 'black'],
-      ['Moonrock', 'gray'],
-      ['Oxford Tan', 'beige'],
-    ],
-    'Yeezy Boost 700': [
-      ['Wave Runner', 'gray blue orange', 'B75571'],
-      ['Mauve', 'brown gray'],
-      ['Inertia', 'gray blue'],
-      ['Utility Black', 'black'],
-    ],
-    'Yeezy Boost 750': [['Triple Black', 'black']],
-    'Yeezy 500': [
-      ['Blush', 'beige'],
-      ['Utility Black', 'black'],
-    ],
-    'Yeezy Slide': [
-      ['Onyx', 'black'],
-      ['Bone', 'beige'],
-      ['Pure', 'beige'],
-    ],
-    'Yeezy Foam Runner': [
-      ['Onyx', 'black'],
-      ['Sand', 'beige'],
-      ['Ararat', 'white'],
-    ],
-    'Samba OG': [
-      ['Cloud White', 'white black gray', 'B75806'],
-      ['Core Black', 'black white brown', 'B75807'],
-      ['Wales Bonner Silver', 'silver white'],
-    ],
-    Gazelle: [
-      ['Core Black', 'black white'],
-      ['Collegiate Navy', 'blue white'],
-      ['Scarlet', 'red white'],
-    ],
-    'Handball Spezial': [
-      ['Light Blue', 'blue white brown'],
-      ['Night Indigo', 'blue brown'],
-    ],
-    'Campus 00s': [
-      ['Core Black', 'black white', 'HQ8708'],
-      ['Grey White', 'gray white'],
-      ['Dark Green', 'green white', 'H03472'],
-    ],
-    'Stan Smith': [['White Green', 'white green', 'M20324']],
-    Superstar: [['White Black', 'white black', 'EG4958']],
-    'Forum Low': [
-      ['White Royal Blue', 'white blue'],
-      ['Bad Bunny First Cafe', 'brown'],
-    ],
-    Ultraboost: [
-      ['Triple White', 'white'],
-      ['Core Black', 'black white'],
-    ],
-    'NMD R1': [
-      ['OG', 'black red blue'],
-      ['Triple Black', 'black'],
-    ],
-    'SL 72': [['Blue', 'blue white']],
-  },
   'New Balance': {
+    '327': [['Casablanca Green', 'white green']],
+    '530': [['White Silver Navy', 'white silver blue', 'MR530SG']],
     '550': [
       ['White Green', 'white green', 'BB550WT1'],
-      ['White Grey', 'white gray'],
+      ['White Grey', 'white gray', 'BB550PB1'],
       ['White Red', 'white red'],
       ['Aimé Leon Dore Green', 'white green'],
+      ['White Black', 'white black', 'BB550HA1'],
+      ['UNC', 'white blue'],
+      ['Sea Salt Burgundy', 'white red'],
     ],
-    '530': [['White Silver Navy', 'white silver blue']],
     '574': [
-      ['Grey', 'gray', 'ML574EGG'],
+      ['Grey', 'gray'],
+      ['Grey 2018', 'gray', 'ML574EGG'],
       ['Navy', 'blue'],
+    ],
+    '991': [['Grey', 'gray']],
+    '992': [
+      ['Grey', 'gray'],
+      ['Grey 2020', 'gray', 'M992GR'],
+    ],
+    '993': [['Grey', 'gray', 'MR993GL']],
+    '9060': [
+      ['Sea Salt', 'white beige', 'U9060ECA'],
+      ['Rain Cloud', 'gray', 'U9060GRY'],
+      ['Black Castlerock 2022', 'black gray', 'U9060BLK'],
+      ['Triple Black', 'black', 'U9060BPM'],
+      ['Quartz Grey', 'gray white', 'U9060HSA'],
+      ['Mushroom', 'beige brown'],
+      ['Joe Freshgoods Baby Shower Blue', 'blue'],
+      ['Joe Freshgoods Penny Cookie Pink', 'pink'],
     ],
     '990v3': [
       ['Grey', 'gray'],
+      ['Grey 2021', 'gray', 'M990GY3'],
       ['JJJJound Olive', 'green'],
+      ['JJJJound Navy', 'blue'],
+      ['Joe Freshgoods Outside Clothes', 'beige blue'],
     ],
-    '990v4': [['Grey', 'gray', 'M990GL4']],
-    '990v5': [['Grey', 'gray', 'M990GL5']],
-    '990v6': [
+    '990v4': [
       ['Grey', 'gray'],
-      ['Action Bronson Baklava', 'green brown blue'],
+      ['Grey 2016', 'gray', 'M990GL4'],
+      ['Grey 2023', 'gray', 'U990GR4'],
     ],
-    '991': [['Grey', 'gray']],
-    '992': [['Grey', 'gray']],
-    '993': [['Grey', 'gray']],
+    '990v5': [
+      ['Grey', 'gray', 'M990GL5'],
+      ["Grey Women's", 'gray'],
+      ['Black', 'black gray'],
+    ],
+    '990v6': [
+      ['Grey', 'gray', 'M990GL6'],
+      ['Action Bronson Baklava', 'green brown blue'],
+      ["Grey Women's", 'gray'],
+      ['Black', 'black gray'],
+      ['Action Bronson Lapis Lazuli', 'blue gray'],
+    ],
     '2002R': [
       ['Protection Pack Rain Cloud', 'gray', 'M2002RDA'],
-      ['Protection Pack Phantom', 'black gray'],
+      ['Protection Pack Phantom', 'black gray', 'M2002RDB'],
+      ['Protection Pack Sea Salt', 'white', 'M2002RDC'],
+      ['Protection Pack Mirage Grey', 'gray'],
+      ['Salehe Bembury Peace Be the Journey', 'orange blue'],
     ],
-    '1906R': [['Silver Metallic', 'silver white']],
-    '9060': [
-      ['Sea Salt', 'white beige'],
-      ['Rain Cloud', 'gray'],
+    '1906R': [
+      ['Silver Metallic', 'silver white'],
+      ['White Gold', 'white gold'],
     ],
-    '327': [['Casablanca Green', 'white green']],
+    '1906D': [
+      ['Protection Pack Castlerock', 'gray'],
+      ['Protection Pack Triple Black', 'black'],
+    ],
+    '204L': [
+      ['Mushroom Arid Stone', 'beige brown', 'U204LMMA'],
+      ['Timberwolf Linen', 'beige'],
+    ],
   },
   ASICS: {
     'Gel-Kayano 14': [
-      ['White Midnight', 'white silver blue'],
+      ['White Midnight', 'white silver blue', '1202A056-109'],
       ['Cream Black', 'beige silver black'],
       ['JJJJound Silver', 'silver white'],
+      ['Black Pure Silver', 'black silver', '1201A019-006'],
+      ['JJJJound Silver Black', 'silver black'],
+      ['JJJJound Silver White', 'silver white'],
+      ['White Graphite Grey', 'white gray', '1203A537-110'],
     ],
     'Gel-Lyte III': [['Salmon Toe', 'blue pink']],
-    'Gel-1130': [['White Pure Silver', 'white silver']],
-    'Gel-NYC': [['Cream Oyster Grey', 'beige gray']],
+    'Gel-1130': [
+      ['White Pure Silver', 'white silver'],
+      ['Black Pure Silver', 'black silver', '1201A906-001'],
+      ['White Clay Canyon', 'white brown', '1201A256-113'],
+      ["White Pure Silver Women's", 'white silver'],
+    ],
+    'Gel-NYC': [
+      ['Cream Oyster Grey', 'beige gray', '1201A789-103'],
+      ['Graphite Grey Black', 'gray black', '1201A789-020'],
+    ],
   },
   'Onitsuka Tiger': {
     'Mexico 66': [
       ['Yellow Black', 'yellow black'],
       ['Birch Peacoat', 'beige blue'],
+      ['Kill Bill 2022', 'yellow black', '1183C102-751'],
     ],
   },
   Converse: {
     'Chuck 70 High': [
-      ['Black', 'black white'],
+      ['Black', 'black white', '162050C'],
       ['Parchment', 'beige'],
       ['Comme des Garçons Play', 'black white red'],
+      ['Comme des Garçons Play Black', 'black white red', '150204C'],
+      ['Comme des Garçons Play White', 'white red', '150205C'],
+      ['Off-White The Ten', 'white'],
     ],
     'Chuck Taylor All Star': [
       ['Black', 'black white'],
@@ -146,9 +123,10 @@ export const OTHER_SNEAKERS: CatalogSection = {
     'One Star': [['Black', 'black white']],
   },
   Vans: {
-    'Old Skool': [['Black White', 'black white']],
-    'Sk8-Hi': [['Black White', 'black white']],
-    'Slip-On': [['Checkerboard', 'black white']],
+    'Old Skool': [['Black White', 'black white', 'VN000D3HY28']],
+    'Sk8-Hi': [['Black White', 'black white', 'VN000D5IB8C']],
+    'Slip-On': [['Checkerboard', 'black white', 'VN000EYEBWW']],
+    'Knu Skool': [['Black White', 'black white', 'VN0009QC6BT']],
   },
   Puma: {
     'Suede Classic': [['Black White', 'black white']],
@@ -165,8 +143,8 @@ export const OTHER_SNEAKERS: CatalogSection = {
   },
   Salomon: {
     'XT-6': [
-      ['Black Phantom', 'black'],
-      ['White Lunar Rock', 'white silver'],
+      ['Black Phantom', 'black', 'L41086600'],
+      ['White Lunar Rock', 'white silver', 'L41252900'],
     ],
   },
   Saucony: {
