@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { drawLabelPhoto } from '../../../apps/server/test/support/label-photo';
 import { choosePhotos } from '../choose-files';
 import { closeSheet } from '../gestures';
-import { captureRequestStates, SERVER_ERROR_RESPONSE } from '../request-states';
+import { captureRequestStates } from '../request-states';
 import { IDENTIFICATION_WAIT, type Scene, type SceneContext } from '../scene';
 
 const LABEL_LINES = ['NIKE DUNK LOW RETRO', 'DD1391-100', 'US 10'];
@@ -74,12 +74,12 @@ export const scenes: Scene[] = [
       await pressButton('Nike');
       await pressButton('Air Force 1 Low');
       await page
-        .getByText(/^Nike Air Force 1 Low/)
+        .getByLabel(/^Nike Air Force 1 Low/)
         .first()
         .waitFor();
       await capture('products');
       await page.getByRole('searchbox', { name: 'Search the catalog' }).fill('umbrella');
-      await page.getByText('Not in the catalog').waitFor();
+      await page.getByText('No match here').waitFor();
       await capture('catalog-empty');
     },
   },
@@ -106,7 +106,7 @@ export const scenes: Scene[] = [
       await openAddFromPhoto(context);
       let resumeUpload = (): void => {};
       const resumed = new Promise<void>((resolve) => (resumeUpload = resolve));
-      await page.route('**/media', (route) => resumed.then(() => route.continue()));
+      await page.route('**/media?*', (route) => resumed.then(() => route.continue()));
       await page.route('**/identify', () => {});
       await pressButton('From library');
       await choosePhotos(context, photos);
@@ -117,7 +117,6 @@ export const scenes: Scene[] = [
       await capture('identifying');
       await pressButton('Cancel');
       await capture('cancelled');
-      await page.route('**/identify', (route) => route.fulfill(SERVER_ERROR_RESPONSE));
       await pressButton('Try again');
       await page.getByText("Couldn't identify it").waitFor();
       await capture('failed');

@@ -12,6 +12,8 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   subtitle?: string;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** Shown in the place of `value`, in a style of its own. */
+  figure?: ReactNode;
   icon?: IconComponent;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; null removes it. */
@@ -27,6 +29,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  figure,
   icon,
   leading,
   onPress,
@@ -46,7 +49,9 @@ export function ListRow({
     <Text variant="footnote" color="textSecondary" style={isLargeText ? null : styles.value}>
       {value}
     </Text>
-  ) : null;
+  ) : (
+    figure
+  );
 
   const content = (
     <>

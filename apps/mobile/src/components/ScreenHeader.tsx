@@ -7,6 +7,9 @@ import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
+/** As in the system's navigation bars, a title grows only a little with the font scale. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
 export interface ScreenHeaderProps {
   title?: ReactNode;
   actions?: ReactNode;
@@ -21,7 +24,12 @@ export function ScreenHeader({ title, actions, isTab = false }: ScreenHeaderProp
       {isTab ? null : <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />}
       <Stack fill>
         {typeof title === 'string' ? (
-          <Text role="heading" variant={isTab ? 'title' : 'subheading'} numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={isTab ? 'title' : 'subheading'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : (

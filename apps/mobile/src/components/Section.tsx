@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SplitRow } from './SplitRow';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -16,20 +17,24 @@ export function SectionHeader({
   variant = 'subheading',
   trailing,
 }: SectionHeaderProps): ReactElement {
-  return (
-    <Row gap="sm">
-      <Row gap="sm" align="baseline" fill>
-        <Text role="heading" variant={variant} style={styles.title}>
-          {title}
+  const heading = (
+    <Row gap="sm" align="baseline">
+      <Text role="heading" variant={variant} style={styles.title}>
+        {title}
+      </Text>
+      {count === undefined ? null : (
+        <Text variant="mono" color="textSecondary">
+          {count}
         </Text>
-        {count === undefined ? null : (
-          <Text variant="mono" color="textSecondary">
-            {count}
-          </Text>
-        )}
-      </Row>
-      {trailing}
+      )}
     </Row>
+  );
+  return trailing ? (
+    <SplitRow start={heading} align="center">
+      {trailing}
+    </SplitRow>
+  ) : (
+    heading
   );
 }
 

@@ -22,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasSelection = options.some((option) => option.value === value);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -38,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             <View
               style={[
                 styles.thumb,
-                value === null ? styles.outlinedThumb : null,
+                hasSelection ? null : styles.outlinedThumb,
                 isSelected ? styles.selectedThumb : null,
               ]}
             >

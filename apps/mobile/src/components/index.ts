@@ -32,6 +32,7 @@ export * from './Section';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './SplitRow';
 export * from './Stack';
 export * from './StatisticRow';
 export * from './Text';

@@ -41,6 +41,7 @@ export function CatalogSearchScreen({
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
 
+  const scopeName = model ?? brand ?? (category && CATEGORY_LABELS[category]);
   const narrowFilter = (step: CatalogFilter): void =>
     navigation.dispatch(StackActions.push('CatalogSearch', { ...route.params, ...step }));
 
@@ -85,15 +86,11 @@ export function CatalogSearchScreen({
   );
 
   return (
-    <Screen
-      title={model ?? brand ?? (category ? CATEGORY_LABELS[category] : 'Catalog')}
-      isScrollable={false}
-      footer={footer}
-    >
+    <Screen title={scopeName ?? 'Catalog'} isScrollable={false} footer={footer}>
       <Stack gap="lg" style={styles.header}>
         <SearchField
           label="Search the catalog"
-          placeholder="Brand, model or style code"
+          placeholder={scopeName ? `Search in ${scopeName}` : 'Brand, model or style code'}
           value={searchText}
           onChangeText={setSearchText}
         />

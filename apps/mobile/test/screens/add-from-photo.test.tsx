@@ -225,6 +225,14 @@ describe('with no candidate', () => {
     });
   });
 
+  it('lists the products of a model without repeating its name', async () => {
+    await launchWithPhotos();
+
+    for (const name of ['Sneakers', 'Nike', 'Dunk Low']) await pressButton(name);
+
+    expect(await screen.findByText('Panda')).toBeOnTheScreen();
+  });
+
   it('searches the catalog by text', async () => {
     await launchWithPhotos();
 

@@ -48,6 +48,12 @@ describe('piece detail', () => {
     expect(screen.queryByLabelText(/^Price chart/)).toBeNull();
   });
 
+  it('says that prices are being looked up until the first research ends', async () => {
+    await launchPieceDetail(api, { estimate: null });
+
+    expect(await screen.findByText(/^Looking for prices/)).toBeOnTheScreen();
+  });
+
   it('shows the thumbnail when the full photo cannot be loaded', async () => {
     const ImageView = ({ source: { uri }, onError }: ImageViewProps) => (
       <Image testID={uri.split('/').at(-1)} source={{ uri }} onError={onError} />

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { ScreenFooter } from '../../src/components';
 import { createFakeApi, type FakeApi } from '../fake-api';
 import { enterText, pressButton } from '../support';
 import { chooseMenuAction, launchPieceDetail, waitForSavedPiece } from '../support/piece-actions';
@@ -30,6 +32,16 @@ describe('sales', () => {
     await enterText('Fees', '12.50');
 
     expect(await screen.findByText('−$22.50')).toBeOnTheScreen();
+  });
+
+  it('moves the realized result out of the footer at font scale 2', async () => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+    await launchPieceDetail(api);
+    await pressButton('Mark sold');
+    await enterText('Sale price', '250');
+    await screen.findByText('+$50');
+
+    expect(within(screen.UNSAFE_getAllByType(ScreenFooter).at(-1)!).queryByText('+$50')).toBeNull();
   });
 
   it('edits a sale', async () => {

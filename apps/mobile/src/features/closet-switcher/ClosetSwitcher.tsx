@@ -5,7 +5,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Divider, Icon, ListRow, Sheet, Stack, Text, Touchable, useSheet } from '../../components';
+import {
+  Divider,
+  Icon,
+  ListRow,
+  MAX_HEADER_FONT_SCALE,
+  Sheet,
+  Stack,
+  Text,
+  Touchable,
+  useSheet,
+} from '../../components';
 import { useClosets, useSelectCloset, useSelectedCloset } from '../../sync';
 import { SPACING, useBreakpoints } from '../../theme';
 import { ClosetOption } from './ClosetOption';
@@ -37,6 +47,7 @@ export function ClosetSwitcher(): ReactElement | null {
         <Text
           variant={selectedCloset.name.length > MAX_TITLE_LENGTH ? longNameVariant : 'title'}
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.name}
         >
           {selectedCloset.name}

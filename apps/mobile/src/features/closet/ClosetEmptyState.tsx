@@ -10,8 +10,9 @@ import { PieceImage } from '../pieces/PieceImage';
 
 export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
   const navigation = useNavigation();
-  // On a small phone an illustration would push the buttons under the tab bar.
-  const { isNarrow } = useBreakpoints();
+  // On a small phone or with large text, an illustration would push the buttons under the tab bar.
+  const { isShort, isLargeText } = useBreakpoints();
+  const isCompact = isShort || isLargeText;
   const enterByHand = (formList: 'owned' | 'wishlist'): ReactElement => (
     <Button
       label="Enter by hand"
@@ -24,7 +25,7 @@ export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
     return (
       <EmptyState
         illustration={
-          isNarrow ? null : <PieceImage piece={{ category: 'other', name: 'brown' }} size={84} />
+          isCompact ? null : <PieceImage piece={{ category: 'other', name: 'brown' }} size={84} />
         }
         title="Nothing sold yet"
         message="Open an owned piece and tap Mark sold to see what you really made."
@@ -44,7 +45,7 @@ export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
     return (
       <EmptyState
         illustration={
-          isNarrow ? null : (
+          isCompact ? null : (
             <PieceImage piece={{ category: 'watch', name: 'navy gold' }} size={84} />
           )
         }
@@ -62,7 +63,7 @@ export function ClosetEmptyState({ list }: { list: PieceList }): ReactElement {
 
   return (
     <EmptyState
-      illustration={isNarrow ? null : <IllustrationFan />}
+      illustration={isCompact ? null : <IllustrationFan />}
       title="Add your first piece"
       message="Start from a photo of its label, or from a link to a product page."
     >

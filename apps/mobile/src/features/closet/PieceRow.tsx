@@ -15,9 +15,9 @@ import {
 } from '@worthrobe/valuation';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Row, Stack, Text, Touchable } from '../../components';
+import { Badge, SplitRow, Stack, Text, Touchable } from '../../components';
 import { useIsPiecePending } from '../../sync';
 import { SPACING, useBreakpoints } from '../../theme';
 import { EvidenceBadges } from '../estimates/EvidenceBadges';
@@ -32,18 +32,6 @@ import { PieceImage } from '../pieces/PieceImage';
 
 const PENDING_LABEL = 'Not synced yet';
 const UNIDENTIFIED_LABEL = 'To identify';
-
-/** Two texts on one line, or one above the other when the text is large. */
-function Line({ start, children }: { start: ReactNode; children: ReactNode }): ReactElement {
-  const { isLargeText } = useBreakpoints();
-  const Container = isLargeText ? Stack : Row;
-  return (
-    <Container gap={isLargeText ? 'none' : 'sm'} align={isLargeText ? 'stretch' : 'flex-start'}>
-      <Stack fill={!isLargeText}>{start}</Stack>
-      {children}
-    </Container>
-  );
-}
 
 interface RowFigures {
   value: string;
@@ -102,7 +90,7 @@ export const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }): Rea
     >
       <PieceImage piece={piece} size={isNarrow ? 56 : 68} />
       <Stack fill style={styles.lines}>
-        <Line
+        <SplitRow
           start={
             <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
               {piece.name}
@@ -110,8 +98,8 @@ export const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }): Rea
           }
         >
           <Text variant="figure">{value}</Text>
-        </Line>
-        <Line
+        </SplitRow>
+        <SplitRow
           start={
             <Text variant="footnote" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
               {facts}
@@ -123,9 +111,9 @@ export const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }): Rea
               {paid}
             </Text>
           ) : null}
-        </Line>
+        </SplitRow>
         <Stack gap="xs" style={styles.status}>
-          <Line
+          <SplitRow
             start={
               isUnidentified && spokenValue === null ? (
                 <Badge label={UNIDENTIFIED_LABEL} icon={ScanSearch} tone="accent" />
@@ -147,7 +135,7 @@ export const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }): Rea
                 {profitText}
               </Text>
             ) : null}
-          </Line>
+          </SplitRow>
           {isPending ? <Badge label={PENDING_LABEL} icon={CloudUpload} /> : null}
         </Stack>
       </Stack>

@@ -4,11 +4,13 @@ import { explainEstimate, toLocalCalendarDate } from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSection, DividedCard, ListRow, Row, Stack, Text } from '../../components';
+import { useBreakpoints } from '../../theme';
 import { EvidenceBadges } from '../estimates/EvidenceBadges';
 import { formatEstimateValue } from '../pieces/piece-text';
 
 export function EstimateSummary({ piece }: { piece: Piece }): ReactElement {
   const navigation = useNavigation();
+  const { isLargeText } = useBreakpoints();
   const { estimate } = piece;
   const { summary, caveats, improvement } = explainEstimate(
     estimate,
@@ -25,7 +27,10 @@ export function EstimateSummary({ piece }: { piece: Piece }): ReactElement {
             </Text>
             <Text variant="title">{formatEstimateValue(piece)}</Text>
           </Stack>
-          <EvidenceBadges estimate={estimate} style={styles.badges} />
+          <EvidenceBadges
+            estimate={estimate}
+            style={isLargeText ? styles.stackedBadges : styles.badges}
+          />
         </Row>
         <Text variant="footnote" color="textSecondary">
           {summary} {improvement}
@@ -49,5 +54,6 @@ export function EstimateSummary({ piece }: { piece: Piece }): ReactElement {
 
 const styles = StyleSheet.create({
   value: { flexShrink: 1 },
+  stackedBadges: { width: '100%' },
   badges: { flexGrow: 1, flexBasis: 130, justifyContent: 'flex-end' },
 });

@@ -3,8 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Button, Icon, IconButton, Row, Stack, Text, Touchable } from '../../components';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { Badge, Button, Icon, IconButton, Row, SplitRow, Text, Touchable } from '../../components';
+import { MIN_TOUCH_SIZE, SPACING, useBreakpoints } from '../../theme';
 import { UnconfirmedBadge } from '../estimates/EvidenceBadges';
 import {
   describeConversion,
@@ -29,6 +29,7 @@ export function SourceRow({
   onShowActions,
   onAddPrice,
 }: SourceRowProps): ReactElement {
+  const { isLargeText } = useBreakpoints();
   const price = formatSourcePrice(source);
   const details = describeSource(source, today);
   const conversion = describeConversion(source);
@@ -53,16 +54,17 @@ export function SourceRow({
     <View>
       <View>
         <Touchable role="link" aria-label={accessibilityLabel} onPress={onOpen} style={styles.row}>
-          <Row gap="md" align="flex-start">
-            <Stack fill>
-              <Text variant="bodyStrong" numberOfLines={2}>
+          <SplitRow
+            start={
+              <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
                 {source.title}
               </Text>
-            </Stack>
+            }
+          >
             <Text variant="figure" color={isInEstimate ? 'text' : 'textSecondary'}>
               {price ?? MISSING_VALUE}
             </Text>
-          </Row>
+          </SplitRow>
           <Text variant="small" color="textSecondary">
             {details}
           </Text>

@@ -1,13 +1,23 @@
 import { CATEGORY_LABELS, describeValuedCount, formatMoney } from '@worthrobe/valuation';
 import { useMemo, type ReactElement } from 'react';
-import { CardSection, DividedCard, ProgressBar, Row, Section, Stack, Text } from '../../components';
+import {
+  CardSection,
+  DividedCard,
+  ProgressBar,
+  Section,
+  SplitRow,
+  Stack,
+  Text,
+} from '../../components';
 import { usePieces } from '../../sync';
+import { useBreakpoints } from '../../theme';
 import { ProfitText } from '../estimates/ProfitText';
 import { WeakEvidenceBadges } from '../estimates/WeakEvidenceBadges';
 import { computeCategoryTotals } from './category-totals';
 
 /** Uses the current estimates, which can be newer than the latest snapshot. */
 export function CategoryBreakdown({ closetId }: { closetId: string }): ReactElement | null {
+  const { isLargeText } = useBreakpoints();
   const pieces = usePieces(closetId);
   const categories = useMemo(() => computeCategoryTotals(pieces), [pieces]);
   if (categories.length === 0) return null;
@@ -22,18 +32,21 @@ export function CategoryBreakdown({ closetId }: { closetId: string }): ReactElem
       <DividedCard>
         {categories.map((totals) => (
           <CardSection key={totals.category}>
-            <Row gap="sm" justify="space-between" wrap accessible>
-              <Stack>
-                <Text variant="bodyStrong">{CATEGORY_LABELS[totals.category]}</Text>
-                <Text variant="footnote" color="textSecondary">
-                  {describeValuedCount(totals)}
-                </Text>
-              </Stack>
-              <Stack align="flex-end">
+            <SplitRow
+              start={
+                <Stack accessible>
+                  <Text variant="bodyStrong">{CATEGORY_LABELS[totals.category]}</Text>
+                  <Text variant="footnote" color="textSecondary">
+                    {describeValuedCount(totals)}
+                  </Text>
+                </Stack>
+              }
+            >
+              <Stack accessible align={isLargeText ? 'flex-start' : 'flex-end'}>
                 <Text variant="figure">{formatMoney(totals.totalEstimateCents)}</Text>
                 <ProfitText profit={totals} unit="percent" />
               </Stack>
-            </Row>
+            </SplitRow>
             <ProgressBar progress={totals.share} label="Share of the total estimate" />
             <WeakEvidenceBadges counts={totals} />
           </CardSection>

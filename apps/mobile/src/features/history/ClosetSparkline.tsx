@@ -11,10 +11,11 @@ import { selectRangeSnapshots, useClosetHistory } from './use-closet-history';
 
 const HEIGHT = 56;
 
-/** The last six months of the total estimate. Renders nothing until there is a line to draw. */
+/** The last six months of the total estimate. Renders nothing without a line or room for it. */
 export function ClosetSparkline({ closetId }: { closetId: string }): ReactElement | null {
   const { data: history } = useClosetHistory(closetId);
-  const width = useBreakpoints().isNarrow ? 84 : 116;
+  const { isNarrow, isLargeText } = useBreakpoints();
+  const width = isNarrow ? 84 : 116;
 
   const chart = useMemo(() => {
     const snapshots = history ? selectRangeSnapshots(history, '6M') : [];
@@ -27,7 +28,7 @@ export function ClosetSparkline({ closetId }: { closetId: string }): ReactElemen
     return { geometry, summary: summarizeChart(points), lastIndex: points.length - 1 };
   }, [history, width]);
 
-  if (chart.geometry.estimatePath === '') return null;
+  if (isLargeText || chart.geometry.estimatePath === '') return null;
   return (
     <View accessible role="img" aria-label={chart.summary}>
       <Svg width={width} height={HEIGHT}>

@@ -31,24 +31,24 @@ export function MovementBreakdown({ movement }: { movement: ValueMovement }): Re
           icon={market.cents < 0 ? TrendingDown : TrendingUp}
           title="Market moves"
           subtitle={describePieces(market.pieceCount, ' re-priced')}
-          trailing={renderAmount(market.cents, getProfitColor(market.cents))}
+          figure={renderAmount(market.cents, getProfitColor(market.cents))}
         />
         <ListRow
           icon={Plus}
           title="Added or first valued"
           subtitle={describePieces(added.pieceCount, '; not a gain')}
-          trailing={renderAmount(added.cents)}
+          figure={renderAmount(added.cents)}
         />
         <ListRow
           icon={Tag}
           title="Sold or removed"
           subtitle={describePieces(removed.pieceCount)}
-          trailing={renderAmount(removed.cents)}
+          figure={renderAmount(removed.cents)}
         />
         <ListRow
           title="Change in the total"
           subtitle={`${formatDate(startDate)} to ${formatDate(endDate)}`}
-          trailing={renderAmount(market.cents + added.cents + removed.cents)}
+          figure={renderAmount(market.cents + added.cents + removed.cents)}
         />
       </DividedCard>
     </Section>

@@ -33,7 +33,7 @@ export function CandidateCard({
   isSelected,
   onPress,
 }: CandidateCardProps): ReactElement {
-  const { isNarrow } = useBreakpoints();
+  const { isNarrow, isLargeText } = useBreakpoints();
   const { name, brand, colorway, category, styleCode, size, reason } = candidate;
   const description = joinFacts([brand, colorway, CATEGORY_LABELS[category]]);
   const identifiers = joinFacts([styleCode, size]);
@@ -48,7 +48,7 @@ export function CandidateCard({
       onPress={onPress}
       style={styles.card}
     >
-      <PieceImage piece={candidate} size={isNarrow ? 56 : 76} />
+      {isLargeText ? null : <PieceImage piece={candidate} size={isNarrow ? 56 : 76} />}
       <Stack fill gap="xs">
         <Stack>
           <Text variant="bodyStrong">{name}</Text>

@@ -43,8 +43,8 @@ function CatalogListPlaceholder({ query }: { query: UseQueryResult }): ReactElem
   return (
     <EmptyState
       icon={SearchX}
-      title="Not in the catalog"
-      message="Try fewer words, or enter the details by hand. Your photos are kept."
+      title="No match here"
+      message="Try fewer words, go back to search more widely, or enter the details by hand. Your photos are kept."
     />
   );
 }
@@ -120,6 +120,12 @@ interface ProductListProps {
   onSelect: (product: CatalogProduct) => void;
 }
 
+/** Leaves out the chosen model, with which every name in the list starts. */
+function getVariantName(name: string, model: string | undefined): string {
+  if (model === undefined || !name.includes(`${model} `)) return name;
+  return name.slice(name.indexOf(`${model} `) + model.length + 1);
+}
+
 export function ProductList({ filter, colors, onSelect }: ProductListProps): ReactElement {
   const query = useApiQuery(
     'searchProducts',
@@ -134,8 +140,12 @@ export function ProductList({ filter, colors, onSelect }: ProductListProps): Rea
         <ListRow
           isFlush
           leading={<PieceImage piece={product} size={52} />}
-          title={product.name}
-          subtitle={joinFacts([CATEGORY_LABELS[product.category], product.styleCode])}
+          aria-label={joinFacts([product.name, product.styleCode])}
+          title={getVariantName(product.name, filter.model)}
+          subtitle={joinFacts([
+            filter.category ? null : CATEGORY_LABELS[product.category],
+            product.styleCode,
+          ])}
           onPress={() => onSelect(product)}
         />
       )}

@@ -3,7 +3,7 @@ import { CATEGORY_LABELS } from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { OptionCard, Row, Text } from '../../components';
-import { SPACING } from '../../theme';
+import { SPACING, useBreakpoints } from '../../theme';
 import { CategoryImage } from './CategoryImage';
 
 const CATALOG_CATEGORIES = categorySchema.exclude(['other']).options;
@@ -13,6 +13,7 @@ export function CategoryGrid({
 }: {
   onSelect: (category: Category) => void;
 }): ReactElement {
+  const flexBasis = useBreakpoints().isLargeText ? '45%' : '30%';
   return (
     <Row gap="sm" align="stretch" wrap>
       {CATALOG_CATEGORIES.map((category) => (
@@ -20,7 +21,7 @@ export function CategoryGrid({
           key={category}
           aria-label={CATEGORY_LABELS[category]}
           onPress={() => onSelect(category)}
-          style={styles.tile}
+          style={[styles.tile, { flexBasis }]}
         >
           <CategoryImage category={category} size={52} />
           <Text variant="footnoteStrong" align="center">
@@ -35,7 +36,7 @@ export function CategoryGrid({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: '30%',
+
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: 0,

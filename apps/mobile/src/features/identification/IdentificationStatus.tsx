@@ -2,7 +2,16 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { describeError, NEEDS_CONNECTION_MESSAGE } from '../../api';
-import { Button, Card, InlineAlert, ProgressBar, Row, Stack, Text } from '../../components';
+import {
+  Button,
+  Card,
+  InlineAlert,
+  ProgressBar,
+  Row,
+  SplitRow,
+  Stack,
+  Text,
+} from '../../components';
 import { useTheme } from '../../theme';
 import type { IdentificationState } from './use-identification';
 
@@ -15,20 +24,24 @@ interface ProgressCardProps {
 
 function ProgressCard({ title, detail, progress, onCancel }: ProgressCardProps): ReactElement {
   const { colors } = useTheme();
+  const status = (
+    <Row gap="md">
+      <ActivityIndicator color={colors.accentText} />
+      <Stack fill>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="footnote" color="textSecondary">
+          {detail}
+        </Text>
+      </Stack>
+    </Row>
+  );
   return (
     <Card>
-      <Row gap="md">
-        <ActivityIndicator color={colors.accentText} />
-        <Stack fill>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="footnote" color="textSecondary">
-            {detail}
-          </Text>
-        </Stack>
+      <SplitRow start={status} align="center">
         {onCancel ? (
           <Button label="Cancel" variant="outline" size="small" onPress={onCancel} />
         ) : null}
-      </Row>
+      </SplitRow>
       <ProgressBar progress={progress} label={title} />
     </Card>
   );

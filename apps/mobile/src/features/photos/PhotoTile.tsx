@@ -26,7 +26,7 @@ export function PhotoTile(props: PhotoTileProps): ReactElement {
       ) : null}
       {isCover && !hasFailed ? (
         <View style={styles.cover}>
-          <Text variant="small" numberOfLines={1}>
+          <Text variant="small" maxFontSizeMultiplier={1}>
             Cover
           </Text>
         </View>

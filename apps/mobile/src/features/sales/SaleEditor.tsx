@@ -111,9 +111,12 @@ export function SaleEditor({ piece }: { piece: Piece }): ReactElement {
     navigation.goBack();
   }
 
+  // With large text, a pinned result would leave no room for the fields above the keyboard.
+  const { isLargeText } = useBreakpoints();
+  const result = <RealizedResult paidUsd={piece.paidUsd} netUsd={netUsd} />;
   const footer = (
     <Stack gap="md">
-      <RealizedResult paidUsd={piece.paidUsd} netUsd={netUsd} />
+      {isLargeText ? null : result}
       <Button
         label="Save sale"
         isLoading={form.formState.isSubmitting}
@@ -160,6 +163,7 @@ export function SaleEditor({ piece }: { piece: Piece }): ReactElement {
         payment={payment}
         conversion={conversion}
       />
+      {isLargeText ? result : null}
       {guard.element}
     </Screen>
   );

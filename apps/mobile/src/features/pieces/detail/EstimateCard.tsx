@@ -10,7 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSection, DividedCard, ListRow, Row, StatisticRow, Text } from '../../../components';
-import { usePieceSources } from '../../../sync';
+import { useIsOnline, usePieceSources } from '../../../sync';
 import { SPACING } from '../../../theme';
 import { EvidenceBadges } from '../../estimates/EvidenceBadges';
 import { PriceRangeChart } from '../../estimates/PriceRangeChart';
@@ -19,8 +19,14 @@ import { RefreshButton } from '../../evidence/RefreshButton';
 import { formatEstimateValue } from '../piece-text';
 import { getPaidStatistic, getProfitStatistic } from './piece-statistics';
 
+const RESEARCH_MESSAGES = {
+  online: 'Looking for prices. Any that are found appear here.',
+  offline: "Prices are looked up once you're back online.",
+};
+
 export function EstimateCard({ piece }: { piece: Piece }): ReactElement {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const sources = usePieceSources(piece.id).data ?? [];
   const { estimate } = piece;
   const { valueCents = null, lowCents = null, highCents = null } = estimate ?? {};
@@ -29,6 +35,8 @@ export function EstimateCard({ piece }: { piece: Piece }): ReactElement {
   const profit = computeEstimatedProfit(piece);
   const today = toLocalCalendarDate(new Date());
   const { summary, caveats, improvement } = explainEstimate(estimate, today);
+  const explanation = [summary, ...caveats, improvement].filter(Boolean).join(' ');
+  const awaitsResearch = estimate === null && piece.status !== 'pending_identification';
   const pendingCount = sources.filter((source) => source.status === 'pending').length;
   const sourceCounts = `${estimate?.exactCount ?? 0} exact · ${estimate?.similarCount ?? 0} similar`;
   const editPiece = (): void => navigation.navigate('PieceForm', { pieceId: piece.id });
@@ -59,7 +67,7 @@ export function EstimateCard({ piece }: { piece: Piece }): ReactElement {
           />
         )}
         <Text variant="footnote" color="textSecondary">
-          {[summary, ...caveats, improvement].filter(Boolean).join(' ')}
+          {awaitsResearch ? RESEARCH_MESSAGES[isOnline ? 'online' : 'offline'] : explanation}
         </Text>
         {valueCents === null ? (
           <View style={styles.actions}>

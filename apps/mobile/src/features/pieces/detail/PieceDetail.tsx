@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   IconButton,
   InlineAlert,
+  MAX_HEADER_FONT_SCALE,
   ScreenFooter,
   ScreenFrame,
   ScreenHeader,
@@ -57,7 +58,7 @@ export function PieceDetail({ piece }: { piece: Piece }): ReactElement {
     </>
   );
   const compactTitle = (
-    <Text variant="subheading" numberOfLines={1}>
+    <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
       {piece.name}
     </Text>
   );
