@@ -6,11 +6,16 @@ import { ScreenFrame, Stack, Text } from '../components';
 import { EmailForm } from '../features/auth/EmailForm';
 import { LegalNotice } from '../features/auth/LegalNotice';
 import { WelcomeCollage } from '../features/auth/WelcomeCollage';
-import { SPACING } from '../theme';
+import { RADII, SPACING, useBreakpoints } from '../theme';
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { isNarrow, isWide } = useBreakpoints();
+  // On a wide display the content does not reach the edges, so the collage becomes a card.
+  const collageStyle = isWide
+    ? [styles.collageCard, { marginTop: insets.top + SPACING.gutter }]
+    : { minHeight: insets.top + SPACING.xl };
   return (
     <ScreenFrame>
       <ScrollView
@@ -18,7 +23,7 @@ export function WelcomeScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
       >
-        <View style={[styles.collage, { minHeight: insets.top + SPACING.xl }]}>
+        <View style={[styles.collage, collageStyle]}>
           <WelcomeCollage />
         </View>
         <Stack gap="xl" style={styles.form}>
@@ -29,7 +34,7 @@ export function WelcomeScreen(): ReactElement {
                 robe
               </Text>
             </Text>
-            <Text color="textSecondary" style={styles.tagline}>
+            <Text color="textSecondary" style={isNarrow ? null : styles.tagline}>
               What you paid, what the market says, and the evidence behind every number.
             </Text>
           </Stack>
@@ -46,6 +51,12 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   collage: { flexGrow: 1, marginBottom: -SPACING.lg },
+  collageCard: {
+    marginHorizontal: SPACING.gutter,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
   form: { paddingHorizontal: SPACING.gutter },
   wordmark: { fontSize: 44, lineHeight: 52, letterSpacing: -1.2 },
   tagline: { fontSize: 17, lineHeight: 24 },

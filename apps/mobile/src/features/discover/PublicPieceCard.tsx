@@ -1,5 +1,10 @@
 import type { PublicPiece } from '@worthrobe/contract';
-import { CONFIDENCE_LABELS, formatPercent, getEvidenceLabels } from '@worthrobe/valuation';
+import {
+  CONFIDENCE_LABELS,
+  formatPercent,
+  getEvidenceLabels,
+  MISSING_VALUE,
+} from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, Touchable } from '../../components';
@@ -67,7 +72,9 @@ export function PublicPieceCard({
               <Text variant="footnote" color="textSecondary">{`\u00a0· ${age}`}</Text>
             ) : null}
           </Row>
-          {value ? <Text variant="figure">{value}</Text> : null}
+          <Text variant="figure" color={value === null ? 'textSecondary' : 'text'}>
+            {value ?? MISSING_VALUE}
+          </Text>
         </Row>
         {paid ? (
           <Row align="baseline" justify="space-between" wrap>
@@ -96,5 +103,5 @@ const styles = StyleSheet.create({
   image: { marginBottom: SPACING.xs },
   shrinking: { flexShrink: 1 },
   badges: { marginTop: 2 },
-  plainLabel: { marginTop: SPACING.sm },
+  plainLabel: { marginTop: 5 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { OptionCard, Text } from '../../components';
 import type { MembershipPlan } from '../../device';
+import { useBreakpoints } from '../../theme';
 
 interface PlanOptionProps {
   plan: MembershipPlan;
@@ -10,12 +11,13 @@ interface PlanOptionProps {
 }
 
 export function PlanOption({ plan, isSelected, onPress }: PlanOptionProps): ReactElement {
+  const { isLargeText } = useBreakpoints();
   return (
     <OptionCard
       isSelected={isSelected}
       aria-label={`${plan.name}, ${plan.priceLabel} a ${plan.period}`}
       onPress={onPress}
-      style={styles.option}
+      style={[styles.option, isLargeText ? styles.fullWidth : null]}
     >
       <Text variant="caption" color={isSelected ? 'accentText' : 'textSecondary'}>
         {plan.name}
@@ -30,4 +32,7 @@ export function PlanOption({ plan, isSelected, onPress }: PlanOptionProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ option: { flexGrow: 1, flexBasis: 130, gap: 2 } });
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, flexBasis: 130, gap: 2 },
+  fullWidth: { flexBasis: '100%' },
+});

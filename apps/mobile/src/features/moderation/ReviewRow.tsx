@@ -53,7 +53,7 @@ interface ReviewRowProps {
 }
 
 export function ReviewRow({ review, actions, isApprovePrimary }: ReviewRowProps): ReactElement {
-  const { isLargeText } = useBreakpoints();
+  const { isLargeText, isNarrow } = useBreakpoints();
   const openLink = useOpenLink();
   const { source, priceCents, currency, priceType, priceDate } = review;
   const { extracted } = source;
@@ -139,7 +139,7 @@ export function ReviewRow({ review, actions, isApprovePrimary }: ReviewRowProps)
             />
           ) : (
             <Button
-              label={`Approve ${formatMoney(priceCents, currency)} · ${PRICE_TYPE_LABELS[priceType]}`}
+              label={`Approve${isNarrow ? '\n' : ' '}${formatMoney(priceCents, currency)} · ${PRICE_TYPE_LABELS[priceType]}`}
               variant={isApprovePrimary ? 'primary' : 'secondary'}
               size="small"
               onPress={() => actions.onApprove([review])}

@@ -31,7 +31,7 @@ import { useDecisions } from './use-decisions';
 const REJECTION_REASONS = [
   'A different product',
   'Not a listing',
-  "The price isn't on the page",
+  'Price not on the page',
   'The link is dead',
   'Looks like a replica',
 ];
