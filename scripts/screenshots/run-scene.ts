@@ -50,6 +50,7 @@ async function captureScreen(
     }
   }
   await setDeviceWidth(options.widths[0]);
+  await page.waitForTimeout(LAYOUT_WAIT_MS);
   return screenshots;
 }
 

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { buildIdentification } from '../../../apps/mobile/test/fake-api/handlers/identification';
 import { drawLabelPhoto } from '../../../apps/server/test/support/label-photo';
 import { choosePhotos } from '../choose-files';
 import { closeSheet } from '../gestures';
@@ -120,6 +121,10 @@ export const scenes: Scene[] = [
       await pressButton('Try again');
       await page.getByText("Couldn't identify it").waitFor();
       await capture('failed');
+      await page.route('**/identify', (route) => route.fulfill({ json: buildIdentification() }));
+      await pressButton('Try again');
+      await page.getByText('Is it one of these?').waitFor();
+      await capture('several-candidates');
     },
   },
   {

@@ -58,6 +58,8 @@ export const scenes: Scene[] = [
       await capture('good-evidence');
       await pressButton(/^Photo 1 of/);
       await capture('photo-viewer');
+      await page.mouse.dblclick(160, 300);
+      await capture('photo-zoomed');
       await pressButton('Back');
       await scrollToCenter(chartHeading);
       await capture('chart');

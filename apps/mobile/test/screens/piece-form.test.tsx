@@ -72,14 +72,18 @@ describe('the piece form', () => {
     );
   });
 
-  it('starts an empty form after Save and add another', async () => {
-    await launchNewPieceForm();
-    await fillRequiredFields();
-    await pressButton('Save and add another');
+  it.each([1, 2])(
+    'starts an empty form after Save and add another, at font scale %i',
+    async (fontScale) => {
+      Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+      await launchNewPieceForm();
+      await fillRequiredFields();
+      await pressButton('Save and add another');
 
-    await waitForSavedPiece(api, { name: 'Dunk' });
-    await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue(''));
-  });
+      await waitForSavedPiece(api, { name: 'Dunk' });
+      await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue(''));
+    },
+  );
 
   it('fills the product from a catalog suggestion', async () => {
     await launchNewPieceForm();

@@ -30,9 +30,11 @@ export function ClosetSwitcher(): ReactElement | null {
   const closets = useClosets();
   const selectedCloset = useSelectedCloset();
   const selectCloset = useSelectCloset();
-  const longNameVariant = useBreakpoints().isNarrow ? 'subheading' : 'heading';
+  const { isNarrow, isLargeText } = useBreakpoints();
   if (selectedCloset === null) return null;
 
+  const isCompact = isLargeText || selectedCloset.name.length > MAX_TITLE_LENGTH;
+  const compactVariant = isNarrow ? 'subheading' : 'heading';
   const isAtLimit = closets.length >= LIMITS.maxClosetCount.member;
   const openClosetForm = (closetId?: string): void =>
     sheet.closeThen(() => navigation.navigate('ClosetForm', { closetId }));
@@ -45,7 +47,7 @@ export function ClosetSwitcher(): ReactElement | null {
         style={styles.title}
       >
         <Text
-          variant={selectedCloset.name.length > MAX_TITLE_LENGTH ? longNameVariant : 'title'}
+          variant={isCompact ? compactVariant : 'title'}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.name}

@@ -4,7 +4,6 @@ import {
   computeClosetTotals,
   computeEstimateTotals,
   computeSoldTotals,
-  describeValuedCount,
   formatCount,
   formatMoney,
   formatPercent,
@@ -17,7 +16,7 @@ import { getProfitColor } from '../estimates/ProfitText';
 import { ClosetSparkline } from '../history/ClosetSparkline';
 import { APPROXIMATE_LABEL } from '../pieces/piece-text';
 import { listProfitStatistics } from './profit-statistics';
-import { SummaryCard } from './SummaryCard';
+import { getEstimateSummaryProps, SummaryCard } from './SummaryCard';
 
 interface SummaryProps {
   closetId: string;
@@ -43,12 +42,10 @@ function OwnedSummary({ closetId, pieces }: SummaryProps): ReactElement {
   return (
     <SummaryCard
       caption="Total estimate"
-      figure={hasValues ? formatMoney(totals.totalEstimateCents) : null}
-      coverage={describeValuedCount(totals)}
+      {...getEstimateSummaryProps(totals)}
       onPress={totals.pieceCount > 0 ? () => navigation.navigate('NeedsAttention') : undefined}
       chart={<ClosetSparkline closetId={closetId} />}
       statistics={selectStatistics(totals.pieceCount, hasValues, listProfitStatistics(totals))}
-      evidence={totals}
       note="These are estimates, not realized profit."
     />
   );
@@ -84,9 +81,7 @@ function WishlistSummary({ pieces }: SummaryProps): ReactElement {
   return (
     <SummaryCard
       caption="Wishlist estimate"
-      figure={totals.valuedCount > 0 ? formatMoney(totals.totalEstimateCents) : null}
-      coverage={describeValuedCount(totals)}
-      evidence={totals}
+      {...getEstimateSummaryProps(totals)}
       note="Not part of your closet's totals."
     />
   );

@@ -1,4 +1,9 @@
-import { MISSING_VALUE, type ListTotals } from '@worthrobe/valuation';
+import {
+  describeValuedCount,
+  formatMoney,
+  MISSING_VALUE,
+  type ListTotals,
+} from '@worthrobe/valuation';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +18,7 @@ import {
   Touchable,
   type Statistic,
 } from '../../components';
-import { SPACING, type ColorName } from '../../theme';
+import { getMaxFontScale, SPACING, type ColorName } from '../../theme';
 import { WeakEvidenceBadges } from '../estimates/WeakEvidenceBadges';
 
 interface SummaryCardProps {
@@ -28,6 +33,21 @@ interface SummaryCardProps {
   statistics?: Statistic[];
   evidence?: Pick<ListTotals, 'limitedCount' | 'unconfirmedCount'>;
   note: string;
+}
+
+type EstimateTotals = Pick<
+  ListTotals,
+  'totalEstimateCents' | 'valuedCount' | 'pieceCount' | 'limitedCount' | 'unconfirmedCount'
+>;
+
+export function getEstimateSummaryProps(
+  totals: EstimateTotals,
+): Pick<SummaryCardProps, 'figure' | 'coverage' | 'evidence'> {
+  return {
+    figure: totals.valuedCount > 0 ? formatMoney(totals.totalEstimateCents) : null,
+    coverage: describeValuedCount(totals),
+    evidence: totals,
+  };
 }
 
 export function SummaryCard({
@@ -49,7 +69,11 @@ export function SummaryCard({
         <Text variant="display" color={figure === null ? 'textSecondary' : figureColor}>
           {dollars}
           {cents ? (
-            <Text variant="heading" color={figureColor ?? 'textSecondary'}>
+            <Text
+              variant="heading"
+              maxFontSizeMultiplier={getMaxFontScale('display')}
+              color={figureColor ?? 'textSecondary'}
+            >
               .{cents}
             </Text>
           ) : null}

@@ -1,18 +1,15 @@
 import type { PublicTotals } from '@worthrobe/contract';
-import { describeValuedCount, formatMoney } from '@worthrobe/valuation';
 import type { ReactElement } from 'react';
 import { listProfitStatistics } from '../closet/profit-statistics';
-import { SummaryCard } from '../closet/SummaryCard';
+import { getEstimateSummaryProps, SummaryCard } from '../closet/SummaryCard';
 
 export function PublicSummary({ totals }: { totals: PublicTotals }): ReactElement {
   const hasValues = totals.valuedCount > 0;
   return (
     <SummaryCard
       caption="Total estimate"
-      figure={hasValues ? formatMoney(totals.totalEstimateCents) : null}
-      coverage={describeValuedCount(totals)}
+      {...getEstimateSummaryProps(totals)}
       statistics={totals.pnl && hasValues ? listProfitStatistics(totals.pnl) : undefined}
-      evidence={totals}
       note={
         totals.pnl
           ? 'These are estimates, not realized profit.'

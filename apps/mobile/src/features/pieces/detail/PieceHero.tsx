@@ -50,7 +50,7 @@ export function PieceHero({ piece }: { piece: Piece }): ReactElement {
   return (
     <View>
       {piece.photoKeys.length > 0 ? (
-        <HeroPhotos piece={piece} />
+        <HeroPhotos key={piece.photoKeys.join()} piece={piece} />
       ) : (
         <HeroIllustration piece={piece} />
       )}

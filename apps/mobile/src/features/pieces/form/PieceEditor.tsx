@@ -8,6 +8,7 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import { Button, Row, Screen, useDiscardGuard } from '../../../components';
 import { useDevice } from '../../../device';
 import { useWrites } from '../../../sync';
+import { useBreakpoints } from '../../../theme';
 import { ReadOnlyNotice } from '../../closet/ReadOnlyNotice';
 import { useIsClosetWritable } from '../../closet/use-is-closet-writable';
 import { getChangedFields, getPieceFields } from '../piece-fields';
@@ -108,17 +109,20 @@ export function PieceEditor({
     if (errors.category || errors.condition) scrollRef.current?.scrollTo({ y: 0 });
   }
 
+  // With large text, two pinned buttons would leave no room for the fields above the keyboard.
+  const { isLargeText } = useBreakpoints();
+  const addAnotherButton = piece ? null : (
+    <Button
+      style={styles.button}
+      label="Save and add another"
+      variant="secondary"
+      disabled={!isWritable || isSubmitting}
+      onPress={form.handleSubmit(createPieceAndContinue, revealErrors)}
+    />
+  );
   const footer = (
     <Row gap="md" wrap>
-      {piece ? null : (
-        <Button
-          style={styles.button}
-          label="Save and add another"
-          variant="secondary"
-          disabled={!isWritable || isSubmitting}
-          onPress={form.handleSubmit(createPieceAndContinue, revealErrors)}
-        />
-      )}
+      {isLargeText ? null : addAnotherButton}
       <Button
         style={styles.saveButton}
         label="Save"
@@ -133,6 +137,7 @@ export function PieceEditor({
     <Screen title={piece ? 'Edit piece' : 'New piece'} footer={footer} scrollRef={scrollRef}>
       <ReadOnlyNotice closetId={defaultValues.closetId} />
       <PieceFormFields form={form} piece={piece} listedPrice={listedPrice} />
+      {isLargeText ? addAnotherButton : null}
       {guard.element}
     </Screen>
   );
