@@ -29,7 +29,7 @@ function createAnalysis(
 }
 
 function repeatReading(text: string): string[] {
-  return [text, text, text, text];
+  return Array<string>(5).fill(text);
 }
 
 function combine(
@@ -70,6 +70,9 @@ describe('a style code', () => {
     ['without its separator', ['NIKE', 'DD1391100'], 'DD1391-100'],
     ['with letters read for digits', ['NIKE', 'DD139I-1OO'], 'DD1391-100'],
     ['with a digit read for a letter', ['adidas', '875571'], 'B75571'],
+    ['with an O read for a D', ['NIKE', 'DO1391-100'], 'DD1391-100'],
+    ['with a G read for a 6', ['adidas', 'CP9G54'], 'CP9654'],
+    ['with a 1 read for its first letter', ['adidas', repeatReading('1E4699')], 'IE4699'],
     ['with no brand on the label', ['CP9654'], 'CP9654'],
     [
       'unknown to the catalog, when the passes agree',
@@ -91,6 +94,7 @@ describe('a style code', () => {
       ['NIKE', [...repeatReading('FZ4167-001'), 'FZ4187-001', 'FZ4187-001']],
     ],
     ['a tie between two known codes', ['adidas', ['CP9652', 'CP9654']]],
+    ['digits that may be the letters IB', ['NIKE', repeatReading('181227-650')]],
     ['a serial number', ['NIKE', repeatReading('#126127338')]],
     ["another brand's format", ['ROLEX', repeatReading('FZ4167-001')]],
     ['two different codes', ['NIKE', repeatReading('FZ4167-001'), repeatReading('HM8965-400')]],
@@ -114,6 +118,12 @@ describe('a style code', () => {
     expect((await combine(analysis)).recognized.styleCode).toBeNull();
   });
 
+  it('is not filled in from one unsure reading of a known code', async () => {
+    const analysis = createAnalysis(['NIKE', []]);
+    analysis.lines[1]?.readings.push({ text: 'DD1391-100', confidence: 20 });
+    expect((await combine(analysis)).recognized.styleCode).toBeNull();
+  });
+
   it('combines with the brand on another photo', async () => {
     const { candidates } = await combine(
       createAnalysis(['PUMA']),
@@ -133,12 +143,32 @@ describe('a brand', () => {
     expect((await combine(createAnalysis([text]))).recognized.brand).toBe(expected);
   });
 
-  it.each(['NIKF', 'GUCCL', 'LV', 'a guess at the size', 'grilled salmon with rice'])(
-    'is not read from %s',
-    async (text) => {
-      expect((await combine(createAnalysis([text]))).candidates).toEqual([]);
-    },
-  );
+  it.each([
+    ['a name on two lines', ['LOUIS', 'VUITTON'], 'Louis Vuitton'],
+    ['two distant readings of a long name', [['RCQUEMUS', 'JACOUEMNS']], 'Jacquemus'],
+    ["the fields of Nike's size tag", ['09/20/17', '4096-101', 'FABRIQUE EN CHINE'], 'Nike'],
+  ])('is read from %s', async (_, lines, expected) => {
+    expect((await combine(createAnalysis(lines))).recognized.brand).toBe(expected);
+  });
+
+  it('is not read from a short name inside noise', async () => {
+    const analysis = createAnalysis([[]]);
+    analysis.lines[0]?.readings.push({ text: 'WAS BP BE CROCS', confidence: 12 });
+    expect((await combine(analysis)).recognized.brand).toBeNull();
+  });
+
+  it.each([
+    'NIKF',
+    'GUCCL',
+    'LV',
+    'CHRONOMET',
+    'CARRIER',
+    'STONE',
+    'a guess at the size',
+    'grilled salmon with rice',
+  ])('is not read from %s', async (text) => {
+    expect((await combine(createAnalysis([text]))).candidates).toEqual([]);
+  });
 });
 
 describe('words', () => {

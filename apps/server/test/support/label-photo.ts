@@ -71,3 +71,35 @@ export async function drawLabelPhoto({
     .jpeg({ quality: 85 })
     .toBuffer();
 }
+
+/** A JPEG of text around a circle, as on a case back. */
+export async function drawCircularTextPhoto(text: string): Promise<Buffer> {
+  const sideLength = 800;
+  const radius = 230;
+  const overlays: OverlayOptions[] = [];
+  let angle = -1.2;
+  for (const character of text) {
+    if (character === ' ') {
+      angle += 0.08;
+      continue;
+    }
+    const glyph = sharp(await drawText(character, 56));
+    const halfTurn = ((await glyph.metadata()).width + 6) / radius / 2;
+    angle += halfTurn;
+    const { data, info } = await glyph
+      .rotate((angle * 180) / Math.PI, { background: 'transparent' })
+      .toBuffer({ resolveWithObject: true });
+    overlays.push({
+      input: data,
+      left: Math.round((sideLength - info.width) / 2 + radius * Math.sin(angle)),
+      top: Math.round((sideLength - info.height) / 2 - radius * Math.cos(angle)),
+    });
+    angle += halfTurn;
+  }
+  return sharp({
+    create: { width: sideLength, height: sideLength, channels: 3, background: 'silver' },
+  })
+    .composite(overlays)
+    .jpeg()
+    .toBuffer();
+}

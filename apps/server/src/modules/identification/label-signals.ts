@@ -18,7 +18,7 @@ import { findByStyleCode, type KnownProduct, type Searcher } from './known-produ
 
 /** Their size labels print a code beside a logo and no brand name. */
 const LOGO_ONLY_BRANDS = ['Nike', 'adidas', 'New Balance'];
-const MAX_LOOKED_UP_CODE_COUNT = 8;
+const MAX_LOOKED_UP_CODE_COUNT = 20;
 const MAX_BRAND_PRODUCT_COUNT = 1000;
 
 export interface StyleCodeSignal {

@@ -1,16 +1,15 @@
 import { distance } from 'fastest-levenshtein';
-import {
-  type Brand,
-  BRANDS,
-  findBrandMentions,
-  resolveBrand,
-  tokenizeText,
-} from '../../product-matching';
+import { type Brand, BRANDS, findBrandMentions, tokenizeText } from '../../product-matching';
 import { computeSum } from '../statistics';
 import type { Reading, TextLine } from '../text/text-line';
 import { BRAND_MARKS } from './brand-marks';
+import { detectBrandByLayout } from './tag-layouts';
 
 const MIN_FUZZY_NAME_LENGTH = 7;
+/** A name this long is still recognizable with one more error, if two readings show it. */
+const MIN_LONG_NAME_LENGTH = 9;
+/** One character from a name: "Chronomat", "Cartier". */
+const ORDINARY_WORDS = ['chronometer', 'carrier'];
 const MAX_PHRASE_TOKEN_COUNT = 5;
 const MIN_SCORE = 0.5;
 const CERTAIN_SCORE = 1;
@@ -33,6 +32,10 @@ const LONG_NAMES = BRANDS.flatMap((brand) =>
     .map((tokens) => ({ brand, letters: tokens.join('') })),
 ).filter(({ letters }) => letters.length >= MIN_FUZZY_NAME_LENGTH - 1);
 
+const SPLIT_NAMES = BRANDS.map((brand) => ({ brand, tokens: tokenizeText(brand.name) })).filter(
+  ({ tokens }) => tokens.length > 1 && tokens.join('').length >= MIN_LONG_NAME_LENGTH,
+);
+
 /** Noise can spell a short name and ordinary words occur anywhere, so both need a clear line. */
 function findExactEvidence(tokens: readonly string[], { confidence }: Reading): Evidence[] {
   const lineLength = tokens.join('').length;
@@ -45,7 +48,8 @@ function findExactEvidence(tokens: readonly string[], { confidence }: Reading): 
         return isWholeLine && confidence >= 75 ? [{ brand, weight: length > 4 ? 0.5 : 0.2 }] : [];
       }
       if (length === 4) return [{ brand, weight: confidence >= 75 ? 0.6 : 0.2 }];
-      return [{ brand, weight: confidence >= 50 ? 1 : 0.6 }];
+      if (confidence >= 50) return [{ brand, weight: 1 }];
+      return [{ brand, weight: isWholeLine || length >= MIN_FUZZY_NAME_LENGTH ? 0.6 : 0.3 }];
     },
   );
 }
@@ -61,34 +65,55 @@ function findFuzzyEvidence(tokens: readonly string[]): Evidence[] {
       .slice(startIndex, startIndex + MAX_PHRASE_TOKEN_COUNT)
       .map((_token, offset, rest) => rest.slice(0, offset + 1).join('')),
   );
+  const misspellings = phrases.filter(
+    (phrase) => !ORDINARY_WORDS.some((word) => word.startsWith(phrase) || phrase.includes(word)),
+  );
   const lineLength = tokens.join('').length;
   return LONG_NAMES.flatMap(({ brand, letters }) => {
     if (phrases.includes(letters)) return [{ brand, weight: 0.8 }];
     // Inside a sentence, a near miss of a name is more likely another word.
     if (lineLength > letters.length * 2) return [];
     const maxEditCount = getMaxEditCount(letters.length);
-    const isNearMiss = phrases.some(
-      (phrase) =>
-        Math.abs(phrase.length - letters.length) <= maxEditCount &&
-        distance(phrase, letters) <= maxEditCount,
+    const editCount = Math.min(
+      ...misspellings
+        .filter((phrase) => Math.abs(phrase.length - letters.length) <= maxEditCount + 1)
+        .map((phrase) => distance(phrase, letters)),
     );
-    return isNearMiss ? [{ brand, weight: 0.5 }] : [];
+    if (editCount <= maxEditCount) return [{ brand, weight: 0.5 }];
+    const isDistantMiss = letters.length >= MIN_LONG_NAME_LENGTH && editCount === maxEditCount + 1;
+    return isDistantMiss ? [{ brand, weight: 0.25 }] : [];
   });
 }
 
-/** The tongue label of an adidas shoe has a logo, but its code follows the caption "ART". */
-function findCaptionEvidence({ text }: Reading): Evidence[] {
-  const brand = /\bART [A-Z]{1,2}\d{4,5}\b/.test(text) ? resolveBrand('adidas') : null;
-  return brand ? [{ brand, weight: MIN_SCORE }] : [];
-}
-
-function findEvidence(reading: Reading): Evidence[] {
+function collectEvidence(reading: Reading): Evidence[] {
   const tokens = tokenizeText(reading.text);
   const exact = findExactEvidence(tokens, reading);
   const fuzzy = findFuzzyEvidence(tokens);
-  return [...exact, ...fuzzy, ...findCaptionEvidence(reading)].filter(
+  return [...exact, ...fuzzy].filter(
     ({ brand }, index, all) => all.findIndex((other) => other.brand === brand) === index,
   );
+}
+
+/** The brand is detected again after each OCR pass. */
+const evidenceByReading = new WeakMap<Reading, Evidence[]>();
+
+function findEvidence(reading: Reading): Evidence[] {
+  const evidence = evidenceByReading.get(reading) ?? collectEvidence(reading);
+  evidenceByReading.set(reading, evidence);
+  return evidence;
+}
+
+/** A logo can set each word of a name on its own line, or around a circle. */
+function findSplitNameEvidence(lines: readonly Pick<TextLine, 'readings'>[]): Evidence[] {
+  const texts = lines.flatMap(({ readings }) =>
+    readings.map(({ text }) => tokenizeText(text).join('')),
+  );
+  const isOnItsOwnLine = (word: string): boolean =>
+    texts.some((text) => text.includes(word) && text.length <= word.length + 2);
+  return SPLIT_NAMES.filter(({ tokens }) => tokens.every(isOnItsOwnLine)).map(({ brand }) => ({
+    brand,
+    weight: MIN_SCORE,
+  }));
 }
 
 /** A line counts once, however many passes read it. */
@@ -105,12 +130,18 @@ function scoreFamily(evidenceByLine: readonly Evidence[][], family: string): num
 
 /** The brand with the most support; a tie goes to the most text-like line, which comes first. */
 export function detectBrand(lines: readonly Pick<TextLine, 'readings'>[]): DetectedBrand | null {
-  const evidenceByLine = lines.map(({ readings }) => readings.flatMap(findEvidence));
+  const evidenceByLine = [
+    ...lines.map(({ readings }) => readings.flatMap(findEvidence)),
+    findSplitNameEvidence(lines),
+  ];
   const brands = [...new Set(evidenceByLine.flat().map(({ brand }) => brand))];
   const [best] = brands
     .map(({ family }) => ({ family, score: scoreFamily(evidenceByLine, family) }))
     .sort((left, right) => right.score - left.score);
-  if (best === undefined || best.score < MIN_SCORE) return null;
+  if (best === undefined || best.score < MIN_SCORE) {
+    const name = detectBrandByLayout(lines);
+    return name === null ? null : { name, isCertain: false };
+  }
 
   const subBrand = brands.find(({ name, family }) => family === best.family && name !== family);
   return { name: subBrand?.name ?? best.family, isCertain: best.score >= CERTAIN_SCORE };

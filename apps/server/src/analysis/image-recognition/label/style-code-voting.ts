@@ -2,22 +2,15 @@ import { distance } from 'fastest-levenshtein';
 import { findBrands, findStyleCodes } from '../../product-matching';
 import { computeSum } from '../statistics';
 import type { Reading, TextLine } from '../text/text-line';
+import { hasAmbiguousPrefix, listCorrections, restoreFirstLetters } from './look-alikes';
 
-const DIGIT_BY_LETTER: Readonly<Record<string, string>> = {
-  O: '0',
-  I: '1',
-  L: '1',
-  S: '5',
-  B: '8',
-  Z: '2',
-};
-const LETTER_BY_DIGIT: Readonly<Record<string, string>> = { 0: 'O', 1: 'I', 5: 'S', 8: 'B' };
-const MAX_LETTER_PREFIX_LENGTH = 2;
 const CODE_CAPTION_PATTERN = /\b(?:REF|REFERENCE|MODEL|STYLE|SKU|ART)\b/i;
+const DATE_PATTERN = /\d\d\/[\d/]{2,5}/g;
 const MAX_RIVAL_EDIT_COUNT = 2;
 const MIN_CONFIDENCE = 60;
-const MIN_VERBATIM_COUNT = 3;
-const VOTES_PER_DISSENT = 1.5;
+const MIN_SINGLE_VOTE_CONFIDENCE = 75;
+const MIN_VERBATIM_COUNT = 5;
+const VOTES_PER_DISSENT = 1;
 
 export interface StyleCodeTally {
   styleCode: string;
@@ -39,39 +32,21 @@ type Vote = Pick<StyleCodeTally, 'styleCode' | 'brand' | 'needsCatalog'> & { isV
 
 export function hasCodeLikeText({ readings }: Pick<TextLine, 'readings'>): boolean {
   return readings.some(({ text }) =>
-    /\d{4}|[A-Z]\w?\d\w?\d\w|^\W*\d{3}\W*$|\d[ -]\d{3}/.test(text),
+    /(?:\d\D?){4}|[A-Z]\w?\d\S?\d\S|^\W*\d{3}\W*$/.test(text.replace(DATE_PATTERN, '')),
   );
 }
 
-function replaceCharacters(text: string, replacements: Readonly<Record<string, string>>): string {
-  return text.replace(/./g, (character) => replacements[character] ?? character);
-}
-
-/** Codes are letters followed by digits, so each split of a word gives one corrected spelling. */
-function listCorrections(text: string): string[] {
-  return Array.from({ length: MAX_LETTER_PREFIX_LENGTH + 1 }, (_, prefixLength) =>
-    text
-      .toUpperCase()
-      .replace(/\((?=[A-Z]\d)/g, 'C')
-      .replace(/[A-Z\d]+/g, (word) => {
-        if (!/^[A-Z]{0,2}[\dOILSBZ]+$/.test(word) || !/\d/.test(word)) return word;
-        const splitIndex = word.length < 6 ? 0 : prefixLength;
-        return (
-          replaceCharacters(word.slice(0, splitIndex), LETTER_BY_DIGIT) +
-          replaceCharacters(word.slice(splitIndex), DIGIT_BY_LETTER)
-        );
-      }),
-  );
-}
-
-function findVotes({ text }: Reading, brandName: string | null): Vote[] {
+function findVotes(reading: Reading, brandName: string | null): Vote[] {
+  const text = restoreFirstLetters(reading.text);
   const hasCaption = CODE_CAPTION_PATTERN.test(text) || findBrands(text).length > 0;
   const votes = [text, ...listCorrections(text)].flatMap((spelling, index) =>
     findStyleCodes(spelling, brandName).map(({ styleCode, brand, startIndex, endIndex }) => ({
       styleCode,
       brand,
       isVerbatim: index === 0,
-      needsCatalog: !hasCaption && /^\d+$/.test(text.slice(startIndex, endIndex)),
+      needsCatalog:
+        hasAmbiguousPrefix(styleCode) ||
+        (!hasCaption && /^\d+$/.test(text.slice(startIndex, endIndex))),
     })),
   );
   return votes.filter(
@@ -139,6 +114,10 @@ export function tallyStyleCodes(
   });
 }
 
+function hasMajority({ voteCount, rivalCount, maxConfidence }: StyleCodeTally): boolean {
+  return voteCount > rivalCount && (voteCount > 1 || maxConfidence >= MIN_SINGLE_VOTE_CONFIDENCE);
+}
+
 function isCertain(tally: StyleCodeTally): boolean {
   return (
     !tally.needsCatalog &&
@@ -156,7 +135,7 @@ export function selectStyleCode(
   knownCodes: readonly string[],
 ): StyleCodeTally | null {
   const known = tallies.filter(
-    (tally) => knownCodes.includes(tally.styleCode) && tally.voteCount > tally.rivalCount,
+    (tally) => knownCodes.includes(tally.styleCode) && hasMajority(tally),
   );
   const accepted = known.length > 0 ? known : tallies.filter(isCertain);
   return accepted.length === 1 ? (accepted[0] ?? null) : null;

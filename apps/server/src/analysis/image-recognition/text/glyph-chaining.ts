@@ -1,3 +1,4 @@
+import type { Point } from '../rotated-box';
 import type { Glyph } from './glyph-detection';
 
 const MAX_NEIGHBOR_COUNT = 10;
@@ -17,13 +18,13 @@ export interface Extent {
   bottom: number;
 }
 
-export function measureExtent({ outline }: Glyph, angle: number): Extent {
+export function measureExtent({ outline }: Glyph, angle: number, origin: Point): Extent {
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
   const extent = { start: Infinity, end: -Infinity, top: Infinity, bottom: -Infinity };
   for (let index = 0; index < outline.length; index += 2) {
-    const x = outline[index] ?? 0;
-    const y = outline[index + 1] ?? 0;
+    const x = (outline[index] ?? 0) - origin.x;
+    const y = (outline[index + 1] ?? 0) - origin.y;
     const along = x * cos + y * sin;
     const across = y * cos - x * sin;
     extent.start = Math.min(extent.start, along);
@@ -40,8 +41,8 @@ function getAngle(from: Glyph, to: Glyph): number {
 
 /** The gap after `glyph`, or Infinity when `next` does not continue a line at `angle`. */
 function measureGap(glyph: Glyph, next: Glyph, angle: number): number {
-  const first = measureExtent(glyph, angle);
-  const second = measureExtent(next, angle);
+  const first = measureExtent(glyph, angle, glyph);
+  const second = measureExtent(next, angle, glyph);
   const firstHeight = first.bottom - first.top + 1;
   const secondHeight = second.bottom - second.top + 1;
   const height = Math.max(firstHeight, secondHeight);
@@ -89,7 +90,7 @@ function extendChain(chain: Glyph[], neighborsByGlyph: Map<Glyph, Glyph[]>): voi
   for (;;) {
     const last = chain.at(-1);
     // Only the latest glyphs set the direction, so that a chain follows a curved label.
-    const anchor = chain.at(-6) ?? chain[0];
+    const anchor = chain.at(-4) ?? chain[0];
     if (last === undefined || anchor === undefined) return;
 
     const angle = getAngle(anchor, last);

@@ -2,11 +2,15 @@ import { createMat, cv, withAllocations } from '../opencv';
 import type { Raster } from '../raster';
 import { chainGlyphs } from './glyph-chaining';
 import { detectGlyphs } from './glyph-detection';
-import { measureCoverage } from '../rotated-box';
+import { getAngleAt, toImagePoint, toLineOffset } from './line-box';
 import { type DetectedLine, scoreChain } from './line-scoring';
 
 const MIN_SCORE = 1.3;
 const MAX_COVERAGE = 0.7;
+/** Fractions of a line's width at which its coverage is tested. */
+const PROBE_OFFSETS = [-0.45, -0.35, -0.25, -0.15, -0.05, 0.05, 0.15, 0.25, 0.35, 0.45];
+const MAX_HEIGHT_RATIO = 1.7;
+const DOMINANT_SCORE_RATIO = 1.5;
 
 /** The radius of the local mean, and the differences from it that count as ink. */
 const THRESHOLDS = [
@@ -37,18 +41,52 @@ function detectAtEveryThreshold(image: Raster): DetectedLine[] {
   });
 }
 
+/** The fraction of `candidate` that lies on `lines`: along them, or across them when `isCrossing`. */
+function measureCoverage(
+  candidate: DetectedLine,
+  lines: readonly DetectedLine[],
+  isCrossing: boolean,
+): number {
+  const coveredProbes = PROBE_OFFSETS.filter((fraction) => {
+    const offset = fraction * candidate.width;
+    const point = toImagePoint(candidate, offset, 0);
+    return lines.some((line) => {
+      const { along, across } = toLineOffset(line, point);
+      const isParallel =
+        Math.abs(Math.sin(getAngleAt(candidate, offset) - getAngleAt(line, along))) < 0.3;
+      const maxAcross = isCrossing
+        ? line.height * 0.7
+        : Math.max(line.height, candidate.height) * 0.45;
+      return (
+        isParallel !== isCrossing &&
+        Math.abs(along) < line.width / 2 &&
+        Math.abs(across) < maxAcross
+      );
+    });
+  });
+  return coveredProbes.length / PROBE_OFFSETS.length;
+}
+
+/** True for a line that was found already, and for a column of letters across better lines. */
+function isRedundant(candidate: DetectedLine, lines: readonly DetectedLine[]): boolean {
+  const { height, score, isLightText } = candidate;
+  const samePolarity = lines.filter((line) => line.isLightText === isLightText);
+  const isDuplicate = samePolarity.some(
+    (line) =>
+      Math.max(height / line.height, line.height / height) < MAX_HEIGHT_RATIO &&
+      measureCoverage(candidate, [line], false) > MAX_COVERAGE,
+  );
+  const dominant = samePolarity.filter((line) => line.score > score * DOMINANT_SCORE_RATIO);
+  return isDuplicate || measureCoverage(candidate, dominant, true) >= 0.5;
+}
+
 /** Finds lines of text at any angle and in both polarities, the most text-like first. */
 export function detectLines(image: Raster, maxLineCount: number): DetectedLine[] {
   const candidates = detectAtEveryThreshold(image).sort((left, right) => right.score - left.score);
   const lines: DetectedLine[] = [];
   for (const candidate of candidates) {
     if (lines.length === maxLineCount || candidate.score < MIN_SCORE) break;
-    const isCovered = lines.some(
-      (line) =>
-        line.isLightText === candidate.isLightText &&
-        measureCoverage(candidate, line) > MAX_COVERAGE,
-    );
-    if (!isCovered) lines.push(candidate);
+    if (!isRedundant(candidate, lines)) lines.push(candidate);
   }
   return lines;
 }

@@ -1,6 +1,6 @@
 import type { Raster } from '../raster';
-import { getBoxPixel } from '../rotated-box';
 import { computeQuantile } from '../statistics';
+import { getBoxPixel, moveAxis } from './line-box';
 import type { DetectedLine } from './line-scoring';
 
 /** Lengths are in line heights. */
@@ -44,11 +44,5 @@ export function extendLine(image: Raster, line: DetectedLine): DetectedLine {
   }
 
   const [before, after] = [measureReach(-1), measureReach(1)];
-  const shift = (after - before) / 2;
-  return {
-    ...line,
-    x: line.x + shift * Math.cos(line.angle),
-    y: line.y + shift * Math.sin(line.angle),
-    width: before + after,
-  };
+  return { ...line, ...moveAxis(line, (after - before) / 2, 0), width: before + after };
 }

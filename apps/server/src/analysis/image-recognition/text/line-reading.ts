@@ -1,4 +1,5 @@
 import type { Raster } from '../raster';
+import { flipBox } from './line-box';
 import { cropLine } from './line-cropping';
 import { extendLine } from './line-extension';
 import type { DetectedLine } from './line-scoring';
@@ -22,11 +23,11 @@ export function createReadingAdder(
   let totalCropWidth = 0;
   return async (line, pass) => {
     if (totalCropWidth > maxTotalCropWidth) return line;
-    const { isExtended, isFlipped, segmentationMode } = pass;
+    const { isExtended, isFlipped } = pass;
     const box = isExtended ? extendLine(image, line) : line;
-    const crop = cropLine(image, isFlipped ? { ...box, angle: box.angle + Math.PI } : box, pass);
+    const crop = cropLine(image, isFlipped ? flipBox(box) : box, pass);
     totalCropWidth += crop.width;
-    const reading = await reader.readLine(crop, segmentationMode);
+    const reading = await reader.readLine(crop, pass);
     return { ...line, readings: [...line.readings, { ...reading, isExtended }] };
   };
 }

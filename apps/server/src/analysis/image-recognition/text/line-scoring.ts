@@ -1,29 +1,36 @@
 import type { Raster } from '../raster';
-import { clampToUnit, computeMean, computeQuantile, computeSum } from '../statistics';
-import { measureExtent } from './glyph-chaining';
+import { clampToUnit, computeMean, computeQuantile } from '../statistics';
+import { fitCurvedAxis, fitStraightAxis } from './axis-fitting';
+import { type Extent, measureExtent } from './glyph-chaining';
 import type { Glyph } from './glyph-detection';
-import { getBoxPixel, type RotatedBox } from '../rotated-box';
+import {
+  getAngleAt,
+  getBoxPixel,
+  type LineAxis,
+  type LineBox,
+  moveAxis,
+  toLineOffset,
+} from './line-box';
 
 const MIN_LINE_HEIGHT = 8;
 const MIN_ASPECT_RATIO = 1.8;
 const MIN_COMPLEXITY = 0.2;
+/** An arc also fits the ascenders and descenders of a straight line, so it must fit clearly better. */
+const CURVED_SCORE_FACTOR = 0.85;
 
-export interface DetectedLine extends RotatedBox {
+export interface DetectedLine extends LineBox {
   isLightText: boolean;
   score: number;
 }
 
-/** The principal axis of the glyph centers, from -90° to 90°. */
-function fitAngle(chain: readonly Glyph[]): number {
-  const meanX = computeMean(chain.map(({ x }) => x));
-  const meanY = computeMean(chain.map(({ y }) => y));
-  const covariance = computeSum(chain.map(({ x, y }) => (x - meanX) * (y - meanY)));
-  const spread = computeSum(chain.map(({ x, y }) => (x - meanX) ** 2 - (y - meanY) ** 2));
-  return Math.atan2(2 * covariance, spread) / 2;
+function measureExtentOnAxis(glyph: Glyph, axis: LineAxis): Extent {
+  const { along, across } = toLineOffset(axis, glyph);
+  const { start, end, top, bottom } = measureExtent(glyph, getAngleAt(axis, along), glyph);
+  return { start: along + start, end: along + end, top: across + top, bottom: across + bottom };
 }
 
 /** Gray values along the line, `across` line heights below its center. */
-function sampleRow(image: Raster, box: RotatedBox, across: number): number[] {
+function sampleRow(image: Raster, box: LineBox, across: number): number[] {
   const step = Math.max(box.height / 8, box.width / 96);
   const values: number[] = [];
   for (let along = -box.width / 2; along <= box.width / 2; along += step) {
@@ -32,21 +39,21 @@ function sampleRow(image: Raster, box: RotatedBox, across: number): number[] {
   return values;
 }
 
+function measureComplexity(chain: readonly Glyph[]): number {
+  return computeMean(chain.map((glyph) => glyph.complexity));
+}
+
 function measureVariation(values: readonly number[]): number {
   return computeMean(values.map((value, index) => Math.abs(value - (values[index - 1] ?? value))));
 }
 
-/** Returns the chain's box with a score for how text-like it is, or null when it cannot be text. */
-export function scoreChain(
+function scoreOnAxis(
   chain: readonly Glyph[],
+  axis: LineAxis,
   image: Raster,
   isLightText: boolean,
 ): DetectedLine | null {
-  const complexity = computeMean(chain.map((glyph) => glyph.complexity));
-  if (complexity < MIN_COMPLEXITY) return null;
-
-  const angle = fitAngle(chain);
-  const extents = chain.map((glyph) => measureExtent(glyph, angle));
+  const extents = chain.map((glyph) => measureExtentOnAxis(glyph, axis));
   const start = Math.min(...extents.map((extent) => extent.start));
   const end = Math.max(...extents.map((extent) => extent.end));
   const top = computeQuantile(
@@ -61,12 +68,7 @@ export function scoreChain(
   const height = bottom - top + 1;
   if (height < MIN_LINE_HEIGHT || width < height * MIN_ASPECT_RATIO) return null;
 
-  const along = (start + end) / 2;
-  const across = (top + bottom) / 2;
-  const x = along * Math.cos(angle) - across * Math.sin(angle);
-  const y = along * Math.sin(angle) + across * Math.cos(angle);
-  const box = { x, y, width, height, angle };
-
+  const box = { ...moveAxis(axis, (start + end) / 2, (top + bottom) / 2), width, height };
   const innerRows = [-0.25, 0, 0.25].map((offset) => sampleRow(image, box, offset));
   const marginRows = [-0.68, 0.68].map((offset) => sampleRow(image, box, offset));
   const innerVariation = computeMean(innerRows.map(measureVariation));
@@ -84,9 +86,25 @@ export function scoreChain(
   const score =
     Math.log(1 + Math.min(width / height, 12)) *
     Math.log(1 + Math.min(chain.length, 12)) *
-    Math.min(complexity, 0.55) *
+    Math.min(measureComplexity(chain), 0.55) *
     (1.05 - marginNoise) *
     Math.log(1 + inkContrast) *
     Math.exp(-3 * misalignment);
   return { ...box, isLightText, score };
+}
+
+/** Returns the chain's box with a score for how text-like it is, or null when it cannot be text. */
+export function scoreChain(
+  chain: readonly Glyph[],
+  image: Raster,
+  isLightText: boolean,
+): DetectedLine | null {
+  if (measureComplexity(chain) < MIN_COMPLEXITY) return null;
+  const straight = scoreOnAxis(chain, fitStraightAxis(chain), image, isLightText);
+  const curvedAxis = fitCurvedAxis(chain);
+  const curved = curvedAxis && scoreOnAxis(chain, curvedAxis, image, isLightText);
+  const curvedScore = (curved?.score ?? 0) * CURVED_SCORE_FACTOR;
+  return curved && curvedScore > (straight?.score ?? 0)
+    ? { ...curved, score: curvedScore }
+    : straight;
 }

@@ -4,8 +4,16 @@ import { createWorker, OEM, type PSM } from 'tesseract.js';
 import { encodePgm, type Raster } from '../raster';
 import type { Reading } from './text-line';
 
+const CAPITALS_AND_DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789-./# ';
+
+export interface ReadOptions {
+  segmentationMode: PSM;
+  /** Codes and most brand names are set in capitals, whose blurred shapes also fit other characters. */
+  isCapitalsOnly: boolean;
+}
+
 export interface LineReader {
-  readLine: (crop: Raster, segmentationMode: PSM) => Promise<Reading>;
+  readLine: (crop: Raster, options: ReadOptions) => Promise<Reading>;
   close: () => Promise<void>;
 }
 
@@ -25,8 +33,11 @@ export async function createLineReader(): Promise<LineReader> {
   });
 
   return {
-    async readLine(crop, segmentationMode) {
-      await worker.setParameters({ tessedit_pageseg_mode: segmentationMode });
+    async readLine(crop, { segmentationMode, isCapitalsOnly }) {
+      await worker.setParameters({
+        tessedit_pageseg_mode: segmentationMode,
+        tessedit_char_whitelist: isCapitalsOnly ? CAPITALS_AND_DIGITS : '',
+      });
       const { data } = await worker.recognize(encodePgm(crop));
       return { text: data.text.trim(), confidence: data.confidence };
     },

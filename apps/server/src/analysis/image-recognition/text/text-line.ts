@@ -1,5 +1,6 @@
-import { type RotatedBox, toBoxOffset } from '../rotated-box';
+import type { RotatedBox } from '../rotated-box';
 import { computeSum } from '../statistics';
+import { toLineOffset } from './line-box';
 
 export interface Reading {
   text: string;
@@ -16,7 +17,7 @@ export interface TextLine extends RotatedBox {
 
 /** High for a long, confident reading; noise reads as short or unsure text. */
 export function scoreReading({ text, confidence }: Reading): number {
-  const characterCount = text.match(/[A-Za-z\d]{3,}|\b(?:US|UK|EU|\d\d)\b/g)?.join('').length ?? 0;
+  const characterCount = text.match(/[A-Z\d]{3,}|\b(?:US|UK|EU|\d\d)\b/gi)?.join('').length ?? 0;
   return (confidence / 100) ** 2 * Math.min(characterCount, 16);
 }
 
@@ -35,7 +36,7 @@ export function scoreText(lines: readonly TextLine[]): number {
 /** The nearest parallel line under `line`, such as the rest of a wrapped title. */
 export function findLineBelow(line: TextLine, lines: readonly TextLine[]): TextLine | null {
   const below = lines
-    .map((other) => ({ other, ...toBoxOffset(line, other) }))
+    .map((other) => ({ other, ...toLineOffset(line, other) }))
     .filter(
       ({ other, along, across }) =>
         Math.cos(other.angle - line.angle) > 0.97 &&

@@ -65,14 +65,15 @@ export async function recognizeText(
   );
 
   const addWordReading = createReadingAdder(image, reader, BUDGETS.words);
+  for (const pass of WORD_PASSES) {
+    for (const line of selectWordLines(lines, pass, detectBrand(lines)?.isCertain ?? false)) {
+      lines[lines.indexOf(line)] = await addWordReading(line, pass);
+    }
+  }
   const addCodeReading = createReadingAdder(image, reader, BUDGETS.codes);
-  for (const pass of [...WORD_PASSES, ...CODE_PASSES]) {
-    const brand = detectBrand(lines);
-    const codeLines = pass.isFlipped ? [] : selectCodeLines(lines, brand?.name ?? null);
-    const wordLines = selectWordLines(lines, pass, brand?.isCertain ?? false);
-    for (const line of new Set([...codeLines, ...wordLines])) {
-      const addReading = codeLines.includes(line) ? addCodeReading : addWordReading;
-      lines[lines.indexOf(line)] = await addReading(line, pass);
+  for (const pass of CODE_PASSES) {
+    for (const line of selectCodeLines(lines, detectBrand(lines)?.name ?? null)) {
+      lines[lines.indexOf(line)] = await addCodeReading(line, pass);
     }
   }
   return lines.map(toTextLine).filter(({ readings }) => readings.length > 0);

@@ -1,0 +1,25 @@
+import type { TextLine } from '../text/text-line';
+
+interface TagLayout {
+  brand: string;
+  /** Each must occur on the tag. */
+  patterns: RegExp[];
+}
+
+/** A shoe's size tag shows its brand as a logo, but each maker has its own set of fields. */
+const TAG_LAYOUTS: readonly TagLayout[] = [
+  { brand: 'adidas', patterns: [/\bART [A-Z]{1,2}\d{4,5}\b/] },
+  {
+    // The style code between two production dates, above the country in English and French.
+    brand: 'Nike',
+    patterns: [/\d{4}-\d{3}\b/, /\b\d\d\/\d\d\/\d\d\b/, /\bFABRIQU|\bEN CHINE\b|\bAU VIETNAM\b/],
+  },
+];
+
+export function detectBrandByLayout(lines: readonly Pick<TextLine, 'readings'>[]): string | null {
+  const texts = lines.flatMap(({ readings }) => readings.map(({ text }) => text));
+  const layout = TAG_LAYOUTS.find(({ patterns }) =>
+    patterns.every((pattern) => texts.some((text) => pattern.test(text))),
+  );
+  return layout?.brand ?? null;
+}
