@@ -151,9 +151,9 @@ describe('a brand', () => {
     expect((await combine(createAnalysis(lines))).recognized.brand).toBe(expected);
   });
 
-  it('is not read from a short name inside noise', async () => {
+  it.each(['WAS BP BE CROCS', 'PANERA BAN'])('is not read from the noise %s', async (text) => {
     const analysis = createAnalysis([[]]);
-    analysis.lines[0]?.readings.push({ text: 'WAS BP BE CROCS', confidence: 12 });
+    analysis.lines[0]?.readings.push({ text, confidence: 12 });
     expect((await combine(analysis)).recognized.brand).toBeNull();
   });
 

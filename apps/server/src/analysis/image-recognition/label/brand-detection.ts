@@ -11,6 +11,7 @@ const MIN_LONG_NAME_LENGTH = 9;
 /** One character from a name: "Chronomat", "Cartier". */
 const ORDINARY_WORDS = ['chronometer', 'carrier'];
 const MAX_PHRASE_TOKEN_COUNT = 5;
+const CLEAR_CONFIDENCE = 50;
 const MIN_SCORE = 0.5;
 const CERTAIN_SCORE = 1;
 
@@ -48,7 +49,7 @@ function findExactEvidence(tokens: readonly string[], { confidence }: Reading): 
         return isWholeLine && confidence >= 75 ? [{ brand, weight: length > 4 ? 0.5 : 0.2 }] : [];
       }
       if (length === 4) return [{ brand, weight: confidence >= 75 ? 0.6 : 0.2 }];
-      if (confidence >= 50) return [{ brand, weight: 1 }];
+      if (confidence >= CLEAR_CONFIDENCE) return [{ brand, weight: 1 }];
       return [{ brand, weight: isWholeLine || length >= MIN_FUZZY_NAME_LENGTH ? 0.6 : 0.3 }];
     },
   );
@@ -59,7 +60,7 @@ function getMaxEditCount(nameLength: number): number {
   return nameLength < 11 ? 1 : Math.floor(nameLength / 5);
 }
 
-function findFuzzyEvidence(tokens: readonly string[]): Evidence[] {
+function findFuzzyEvidence(tokens: readonly string[], { confidence }: Reading): Evidence[] {
   const phrases = tokens.flatMap((_, startIndex) =>
     tokens
       .slice(startIndex, startIndex + MAX_PHRASE_TOKEN_COUNT)
@@ -79,7 +80,11 @@ function findFuzzyEvidence(tokens: readonly string[]): Evidence[] {
         .filter((phrase) => Math.abs(phrase.length - letters.length) <= maxEditCount + 1)
         .map((phrase) => distance(phrase, letters)),
     );
-    if (editCount <= maxEditCount) return [{ brand, weight: 0.5 }];
+    const isClear =
+      confidence >= CLEAR_CONFIDENCE ||
+      letters.length >= MIN_LONG_NAME_LENGTH ||
+      lineLength <= letters.length + 1;
+    if (editCount <= maxEditCount) return [{ brand, weight: isClear ? 0.5 : 0.25 }];
     const isDistantMiss = letters.length >= MIN_LONG_NAME_LENGTH && editCount === maxEditCount + 1;
     return isDistantMiss ? [{ brand, weight: 0.25 }] : [];
   });
@@ -88,7 +93,7 @@ function findFuzzyEvidence(tokens: readonly string[]): Evidence[] {
 function collectEvidence(reading: Reading): Evidence[] {
   const tokens = tokenizeText(reading.text);
   const exact = findExactEvidence(tokens, reading);
-  const fuzzy = findFuzzyEvidence(tokens);
+  const fuzzy = findFuzzyEvidence(tokens, reading);
   return [...exact, ...fuzzy].filter(
     ({ brand }, index, all) => all.findIndex((other) => other.brand === brand) === index,
   );
