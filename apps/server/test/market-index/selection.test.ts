@@ -21,6 +21,17 @@ describe('selectListings', () => {
     expect(await selectPrices('exact')).toEqual([102, 103, 104]);
   });
 
+  it('finds another colorway of a model that has many seed products', async () => {
+    await importRows(...buildRows([101, 102], { title: 'Nike Dunk Low Lagoon' }));
+    const piece = { ...PIECE, title: 'Nike Dunk Low Panda', styleCode: 'DD1391-100' };
+    expect(await selectPrices('similar', piece)).toEqual([101, 102]);
+  });
+
+  it('finds listings for a piece that is named by such a model alone', async () => {
+    await importRows(...buildRows([101, 102], { title: 'Nike Dunk Low Lagoon' }));
+    expect(await selectPrices('similar', { ...PIECE, title: 'Nike Dunk Low' })).toEqual([101, 102]);
+  });
+
   it('prefers sales in the same condition', async () => {
     await importRows(
       ...buildRows([101, 102, 103], { condition: 'fair' }),

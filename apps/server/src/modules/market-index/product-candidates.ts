@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { ProductFeatures, SearchQuery } from '../../analysis/product-matching';
 import type { Executor } from '../../infrastructure/database';
-import { matchSearchKeys } from './key-lookup';
+import { lookUpSearchKeys, matchLookups } from './key-lookup';
 import { products } from './tables';
 
 export interface Candidate {
@@ -22,8 +22,16 @@ export function findCandidates(
       select from listings where listings.product_id = products.id limit ${MAX_LISTING_COUNT}
     ) as first_listings
   )`.mapWith(Number);
+  // Seed products have no listings. They show that a name is ambiguous, but a popular model has
+  // enough of them to fill a capped lookup, so the products with listings get lookups of their own.
+  const { identityKeys, nameKeys, modelKeys } = query;
+  const { id, searchKeys } = products;
+  const lookups = [
+    ...lookUpSearchKeys(id, searchKeys, { identityKeys, nameKeys }),
+    ...lookUpSearchKeys(id, searchKeys, { nameKeys, modelKeys }, sql`${listingCount} > 0`),
+  ];
   return executor
-    .select({ productId: products.id, features: products.features, listingCount })
+    .select({ productId: id, features: products.features, listingCount })
     .from(products)
-    .where(matchSearchKeys(products.id, products.searchKeys, query));
+    .where(matchLookups(id, lookups));
 }

@@ -10,7 +10,7 @@ import {
 } from '../../../analysis/product-matching';
 import type { Executor } from '../../../infrastructure/database';
 import type { Dependencies } from '../../../infrastructure/dependencies';
-import { matchSearchKeys } from '../key-lookup';
+import { lookUpSearchKeys, matchLookups } from '../key-lookup';
 import { savePageListing } from '../listing-storage';
 import { buildProduct } from '../product-storage';
 import { type SitePageRow, sitePages, type SiteRow, sites } from '../tables';
@@ -49,7 +49,12 @@ async function listDuePages(
   const candidates = await executor
     .select()
     .from(sitePages)
-    .where(matchSearchKeys(sitePages.urlHash, sitePages.searchKeys, searchQuery));
+    .where(
+      matchLookups(
+        sitePages.urlHash,
+        lookUpSearchKeys(sitePages.urlHash, sitePages.searchKeys, searchQuery),
+      ),
+    );
 
   const pages = candidates
     .map((page) => ({
