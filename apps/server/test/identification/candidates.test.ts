@@ -79,6 +79,11 @@ describe('a style code', () => {
       ['NIKE', repeatReading('FZ4167-001')],
       'FZ4167-001',
     ],
+    [
+      "with a disputed digit that its model's style number settles",
+      ['NIKE DUNK LOW RETRO', ['DD1891-905', 'DD1891-905', 'DD1591-905']],
+      'DD1391-905',
+    ],
     ['on a dial card', ['ROLEX', repeatReading('Model 126234')], '126234'],
   ])('is read %s', async (_, lines, expected) => {
     expect((await combine(createAnalysis(lines))).candidates[0]).toMatchObject({
@@ -95,6 +100,18 @@ describe('a style code', () => {
     ],
     ['a tie between two known codes', ['adidas', ['CP9652', 'CP9654']]],
     ['digits that may be the letters IB', ['NIKE', repeatReading('181227-650')]],
+    [
+      'a disputed last digit of a style number',
+      ['NIKE DUNK LOW RETRO', ['DD1398-905', 'DD1398-905', 'DD1396-905']],
+    ],
+    [
+      "another model's style number",
+      ['AIR JORDAN 4 RETRO', ['DD1891-905', 'DD1891-905', 'DD1591-905']],
+    ],
+    [
+      'two disputed digits',
+      ['NIKE DUNK LOW RETRO', ['DD1891-905', 'DD1891-905', 'DD1591-905', 'DD1891-906']],
+    ],
     ['a serial number', ['NIKE', repeatReading('#126127338')]],
     ["another brand's format", ['ROLEX', repeatReading('FZ4167-001')]],
     ['two different codes', ['NIKE', repeatReading('FZ4167-001'), repeatReading('HM8965-400')]],

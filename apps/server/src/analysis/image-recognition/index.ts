@@ -23,6 +23,7 @@ export {
   inferPrintedCategory,
 } from './label/printed-details';
 export { selectStyleCode, type StyleCodeTally, tallyStyleCodes } from './label/style-code-voting';
+export { repairStyleNumber } from './label/style-number-repair';
 export type { PhotoReading } from './photo-reading.worker';
 export { scoreText, type TextLine } from './text/text-line';
 export {

@@ -14,6 +14,7 @@ import { getBrandKey, normalizeStyleCode, tokenizeText } from '../../analysis/pr
 import { findImageSignals, rankByLook } from './image-signals';
 import { findByBarcode, type KnownProduct, type Searcher } from './known-products';
 import {
+  findRepairedCodeSignal,
   findStyleCodeSignal,
   findWordSignal,
   type StyleCodeSignal,
@@ -106,9 +107,10 @@ export async function combineAnalyses(
     ...new Set(analyses.flatMap(({ barcodes }) => barcodes)),
   ]);
   const printedBrand = detectBrand(lines)?.name ?? null;
-  const code = await findStyleCodeSignal(searcher, lines, printedBrand);
-  const brand = printedBrand ?? code?.brand ?? null;
+  const votedCode = await findStyleCodeSignal(searcher, lines, printedBrand);
+  const brand = printedBrand ?? votedCode?.brand ?? null;
   const words = brand === null ? null : await findWordSignal(searcher, passages, brand);
+  const code = votedCode ?? (words && (await findRepairedCodeSignal(searcher, lines, words)));
   const images = await findImageSignals(searcher, analyses);
 
   const labelOffers = listLabelOffers(code, words);

@@ -7,6 +7,7 @@ import {
   listPassageTexts,
   matchModel,
   type Passage,
+  repairStyleNumber,
   selectStyleCode,
   type StyleCodeTally,
   tallyStyleCodes,
@@ -32,6 +33,8 @@ export interface WordSignal {
   product: KnownProduct;
   /** The catalog's colorways of the model, when the photos name none of them. */
   colorways: KnownProduct[];
+  /** The catalog's style codes for the model. */
+  modelCodes: string[];
 }
 
 /** Without a brand, a format that several brands share counts only for a known code. */
@@ -68,6 +71,17 @@ export async function findStyleCodeSignal(
   );
 }
 
+/** For a code that the passes did not agree on, beside a model that the catalog knows. */
+export async function findRepairedCodeSignal(
+  searcher: Searcher,
+  lines: readonly TextLine[],
+  { product: { brand }, modelCodes }: WordSignal,
+): Promise<StyleCodeSignal | null> {
+  const styleCode = repairStyleNumber(tallyStyleCodes(lines, brand), modelCodes);
+  if (styleCode === null || brand === null) return null;
+  return { styleCode, brand, products: await findByStyleCode(searcher, styleCode, brand) };
+}
+
 function createProduct(
   brand: string,
   model: string | null,
@@ -102,7 +116,11 @@ export async function findWordSignal(
     const model = findPrintedModel(passages, brandName);
     const category = inferPrintedCategory(passages, brandName, model);
     const colorway = model === null ? null : findPrintedColorway(passages, brandName, null);
-    return { product: createProduct(brandName, model, colorway, category), colorways: [] };
+    return {
+      product: createProduct(brandName, model, colorway, category),
+      colorways: [],
+      modelCodes: [],
+    };
   }
 
   const { brand, category } = firstVariant;
@@ -117,9 +135,11 @@ export async function findWordSignal(
     (printed === null ||
       containsName(named.colorway ?? '', printed) ||
       named.colorway?.includes(' '));
-  if (isNamed) return { product: named, colorways: [] };
+  const modelCodes = variants.flatMap(({ styleCode }) => styleCode ?? []);
+  if (isNamed) return { product: named, colorways: [], modelCodes };
   return {
     product: createProduct(brand ?? brandName, match.model, printed, category),
     colorways: variants.filter(({ colorway }) => colorway !== null),
+    modelCodes,
   };
 }
