@@ -5,7 +5,7 @@ import { normalizeBarcode } from '../../product-matching';
 import { openCvInitialization } from '../opencv';
 import { decodeGrayscale, encodePgm, type Raster } from '../raster';
 import { computeSum } from '../statistics';
-import { binarizeBars, type Sharpening } from './bar-binarization';
+import { binarizeBars } from './bar-binarization';
 import { cropBarPattern } from './bar-pattern';
 import { matchScanLines } from './template-matching';
 
@@ -15,10 +15,6 @@ const LOCAL_NUMBER_PATTERN = /^0(?:0[24]|1[4-9]|2)/;
 const MIN_SHARPENED_LINE_COUNT = 8;
 const MIN_MATCHED_LINE_COUNT = 3;
 const MIN_VOTE_SHARE = 0.8;
-
-const SHARPENINGS: Sharpening[] = [0.8, 1.2, 1.7, 2.3].flatMap((sigma) =>
-  [1.5, 5].map((amount) => ({ sigma, amount })),
-);
 
 const PHOTO_OPTIONS: ReaderOptions = { minLineCount: 3 };
 const SCAN_LINE_OPTIONS: ReaderOptions = {
@@ -48,7 +44,7 @@ function scanImage(image: Raster, options: ReaderOptions): Promise<Decoding[]> {
 }
 
 async function scanSharpenedLines(bars: Raster): Promise<Decoding[]> {
-  const images = SHARPENINGS.flatMap((sharpening) => binarizeBars(bars, sharpening));
+  const images = binarizeBars(bars);
   return (await Promise.all(images.map((image) => scanImage(image, SCAN_LINE_OPTIONS)))).flat();
 }
 

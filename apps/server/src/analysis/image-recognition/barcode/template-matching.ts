@@ -23,6 +23,8 @@ const SHIFT_CHANGE_COST = 0.4;
 const SHADOW_WEIGHT = 0.5;
 /** A mean squared error of 0.15 for each sample. */
 const MAX_COST = 0.15 * MODULE_COUNT * SAMPLES_PER_MODULE;
+/** The right templates lower the typical ones' cost by less than this. */
+const MAX_TYPICAL_COST = 2 * MAX_COST;
 
 interface Match {
   symbols: BarSymbol[];
@@ -98,7 +100,7 @@ function matchScanLine(line: Float32Array): string | null {
       cost: matchTemplateSet(samples, TYPICAL_TEMPLATE_SET)?.cost ?? Infinity,
     })),
   );
-  if (sampling === null) return null;
+  if (sampling === null || sampling.cost > MAX_TYPICAL_COST) return null;
   const best = selectCheapest(
     TEMPLATE_SETS.flatMap((templateSet) => matchTemplateSet(sampling.samples, templateSet) ?? []),
   );
