@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { findProductsByStyleCode, products } from '../../src/modules/market-index';
 import { loadSeedCatalog } from '../../src/modules/market-index/catalog-seeding';
+import { listSeedProducts } from '../../src/modules/market-index/catalog/seed-products';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
@@ -27,6 +28,22 @@ describe('the catalog', () => {
       query: { brand: 'hermes', search: 'birk' },
     });
     expect(models.slice(0, 2)).toEqual(['Birkin 25', 'Birkin 30']);
+  });
+
+  it("lists a brand's own best-covered models first", async () => {
+    const { models } = await collector.call('listModels', {
+      query: { brand: 'Nike', category: 'sneakers' },
+    });
+    expect(models.slice(0, 3)).toEqual(['Dunk Low', 'SB Dunk Low', 'Air Force 1 Low']);
+  });
+
+  it('lists every colorway of the largest model', async () => {
+    const query = { brand: 'Jordan', model: 'Air Jordan 1 High' };
+    const seedColorways = listSeedProducts()
+      .filter(({ model }) => model === query.model)
+      .map(({ colorway }) => colorway);
+    const response = await collector.call('searchProducts', { query });
+    expect(response.products.map(({ colorway }) => colorway)).toEqual(seedColorways);
   });
 
   it("lists a sub-brand's models without its parent's", async () => {

@@ -33,6 +33,8 @@ export interface CatalogFilter {
 }
 
 const DEFAULT_RESULT_COUNT = 50;
+/** More than any seeded model has, so that browsing a model reaches each of its colorways. */
+const MODEL_RESULT_COUNT = 300;
 /** More than the seed catalog holds, so that the alphabet cuts off no seeded product. */
 const MAX_SCANNED_PRODUCT_COUNT = 2000;
 const MAX_IDENTIFIED_PRODUCT_COUNT = 20;
@@ -101,7 +103,7 @@ export async function searchProducts(
   executor: Executor,
   query: CatalogFilter & { colors?: readonly string[]; limit?: number },
 ): Promise<CatalogProduct[]> {
-  const { colors = [], limit = DEFAULT_RESULT_COUNT } = query;
+  const { colors = [], limit = query.model ? MODEL_RESULT_COUNT : DEFAULT_RESULT_COUNT } = query;
   const searchWords = tokenizeText(query.search ?? '');
   const countWholeWords = ({ catalogText }: ProductRow): number =>
     searchWords.filter((word) => catalogText?.includes(` ${word} `)).length;
@@ -146,18 +148,27 @@ export async function listBrands(
   );
 }
 
+/** The brand's own models before its sub-brands', and the best covered first. */
 export async function listModels(
   executor: Executor,
   { search, category, brand }: CatalogFilter,
 ): Promise<string[]> {
   const rows = await executor
-    .selectDistinct({ model: products.model })
+    .select({ brand: products.brand, model: products.model, productCount: count() })
     .from(products)
-    .where(buildCatalogCondition({ category, brand }));
-  return rows
-    .flatMap(({ model }) => model ?? [])
-    .filter((model) => hasSearchWords(model, search))
-    .sort(new Intl.Collator('en', { numeric: true }).compare);
+    .where(buildCatalogCondition({ category, brand }))
+    .groupBy(products.brand, products.model);
+  const brandName = resolveBrand(brand ?? '')?.name;
+  const collator = new Intl.Collator('en', { numeric: true });
+  const models = rows
+    .sort(
+      (left, right) =>
+        Number(right.brand === brandName) - Number(left.brand === brandName) ||
+        right.productCount - left.productCount ||
+        collator.compare(left.model ?? '', right.model ?? ''),
+    )
+    .flatMap(({ model }) => model ?? []);
+  return [...new Set(models)].filter((model) => hasSearchWords(model, search));
 }
 
 /** Catalog products first. Products that only listings describe have no model or colorway. */
