@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { describeError } from '../api';
 import {
   EmptyState,
   ErrorState,
@@ -38,7 +37,9 @@ export function SourcesScreen({ route }: StaticScreenProps<{ pieceId: string }>)
       <OfflineNotice message="These are the sources from your last sync. Reconnect to refresh or submit one." />
       <ReadOnlyNotice closetId={piece.closetId} />
       <EstimateSummary piece={piece} />
-      {error ? <ErrorState message={describeError(error)} onRetry={refetch} /> : null}
+      {error ? (
+        <ErrorState message="The sources saved on this phone couldn't be read." onRetry={refetch} />
+      ) : null}
       {!sources && !error ? <SkeletonRows rowCount={3} /> : null}
       {sources?.length === 0 ? (
         <EmptyState

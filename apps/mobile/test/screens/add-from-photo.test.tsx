@@ -86,7 +86,7 @@ describe('limits', () => {
     await pressButton('Take photo');
     await pressButton('Open camera');
     await screen.findByText('Camera access is off');
-    await pressButton('Settings');
+    await pressButton('Open settings');
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });

@@ -80,6 +80,19 @@ describe('the paywall', () => {
     expect(screen.getByRole('button', { name: 'Purchase' })).toBeDisabled();
   });
 
+  it('names the loading plans for screen readers', async () => {
+    await openPaywall({ getPlans: () => new Promise(() => {}) });
+
+    expect(await screen.findByLabelText('Loading plans')).toBeOnTheScreen();
+  });
+
+  it('offers no empty plan choice after the plans fail', async () => {
+    await openPaywall({ getPlans: () => Promise.reject(new Error('Billing is unavailable')) });
+    await screen.findByText("The store's plans didn't load.");
+
+    expect(screen.queryByLabelText('Plan')).toBeNull();
+  });
+
   it('says that a build with no billing service cannot sell', async () => {
     await renderApp(createFakeApi());
     await openSetting(/^Membership/);
@@ -103,6 +116,13 @@ describe('closets', () => {
     await launchWithTwoClosets('free');
 
     expect(screen.getByText('This closet is read-only')).toBeOnTheScreen();
+  });
+
+  it('takes no source for a piece in a read-only closet', async () => {
+    await launchWithTwoClosets('free');
+    await pressButton(/^Speedmaster,/);
+
+    expect(await screen.findByRole('button', { name: 'Submit a source' })).toBeDisabled();
   });
 
   it('renames a closet', async () => {

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import type { ImageViewProps } from '../../src/device';
 import { buildCloset, createFakeApi, type FakeApi } from '../fake-api';
-import { pressButton, renderApp } from '../support';
+import { pressButton, renderApp, setAppState } from '../support';
 import { chooseMenuAction, launchPieceDetail, waitForSavedPiece } from '../support/piece-actions';
 
 let api: FakeApi;
@@ -52,6 +52,23 @@ describe('piece detail', () => {
     await launchPieceDetail(api, { estimate: null });
 
     expect(await screen.findByText(/^Looking for prices/)).toBeOnTheScreen();
+  });
+
+  it('does not judge the evidence until the first research ends', async () => {
+    await launchPieceDetail(api, { estimate: null });
+    await screen.findByText('Looking for prices');
+
+    expect(screen.queryByText('Not enough evidence')).toBeNull();
+  });
+
+  it('leads back to the closet after another phone deletes the piece', async () => {
+    await launchPieceDetail(api);
+    api.state.pieces.length = 0;
+    setAppState('background');
+    setAppState('active');
+    await pressButton('View closet');
+
+    expect(await screen.findByText('Add your first piece')).toBeOnTheScreen();
   });
 
   it('shows the thumbnail when the full photo cannot be loaded', async () => {

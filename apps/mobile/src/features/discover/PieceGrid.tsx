@@ -48,6 +48,7 @@ export function PieceGrid<Item extends PublicPiece>({
         </Stack>
       }
       ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
+      ListFooterComponentStyle={styles.section}
       contentContainerStyle={styles.content}
       {...listProps}
     />

@@ -31,6 +31,7 @@ function PhotoRow({ piece }: { piece: PublicPiece }): ReactElement {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={styles.photoScroller}
       contentContainerStyle={styles.photos}
     >
       {piece.photoKeys.map((photoKey) => (
@@ -111,7 +112,8 @@ export function PublicPieceSheet({
 }
 
 const styles = StyleSheet.create({
-  photos: { gap: SPACING.sm },
+  photoScroller: { marginHorizontal: -SPACING.gutter },
+  photos: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
   singlePhoto: { alignSelf: 'center' },
   badges: { flexShrink: 1 },
 });

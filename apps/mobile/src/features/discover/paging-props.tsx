@@ -1,6 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { describeError } from '../../api';
 import { Button, InlineAlert } from '../../components';
 
 interface PagingProps {
@@ -14,11 +13,16 @@ export function getPagingProps(query: UseInfiniteQueryResult): PagingProps {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
 
+  // A list reports its end again when the footer changes, which would repeat a failed request.
+  function handleEndReached(): void {
+    if (!query.isFetchNextPageError) loadNextPage();
+  }
+
   function renderFooter(): ReactElement | null {
     if (!query.hasNextPage) return null;
     if (query.isFetchNextPageError && !query.isFetching) {
       return (
-        <InlineAlert tone="danger" message={describeError(query.error)}>
+        <InlineAlert tone="danger" message="The rest didn't load.">
           <Button label="Try again" variant="outline" size="small" onPress={loadNextPage} />
         </InlineAlert>
       );
@@ -33,5 +37,5 @@ export function getPagingProps(query: UseInfiniteQueryResult): PagingProps {
     );
   }
 
-  return { onEndReached: loadNextPage, ListFooterComponent: renderFooter() };
+  return { onEndReached: handleEndReached, ListFooterComponent: renderFooter() };
 }

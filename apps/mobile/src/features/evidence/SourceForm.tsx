@@ -20,6 +20,7 @@ import {
 } from '../../components';
 import { useApiMutation, useIsOnline } from '../../sync';
 import { ReadOnlyNotice } from '../closet/ReadOnlyNotice';
+import { useIsClosetWritable } from '../closet/use-is-closet-writable';
 import { UrlField } from '../link-import/UrlField';
 import { parseAmount } from '../money/amount-input';
 import { listMarketplaceSearches } from './marketplaces';
@@ -40,6 +41,7 @@ interface SourceFormProps {
 
 export function SourceForm({ piece, source, actions, onSaved }: SourceFormProps): ReactElement {
   const isOnline = useIsOnline();
+  const isWritable = useIsClosetWritable(piece.closetId);
   const openLink = useOpenLink();
   const scrollRef = useRef<ScrollView>(null);
   const { control, handleSubmit, setError, setValue, getFieldState, getValues, formState } =
@@ -97,7 +99,7 @@ export function SourceForm({ piece, source, actions, onSaved }: SourceFormProps)
       <Button
         label={isOnline ? 'Submit for review' : NEEDS_CONNECTION_MESSAGE}
         isLoading={submit.isPending || update.isPending}
-        disabled={!isOnline}
+        disabled={!isOnline || !isWritable}
         onPress={saveSource}
       />
     </>

@@ -8,6 +8,8 @@ import { OfflineNotice } from '../sync-status/OfflineNotice';
 import { PlanOption } from './PlanOption';
 import { describePurchaseError, isRedemptionPostponed, usePurchase } from './use-purchase';
 
+const PLAN_HEIGHT = 66;
+
 interface PurchasePanelProps {
   service: MembershipService;
   onMembershipStarted?: () => void;
@@ -38,9 +40,18 @@ export function PurchasePanel({ service, onMembershipStarted }: PurchasePanelPro
       {purchase.error ? (
         <InlineAlert tone="danger" message={describePurchaseError(purchase.error)} />
       ) : null}
-      {plans.isPending ? <Skeleton height={66} radius={RADII.card} /> : null}
+      {plans.isPending ? (
+        <Row accessible role="progressbar" aria-label="Loading plans" gap="md">
+          <Stack fill>
+            <Skeleton height={PLAN_HEIGHT} radius={RADII.card} />
+          </Stack>
+          <Stack fill>
+            <Skeleton height={PLAN_HEIGHT} radius={RADII.card} />
+          </Stack>
+        </Row>
+      ) : null}
       {plans.isError ? (
-        <InlineAlert tone="danger" message="The plans couldn't be loaded.">
+        <InlineAlert tone="danger" message="The store's plans didn't load.">
           <Button
             label="Try again"
             variant="outline"
@@ -49,16 +60,18 @@ export function PurchasePanel({ service, onMembershipStarted }: PurchasePanelPro
           />
         </InlineAlert>
       ) : null}
-      <Row role="radiogroup" aria-label="Plan" gap="sm" wrap>
-        {plans.data?.map((plan) => (
-          <PlanOption
-            key={plan.id}
-            plan={plan}
-            isSelected={plan.id === planId}
-            onPress={() => setChosenPlanId(plan.id)}
-          />
-        ))}
-      </Row>
+      {plans.data ? (
+        <Row role="radiogroup" aria-label="Plan" gap="md" wrap>
+          {plans.data.map((plan) => (
+            <PlanOption
+              key={plan.id}
+              plan={plan}
+              isSelected={plan.id === planId}
+              onPress={() => setChosenPlanId(plan.id)}
+            />
+          ))}
+        </Row>
+      ) : null}
       <ButtonRow>
         <Button
           label="Restore"

@@ -98,11 +98,6 @@ export function ReviewRow({ review, actions, isApprovePrimary }: ReviewRowProps)
           {doubt}
         </Text>
       ) : null}
-      {isBestOffer(review) ? (
-        <Text variant="small" color="textSecondary">
-          Sold by best offer, so the price stays unconfirmed.
-        </Text>
-      ) : null}
       <Row wrap style={styles.checkboxes}>
         <Checkbox
           label="Exact match"
@@ -126,6 +121,11 @@ export function ReviewRow({ review, actions, isApprovePrimary }: ReviewRowProps)
           />
         )}
       </Row>
+      {isBestOffer(review) ? (
+        <Text variant="small" color="textSecondary">
+          Sold by best offer, so the price stays unconfirmed.
+        </Text>
+      ) : null}
       <Row gap="sm" wrap>
         <IconButton icon={X} label="Reject" onPress={() => actions.onReject(review)} />
         <IconButton icon={Pencil} label="Edit" onPress={() => actions.onEdit(review)} />

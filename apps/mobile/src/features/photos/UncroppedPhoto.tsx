@@ -1,8 +1,9 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '../../components';
+import { EmptyState, Stack } from '../../components';
 import { useDevice } from '../../device';
+import { SPACING } from '../../theme';
 import { usePhotoFallback } from './use-photo-fallback';
 
 interface UncroppedPhotoProps {
@@ -23,10 +24,14 @@ export function UncroppedPhoto({ photoKey, label }: UncroppedPhotoProps): ReactE
       onError={handleError}
     />
   ) : (
-    <EmptyState
-      icon={ImageOff}
-      title="This photo didn't load"
-      message="Check your connection, then open it again."
-    />
+    <Stack fill style={styles.failure}>
+      <EmptyState
+        icon={ImageOff}
+        title="This photo didn't load"
+        message="Check your connection, then open it again."
+      />
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({ failure: { paddingHorizontal: SPACING.gutter } });

@@ -54,7 +54,7 @@ function describeFailure(status: ImagePickerResult['status'], source: ImageSourc
   if (status === 'permission_denied') {
     return {
       title: source === 'camera' ? 'Camera access is off' : 'Photo access is off',
-      message: 'Allow it in Settings, or carry on without a photo.',
+      message: "Allow it in your phone's settings, or continue without a photo.",
       offersSettings: true,
     };
   }

@@ -53,7 +53,7 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
           <InlineAlert key={message} tone="danger" title={title} message={message}>
             {offersSettings ? (
               <Button
-                label="Settings"
+                label="Open settings"
                 variant="outline"
                 size="small"
                 onPress={() => void Linking.openSettings()}

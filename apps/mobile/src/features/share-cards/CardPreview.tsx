@@ -87,6 +87,7 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
     borderRadius: RADII.card,
     outlineWidth: 1,
+    outlineStyle: 'solid',
     outlineColor: colors.border,
   },
   scaled: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left' },

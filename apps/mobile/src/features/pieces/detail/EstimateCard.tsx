@@ -7,9 +7,18 @@ import {
   formatRecentDate,
   toLocalCalendarDate,
 } from '@worthrobe/valuation';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardSection, DividedCard, ListRow, Row, StatisticRow, Text } from '../../../components';
+import {
+  Badge,
+  CardSection,
+  DividedCard,
+  ListRow,
+  Row,
+  StatisticRow,
+  Text,
+} from '../../../components';
 import { useIsOnline, usePieceSources } from '../../../sync';
 import { SPACING } from '../../../theme';
 import { EvidenceBadges } from '../../estimates/EvidenceBadges';
@@ -20,7 +29,7 @@ import { formatEstimateValue } from '../piece-text';
 import { getPaidStatistic, getProfitStatistic } from './piece-statistics';
 
 const RESEARCH_MESSAGES = {
-  online: 'Looking for prices. Any that are found appear here.',
+  online: 'Any prices that are found appear here.',
   offline: "Prices are looked up once you're back online.",
 };
 
@@ -52,7 +61,11 @@ export function EstimateCard({ piece }: { piece: Piece }): ReactElement {
       />
       <CardSection>
         <Row gap="sm" justify="space-between" wrap>
-          <EvidenceBadges estimate={estimate} style={styles.badges} />
+          {awaitsResearch && isOnline ? (
+            <Badge label="Looking for prices" icon={Search} />
+          ) : (
+            <EvidenceBadges estimate={estimate} style={styles.badges} />
+          )}
           {hasRange ? (
             <Text variant="footnote" color="textSecondary">
               Range {formatMoney(lowCents)}–{formatMoney(highCents)}
@@ -95,7 +108,7 @@ export function EstimateCard({ piece }: { piece: Piece }): ReactElement {
         <Text variant="footnote" color="textSecondary">
           {estimate
             ? `Updated ${formatRecentDate(toLocalCalendarDate(new Date(estimate.computedAt)), today)}`
-            : 'Not researched yet'}
+            : 'Not updated yet'}
         </Text>
         <RefreshButton pieceId={piece.id} />
       </Row>
