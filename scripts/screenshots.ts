@@ -1,4 +1,5 @@
-import { mkdir, readdir } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
@@ -6,11 +7,17 @@ import { z } from 'zod';
 import { getLaunchOptions } from '../apps/mobile/test/preview/chromium';
 import { startServerProcess } from '../apps/mobile/test/support/server-process';
 import { writeContactSheets } from './screenshots/contact-sheet';
-import { startPreviewServer } from './screenshots/preview-server';
+import { buildPreview, startPreviewServer } from './screenshots/preview-server';
 import { runScene, type SceneOptions } from './screenshots/run-scene';
 import type { Scene } from './screenshots/scene';
 
 const SCENE_DIRECTORY = join(import.meta.dirname, 'screenshots/scenes');
+/** A worker keeps a server and a browser page busy. */
+const WORKER_COUNT = Math.ceil(availableParallelism() / 2);
+
+interface CaptureOptions extends Omit<SceneOptions, 'urls' | 'previewUrl'> {
+  buildDirectory: string;
+}
 
 interface SceneGroup {
   groupName: string;
@@ -31,16 +38,23 @@ async function loadSceneGroups(filters: string[]): Promise<SceneGroup[]> {
   );
 }
 
+/** Each group has a server of its own, so its scenes see no data from another group. */
 async function captureGroup(
   { groupName, scenes }: SceneGroup,
-  options: SceneOptions,
+  { buildDirectory, ...options }: CaptureOptions,
 ): Promise<void> {
   const outputDirectory = join(options.outputDirectory, groupName);
   await mkdir(outputDirectory, { recursive: true });
+  const usesSeedAccount = scenes.some(({ account }) => account?.email);
+  // The child process also ends when this one does, after an error.
+  const server = await startServerProcess(usesSeedAccount ? ['--seed'] : []);
+  const preview = await startPreviewServer(buildDirectory, server.urls.serverUrl);
+  const sceneOptions = { ...options, outputDirectory, urls: server.urls, previewUrl: preview.url };
   const screenshots = [];
   for (const scene of scenes) {
-    screenshots.push(...(await runScene(scene, { ...options, outputDirectory })));
+    screenshots.push(...(await runScene(scene, sceneOptions)));
   }
+  await Promise.all([preview.stop(), server.stop()]);
   for (const width of options.widths) {
     const paths = await writeContactSheets(
       options.browser,
@@ -64,15 +78,16 @@ const widths = z.tuple([widthSchema], widthSchema).parse(values.widths.split(','
 const themes = z.array(z.enum(['dark', 'light'])).parse(values.themes.split(','));
 const allGroupNames = (await readdir(SCENE_DIRECTORY)).map((name) => basename(name, '.ts'));
 const filters = positionals.length > 0 ? positionals : allGroupNames;
-const groups = await loadSceneGroups(filters);
-const usesSeedAccount = groups.some(({ scenes }) => scenes.some(({ account }) => account?.email));
+const remainingGroups = (await loadSceneGroups(filters)).values();
 
-// Each child process also ends when this one does, after an error.
-const server = await startServerProcess(usesSeedAccount ? ['--seed'] : []);
-const preview = await startPreviewServer(server.urls.serverUrl);
+const buildDirectory = await buildPreview();
 const browser = await chromium.launch(getLaunchOptions());
-const options = { browser, urls: server.urls, previewUrl: preview.url, themes, widths };
-for (const group of groups) {
-  await captureGroup(group, { ...options, outputDirectory: values.output });
+const options = { browser, buildDirectory, outputDirectory: values.output, themes, widths };
+
+/** The workers share one iterator, so each group is captured once. */
+async function runWorker(): Promise<void> {
+  for (const group of remainingGroups) await captureGroup(group, options);
 }
-await Promise.all([browser.close(), preview.stop(), server.stop()]);
+
+await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
+await Promise.all([browser.close(), rm(buildDirectory, { recursive: true })]);

@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build, preview } from 'vite';
@@ -10,23 +10,24 @@ export interface PreviewServer {
   stop(): Promise<void>;
 }
 
-/** Serves a build on a free port, so that an edit during a run cannot reload a scene. */
-export async function startPreviewServer(serverUrl: string): Promise<PreviewServer> {
-  process.env.SERVER_URL = serverUrl;
+/** Returns a temporary directory. Scenes use a build, so that an edit cannot reload one. */
+export async function buildPreview(): Promise<string> {
   const outDir = await mkdtemp(join(tmpdir(), 'worthrobe-preview-'));
-  const config = {
+  await build({ configFile, logLevel: 'error', build: { outDir } });
+  return outDir;
+}
+
+/** Serves `buildDirectory` on a free port, and proxies its API requests to `serverUrl`. */
+export async function startPreviewServer(
+  buildDirectory: string,
+  serverUrl: string,
+): Promise<PreviewServer> {
+  const server = await preview({
     configFile,
     logLevel: 'error',
-    build: { outDir },
+    build: { outDir: buildDirectory },
+    server: { proxy: { '/api': { target: serverUrl } } },
     preview: { port: 0 },
-  } as const;
-  await build(config);
-  const server = await preview(config);
-  return {
-    url: server.resolvedUrls?.local[0] ?? '',
-    async stop() {
-      await server.close();
-      await rm(outDir, { recursive: true });
-    },
-  };
+  });
+  return { url: server.resolvedUrls?.local[0] ?? '', stop: () => server.close() };
 }

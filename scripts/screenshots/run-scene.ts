@@ -80,11 +80,18 @@ export async function runScene(scene: Scene, options: SceneOptions): Promise<Scr
     async capture(name) {
       screenshots.push(...(await captureScreen(page, setDeviceWidth, name, options)));
     },
+    async saveSharedFile(buttonName, fileName) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        context.pressButton(buttonName),
+      ]);
+      await download.saveAs(join(options.outputDirectory, fileName));
+    },
   };
   try {
     await scene.prepare?.(context);
     await setDeviceWidth(options.widths[0]);
-    await page.goto(previewUrl);
+    await page.goto(scene.deviceFault ? `${previewUrl}?fault=${scene.deviceFault}` : previewUrl);
     if (account !== null) await signInPreview(page, urls, account.email);
     await scene.run(context);
   } catch (error) {

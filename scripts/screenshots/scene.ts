@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { DeviceFault } from '../../apps/mobile/dev/preview/device-faults';
 import type { AccountOptions, ServerAccount } from '../../apps/mobile/test/support/server-account';
 import type { ServerUrls } from '../../apps/mobile/test/support/server-process';
 
@@ -16,6 +17,8 @@ export interface SceneContext {
   pressButton: (name: string | RegExp) => Promise<void>;
   /** Saves the current screen in each theme and width. */
   capture: (name: string) => Promise<void>;
+  /** Saves the file that the pressed button shares, beside the screenshots. */
+  saveSharedFile: (buttonName: string, fileName: string) => Promise<void>;
 }
 
 /** A walk through the app that captures one or more screens. */
@@ -23,6 +26,7 @@ export interface Scene {
   name: string;
   /** A seed account's `email`, options for a new empty account (the default), or null to sign out. */
   account?: AccountOptions | null;
+  deviceFault?: DeviceFault;
   /** Creates data through the API before the app opens. */
   prepare?: (context: SceneContext) => Promise<unknown>;
   run: (context: SceneContext) => Promise<unknown>;

@@ -63,6 +63,9 @@ export const scenes: Scene[] = [
       await pressButton('Try again');
       await page.getByText("That didn't load").waitFor();
       await capture('load-failed');
+      await pressButton('Add a piece');
+      await pressButton(/^Enter by hand,/);
+      await capture('form-before-load');
     },
   },
   {

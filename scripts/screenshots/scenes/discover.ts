@@ -1,5 +1,8 @@
-import { captureRequestStates } from '../request-states';
-import { createPublicAccount, LUXURY, STREETWEAR } from '../sample-closets';
+import { renderProductPhoto } from '../../../apps/server/dev/seed/photos';
+import { uploadPhotos } from '../../../apps/server/test/support/photo-upload';
+import { scrollToCenter } from '../gestures';
+import { captureRequestStates, SERVER_ERROR_RESPONSE } from '../request-states';
+import { addPieces, createPublicAccount, LUXURY, STREETWEAR } from '../sample-closets';
 import type { Scene } from '../scene';
 import { openSetting } from '../settings-tab';
 
@@ -101,6 +104,44 @@ export const scenes: Scene[] = [
       });
       await context.page.getByText('Nobody is blocked').waitFor();
       await context.capture('blocked-empty');
+    },
+  },
+  {
+    name: 'several-photos',
+    async prepare(context) {
+      const owner = await createPublicAccount(context, 'Box Fresh', []);
+      const photos = await Promise.all(
+        (['mocha', 'travisScott', 'bredFour'] as const).map(renderProductPhoto),
+      );
+      const photoKeys = await uploadPhotos(owner, photos);
+      await addPieces(context, owner, [
+        { name: 'Mocha high-top', brand: 'Jordan', photoKeys, salePrices: [410, 395] },
+      ]);
+    },
+    async run({ page, pressButton, capture }) {
+      await page.getByRole('tab', { name: 'Discover' }).click();
+      await pressButton(/^Mocha high-top, Box Fresh/);
+      await pressButton(/^Mocha high-top, Jordan/);
+      await capture('public-piece-photos');
+    },
+  },
+  {
+    name: 'next-page',
+    prepare: (context) =>
+      createPublicAccount(context, 'Page Turner', [
+        { name: 'Olive parka', category: 'apparel', salePrices: [] },
+      ]),
+    async run({ page, getAccount, capture }) {
+      const { pieces } = await getAccount().call('listFeedPieces', { query: {} });
+      const firstPage = { json: { pieces: pieces.slice(0, 1), nextCursor: 'next' } };
+      await page.route(FEED_URL_PATTERN, (route) =>
+        route.fulfill(
+          route.request().url().includes('cursor=') ? SERVER_ERROR_RESPONSE : firstPage,
+        ),
+      );
+      await page.getByRole('tab', { name: 'Discover' }).click();
+      await scrollToCenter(page.getByRole('button', { name: 'Try again' }));
+      await capture('discover-next-page-failed');
     },
   },
 ];

@@ -1,12 +1,26 @@
 import { createSampleListingUrl } from '../../../apps/server/dev/sample-shop/sample-listing';
 import { SEED_ACCOUNTS } from '../../../apps/server/dev/seed/accounts';
 import { closeSheet, scrollToCenter } from '../gestures';
+import { SERVER_ERROR_RESPONSE } from '../request-states';
+import { addPieces, LUXURY } from '../sample-closets';
 import type { Scene, SceneContext } from '../scene';
 
 async function openSources({ page, pressButton }: SceneContext, name: RegExp): Promise<void> {
   await pressButton(name);
   await pressButton(/^Sources,/);
   await page.getByText(/^An estimate is not an appraisal/).waitFor();
+}
+
+/** The sources come from the phone's storage, which is IndexedDB in the preview. */
+function interceptStorageReads(
+  { page }: SceneContext,
+  outcome: 'pending' | 'rejected',
+): Promise<void> {
+  return page.evaluate((isRejected) => {
+    Reflect.set(IDBObjectStore.prototype, 'get', () =>
+      isRejected ? Promise.reject(new Error('Injected by a scene')) : new Promise(() => {}),
+    );
+  }, outcome === 'rejected');
 }
 
 export const scenes: Scene[] = [
@@ -80,9 +94,30 @@ export const scenes: Scene[] = [
       await capture('submit-extracted');
       await scrollToCenter(page.getByText(/^It counts once a moderator/));
       await capture('submit-fields');
+      await page.route('**/sources', (route) => route.fulfill(SERVER_ERROR_RESPONSE), { times: 1 });
+      await pressButton('Submit for review');
+      await page.getByText(/^Something went wrong/).waitFor();
+      await capture('submit-failed');
       await pressButton('Submit for review');
       await page.getByRole('button', { name: 'Next piece' }).waitFor();
       await capture('submitted');
+    },
+  },
+  {
+    name: 'states',
+    prepare: (context) => addPieces(context, context.getAccount(), LUXURY),
+    async run(context) {
+      const { page, pressButton, capture } = context;
+      await page.getByText('Green dial diver').waitFor();
+      await interceptStorageReads(context, 'pending');
+      await openSources(context, /^Green dial diver,/);
+      await capture('sources-loading');
+      await pressButton('Back');
+      await pressButton('Back');
+      await interceptStorageReads(context, 'rejected');
+      await openSources(context, /^Burgundy flap bag/);
+      await page.getByText("That didn't load").waitFor();
+      await capture('sources-failed');
     },
   },
 ];

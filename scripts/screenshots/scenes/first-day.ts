@@ -79,14 +79,15 @@ async function submitAndApprove({ page, urls, pressButton, capture }: SceneConte
   await capture('estimate');
 }
 
-async function sellAndShare({ page, pressButton, capture }: SceneContext): Promise<void> {
+async function sellAndShare(context: SceneContext): Promise<void> {
+  const { page, pressButton, capture, saveSharedFile } = context;
   await pressButton('Mark sold');
   await page.getByLabel('Sale price').fill('1700');
   await page.getByLabel('Fees').fill('85');
   await pressButton('Save sale');
   await capture('sold');
   await pressButton('Share card');
-  await Promise.all([page.waitForEvent('download'), pressButton('Share')]);
+  await saveSharedFile('Share', 'exported-card.png');
   await capture('shared');
   await pressButton('Back');
   await pressButton('Back');
@@ -140,7 +141,7 @@ async function deleteAccount(context: SceneContext): Promise<void> {
   await capture('deleted');
 }
 
-/** A collector's whole job. Run alone, this file gets a server with no seed data. */
+/** A collector's whole job, on a server with no seed data. */
 export const scenes: Scene[] = [
   {
     name: 'first-day',

@@ -63,6 +63,13 @@ export const scenes: Scene[] = [
       await closeSheet(context);
       await pressButton('Search the catalog');
       await capture('categories');
+      await page.getByRole('searchbox').fill('jordan 4');
+      await page
+        .getByLabel(/Air Jordan 4/)
+        .first()
+        .waitFor();
+      await capture('catalog-results');
+      await page.getByRole('searchbox').clear();
       await captureRequestStates(context, {
         name: 'catalog',
         urlPattern: '**/catalog/brands*',
@@ -73,6 +80,8 @@ export const scenes: Scene[] = [
       await page.getByText('adidas').waitFor();
       await capture('brands');
       await pressButton('Nike');
+      await page.getByText('Air Force 1 Low').waitFor();
+      await capture('models');
       await pressButton('Air Force 1 Low');
       await page
         .getByLabel(/^Nike Air Force 1 Low/)
@@ -142,6 +151,33 @@ export const scenes: Scene[] = [
       await page.context().setOffline(false);
       await page.getByText('Style code on label').waitFor(IDENTIFICATION_WAIT);
       await capture('suggestions');
+    },
+  },
+  {
+    name: 'permission-denied',
+    deviceFault: 'permission-denied',
+    async run(context) {
+      const { page, pressButton, capture } = context;
+      await openAddFromPhoto(context);
+      await pressButton('Take photo');
+      await pressButton('Open camera');
+      await page.getByText('Camera access is off').waitFor();
+      await capture('camera-denied');
+      await pressButton('From library');
+      await pressButton('Open library');
+      await page.getByText('Photo access is off').waitFor();
+      await capture('library-denied');
+    },
+  },
+  {
+    name: 'camera-unavailable',
+    deviceFault: 'camera-unavailable',
+    async run(context) {
+      await openAddFromPhoto(context);
+      await context.pressButton('Take photo');
+      await context.pressButton('Open camera');
+      await context.page.getByRole('alert').waitFor();
+      await context.capture('camera-unavailable');
     },
   },
 ];

@@ -2,7 +2,17 @@ import { SERVER_ERROR_RESPONSE } from '../request-states';
 import type { Scene } from '../scene';
 import { openSetting } from '../settings-tab';
 
+const BILLING_FAULTS = ['no-billing', 'plans-loading', 'plans-failing'] as const;
+
 export const scenes: Scene[] = [
+  ...BILLING_FAULTS.map((deviceFault): Scene => ({
+    name: deviceFault,
+    deviceFault,
+    async run(context) {
+      await openSetting(context, 'Membership');
+      await context.capture(`paywall-${deviceFault}`);
+    },
+  })),
   {
     name: 'closet-limit',
     async run({ pressButton, capture }) {

@@ -1,6 +1,8 @@
 import type { NewPiece } from '@worthrobe/contract';
 import { addApprovedSource } from '../../../apps/mobile/test/support/approved-sources';
 import { SEED_ACCOUNTS } from '../../../apps/server/dev/seed/accounts';
+import { renderProductPhoto } from '../../../apps/server/dev/seed/photos';
+import { uploadPhotos } from '../../../apps/server/test/support/photo-upload';
 import { closeSheet, scrollToCenter } from '../gestures';
 import { SERVER_ERROR_RESPONSE } from '../request-states';
 import type { Scene, SceneContext } from '../scene';
@@ -111,6 +113,46 @@ export const scenes: Scene[] = [
       await capture('mark-sold');
       await pressButton('Save sale');
       await capture('sold-offline');
+    },
+  },
+  {
+    name: 'new-piece',
+    async run({ page, pressButton, capture }) {
+      await pressButton('Enter by hand');
+      await page.getByLabel('Name', { exact: true }).fill('Green suede runner');
+      await page.getByLabel('Category').last().selectOption('sneakers');
+      await page.getByLabel('Condition').selectOption('new');
+      await page.getByLabel('Price paid').fill('120');
+      await page.route('**/api/**', () => {});
+      await pressButton('Save');
+      await page.getByText(/^Looking for prices/).waitFor();
+      await capture('looking-for-prices');
+      await pressButton(/^Sources,/);
+      await capture('sources-before-research');
+      await pressButton('Back');
+      await page.context().setOffline(true);
+      await scrollToCenter(page.getByText(/^Prices are looked up/));
+      await capture('new-piece-offline');
+    },
+  },
+  {
+    name: 'unavailable',
+    async run({ page, getAccount, pressButton, capture }) {
+      const account = getAccount();
+      await page.route('**/media/**', (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+      const photoKeys = await uploadPhotos(account, [await renderProductPhoto('mocha')]);
+      const { id: pieceId } = await account.createPiece({ name: 'Mocha high-top', photoKeys });
+      await page.reload();
+      await pressButton(/^Mocha high-top,/);
+      await pressButton(/^Photo 1 of/);
+      await page.getByText("This photo didn't load").waitFor();
+      await capture('photo-failed');
+      await pressButton('Back');
+      await page.context().setOffline(true);
+      await account.call('deletePiece', { params: { pieceId } });
+      await page.context().setOffline(false);
+      await page.getByText('This piece was deleted').waitFor();
+      await capture('deleted-elsewhere');
     },
   },
 ];
