@@ -163,6 +163,7 @@ describe('a brand', () => {
   it.each([
     ['a name on two lines', ['LOUIS', 'VUITTON'], 'Louis Vuitton'],
     ['two distant readings of a long name', [['RCQUEMUS', 'JACOUEMNS']], 'Jacquemus'],
+    ['a G-Shock model number', ['GA-110RG-1ADR'], 'Casio'],
     ["the fields of Nike's size tag", ['09/20/17', '4096-101', 'FABRIQUE EN CHINE'], 'Nike'],
   ])('is read from %s', async (_, lines, expected) => {
     expect((await combine(createAnalysis(lines))).recognized.brand).toBe(expected);

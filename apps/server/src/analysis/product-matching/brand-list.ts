@@ -37,7 +37,8 @@ export const BRAND_GROUPS: readonly BrandGroup[] = [
       Universal Genève, Carl F. Bucherer, Chronoswiss, MeisterSinger, Mühle Glashütte, Stowa, Laco,
       Squale, Yema, Zodiac, Ball|Ball Watch, Glycine, Edox, Victorinox, Luminox, Mondaine, Invicta,
       Fossil, Skagen, Nixon, Daniel Wellington, Shinola, Festina, Pulsar, Lorus, Sekonda, Rotary,
-      Garmin, Suunto, Michele, U-Boat, TW Steel, Jacob & Co`,
+      Garmin, Suunto, Michele, U-Boat, TW Steel, Jacob & Co, Porsche Design, Wittnauer, Enicar, Favre-Leuba,
+      Vulcain, Nivada, Titoni, Roamer, Steinhart, Damasko, Hanhart, Tutima, Vostok, Raketa, Poljot`,
   },
   {
     categories: ['jewelry', 'watch', 'accessory'],
@@ -84,7 +85,12 @@ export const BRAND_GROUPS: readonly BrandGroup[] = [
       Denim Tears, Gallery Dept., Rhude, Sp5der, Vlone, Anti Social Social Club, Billionaire Boys Club,
       Cactus Plant Flea Market|CPFM, Carhartt|Carhartt WIP, Stone Island, C.P. Company|CP Company,
       Moncler, Canada Goose, Arc'teryx, The North Face|North Face, Patagonia, Barbour, Belstaff,
-      Levi's, Champion, Lululemon, Schott`,
+      Levi's, Champion, Lululemon, Schott, Fred Perry, Superdry, French Connection, AllSaints,
+      Ted Baker, Brooks Brothers, J.Crew, Abercrombie & Fitch, True Religion, Evisu, G-Star,
+      Nudie Jeans, Rag & Bone, Eileen Fisher, Diane von Furstenberg, Pendleton, Filson, Woolrich,
+      Fjällräven, Napapijri, Helly Hansen, Parajumpers, Moose Knuckles, Mackage, Alpha Industries,
+      Avirex, Aquascutum, Baracuta, Paul & Shark, Lyle & Scott, Sergio Tacchini, Mitchell & Ness,
+      Maison Kitsuné, Norse Projects, Engineered Garments, Wacko Maria, Trapstar`,
   },
   {
     categories: ['other', 'bag', 'sneakers'],

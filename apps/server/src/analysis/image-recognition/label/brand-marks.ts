@@ -1,7 +1,17 @@
 /** Trademarks and wording that only one brand prints, often larger than its own name. */
 export const BRAND_MARKS: Readonly<Record<string, readonly string[]>> = {
-  Nike: ['Swoosh', 'Air Max', 'Air Force 1', 'Dunk Low', 'Dunk High', 'Flyknit', 'VaporMax'],
+  Nike: [
+    'Swoosh',
+    'Air Max',
+    'Air Force 1',
+    'Dunk Low',
+    'Dunk High',
+    'Flyknit',
+    'VaporMax',
+    'Nike.com',
+  ],
   adidas: ['Brand with the 3 stripes', 'Primeknit', 'Ultraboost', 'Stan Smith', 'US UK FR JP CHN'],
+  Diesel: ['For Successful Living'],
   Converse: ['Chuck Taylor'],
   Vans: ['Off the Wall'],
   Rolex: [

@@ -6,9 +6,10 @@ interface TagLayout {
   patterns: RegExp[];
 }
 
-/** A shoe's size tag shows its brand as a logo, but each maker has its own set of fields. */
+/** A tag may show its brand only as a logo, but each maker has its own fields and codes. */
 const TAG_LAYOUTS: readonly TagLayout[] = [
   { brand: 'adidas', patterns: [/\bART [A-Z]{1,2}\d{4,5}\b/] },
+  { brand: 'Casio', patterns: [/\b(?:GA|GW|GM|GMW|DW|GBD|GST|MTG|MRG)-[A-Z]?\d{3,4}[A-Z]{0,4}\b/] },
   {
     // The style code between two production dates, above the country in English and French.
     brand: 'Nike',

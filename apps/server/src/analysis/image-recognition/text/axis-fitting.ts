@@ -9,7 +9,7 @@ const MIN_RADIUS = 2.5;
 /** In radians. A line that turns less is read as a straight one. */
 const MIN_TURN = 0.2;
 
-function centerPoints(chain: readonly Glyph[]): { centroid: Point; points: Point[] } {
+function centerPoints(chain: readonly Point[]): { centroid: Point; points: Point[] } {
   const centroid = {
     x: computeMean(chain.map(({ x }) => x)),
     y: computeMean(chain.map(({ y }) => y)),
@@ -17,9 +17,18 @@ function centerPoints(chain: readonly Glyph[]): { centroid: Point; points: Point
   return { centroid, points: chain.map(({ x, y }) => ({ x: x - centroid.x, y: y - centroid.y })) };
 }
 
-/** The principal axis of the glyph centers, from -90° to 90°. */
+function listOutlinePoints({ outline }: Glyph): Point[] {
+  return Array.from({ length: outline.length / 2 }, (_, index) => ({
+    x: outline[2 * index] ?? 0,
+    y: outline[2 * index + 1] ?? 0,
+  }));
+}
+
+/** The principal axis of the glyph centers, or of a single glyph's outline, from -90° to 90°. */
 export function fitStraightAxis(chain: readonly Glyph[]): LineAxis {
-  const { centroid, points } = centerPoints(chain);
+  const { centroid, points } = centerPoints(
+    chain.length > 1 ? chain : chain.flatMap(listOutlinePoints),
+  );
   const covariance = computeMean(points.map(({ x, y }) => x * y));
   const spread = computeMean(points.map(({ x, y }) => x * x - y * y));
   return { ...centroid, angle: Math.atan2(2 * covariance, spread) / 2 };

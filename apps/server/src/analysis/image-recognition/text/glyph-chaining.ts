@@ -9,6 +9,9 @@ const MAX_SEED_GAP = 0.8;
 const MAX_GAP = 1.2;
 const MAX_OVERLAP = 0.35;
 const MAX_CROSS_OFFSET = 0.3;
+/** For one glyph that may be a whole word, such as a dial's applied logo. */
+const MIN_WORD_SIZE = 40;
+const MIN_WORD_COMPLEXITY = 0.7;
 
 /** A glyph's extent along a line (`start` to `end`) and across it (`top` to `bottom`). */
 export interface Extent {
@@ -130,5 +133,8 @@ export function chainGlyphs(glyphs: readonly Glyph[]): Glyph[][] {
     chains.push(chain);
     for (const member of chain) chainsByGlyph.get(member)?.push(chain);
   }
-  return chains;
+  const words = glyphs.filter(
+    ({ size, complexity }) => size >= MIN_WORD_SIZE && complexity >= MIN_WORD_COMPLEXITY,
+  );
+  return [...chains, ...words.map((word) => [word])];
 }

@@ -14,6 +14,8 @@ import {
 
 const MIN_LINE_HEIGHT = 8;
 const MIN_ASPECT_RATIO = 1.8;
+/** A word whose letters touch is one glyph. */
+const MIN_COUNTED_GLYPH_COUNT = 2;
 const MIN_COMPLEXITY = 0.2;
 /** An arc also fits the ascenders and descenders of a straight line, so it must fit clearly better. */
 const CURVED_SCORE_FACTOR = 0.85;
@@ -85,7 +87,7 @@ function scoreOnAxis(
 
   const score =
     Math.log(1 + Math.min(width / height, 12)) *
-    Math.log(1 + Math.min(chain.length, 12)) *
+    Math.log(1 + Math.min(Math.max(chain.length, MIN_COUNTED_GLYPH_COUNT), 12)) *
     Math.min(measureComplexity(chain), 0.55) *
     (1.05 - marginNoise) *
     Math.log(1 + inkContrast) *
