@@ -110,7 +110,10 @@ export async function combineAnalyses(
   const votedCode = await findStyleCodeSignal(searcher, lines, printedBrand);
   const brand = printedBrand ?? votedCode?.brand ?? null;
   const words = brand === null ? null : await findWordSignal(searcher, passages, brand);
-  const code = votedCode ?? (words && (await findRepairedCodeSignal(searcher, lines, words)));
+  const isKnownCode = (votedCode?.products.length ?? 0) > 0;
+  const repairedCode =
+    words === null || isKnownCode ? null : await findRepairedCodeSignal(searcher, lines, words);
+  const code = repairedCode ?? votedCode;
   const images = await findImageSignals(searcher, analyses);
 
   const labelOffers = listLabelOffers(code, words);

@@ -71,7 +71,7 @@ export async function findStyleCodeSignal(
   );
 }
 
-/** For a code that the passes did not agree on, beside a model that the catalog knows. */
+/** For a code that the catalog lacks, beside a model that it knows. */
 export async function findRepairedCodeSignal(
   searcher: Searcher,
   lines: readonly TextLine[],

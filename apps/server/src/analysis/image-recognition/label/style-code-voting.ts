@@ -6,7 +6,7 @@ import { hasAmbiguousPrefix, listCorrections, restoreFirstLetters } from './look
 
 const CODE_CAPTION_PATTERN = /\b(?:REF|REFERENCE|MODEL|STYLE|SKU|ART)\b/i;
 const DATE_PATTERN = /\d\d\/[\d/]{2,5}/g;
-const MAX_RIVAL_EDIT_COUNT = 2;
+export const MAX_RIVAL_EDIT_COUNT = 2;
 const MIN_CONFIDENCE = 60;
 const MIN_SINGLE_VOTE_CONFIDENCE = 75;
 const MIN_VERBATIM_COUNT = 5;
