@@ -67,6 +67,16 @@ describe("a product's details", () => {
     expect(extractProduct({ head: renderProduct({ brand: 'Example' }) }).brand).toBe('Omega');
   });
 
+  it("take no button's label as the brand", () => {
+    const beforeHeading = '<button class="brand-button"><span>Join event</span></button>';
+    expect(extractProduct({ beforeHeading, body: PRICE }).brand).toBe('Omega');
+  });
+
+  it('decode a brand that was escaped twice', () => {
+    const head = renderProduct({ brand: 'L&amp;#8217;Atelier' });
+    expect(extractProduct({ head }).brand).toBe('L’Atelier');
+  });
+
   it('hold no size from a list of options', () => {
     const body = `${PRICE}<p>Size</p><ul><li>38 mm</li><li>42 mm</li></ul>`;
     expect(extractProduct({ body }).size).toBeNull();

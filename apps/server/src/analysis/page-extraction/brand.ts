@@ -19,16 +19,20 @@ const NEARBY_LENGTH = 120;
 /** An element beside the heading whose class calls it the brand. */
 function findNearbyBrand({ page, heading }: PageContext): string | undefined {
   if (!heading) return undefined;
-  return listVisibleLines(
-    page,
-    heading.start,
-    NEARBY_LENGTH,
-    heading.end - heading.start + NEARBY_LENGTH,
-  )
-    .flatMap(({ element }) => (element.parent ? [element, element.parent] : [element]))
-    .filter((element) => element.end - element.start < MAX_BRAND_LENGTH)
-    .filter((element) => BRAND_NAME_PATTERN.test(getElementNames(element)))
-    .map((element) => getElementText(page, element))[0];
+  return (
+    listVisibleLines(
+      page,
+      heading.start,
+      NEARBY_LENGTH,
+      heading.end - heading.start + NEARBY_LENGTH,
+    )
+      .flatMap(({ element }) => (element.parent ? [element, element.parent] : [element]))
+      .filter((element) => element.end - element.start < MAX_BRAND_LENGTH)
+      // A button's class names the site's own brand style.
+      .filter((element) => element.tag !== 'button')
+      .filter((element) => BRAND_NAME_PATTERN.test(getElementNames(element)))
+      .map((element) => getElementText(page, element))[0]
+  );
 }
 
 /** Analytics data names the brands of other products too, so the title must contain this one. */

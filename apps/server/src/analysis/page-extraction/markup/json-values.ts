@@ -21,15 +21,18 @@ export function toObjects(value: unknown): JsonObject[] {
   return toArray(value).flat().filter(isJsonObject);
 }
 
+function removeHtml(text: string): string {
+  return /&#?\w+;|<\/?\w+>/.test(text) ? DomUtils.textContent(parseDocument(text)) : text;
+}
+
 /** The text of a value that may be a string, a number, a list or a node with a name. */
 export function toText(value: unknown): string | undefined {
   const [first] = toArray(value);
   if (isJsonObject(first)) return toText(first.name ?? first['@value']);
   if (typeof first === 'number') return String(first);
   if (typeof first !== 'string' || UNFILLED_VALUE_PATTERN.test(first)) return undefined;
-  // Templates often leave HTML entities and tags inside JSON strings.
-  const text = /&#?\w+;|<\/?\w+>/.test(first) ? DomUtils.textContent(parseDocument(first)) : first;
-  return normalizeWhitespace(text) || undefined;
+  // Templates often leave HTML entities and tags inside JSON strings, and some escape them twice.
+  return normalizeWhitespace(removeHtml(removeHtml(first))) || undefined;
 }
 
 export function parseJson(source: string): unknown {
