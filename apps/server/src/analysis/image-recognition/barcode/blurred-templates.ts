@@ -45,15 +45,19 @@ function renderSymbol(segment: Segment, symbol: BarSymbol, printing: Printing): 
 }
 
 function renderTemplateSet(printing: Printing): TemplateSet {
-  const digitSamples = SEGMENTS.filter(({ symbols }) => symbols.length > 1).flatMap((segment) =>
-    segment.symbols.flatMap((symbol) => renderSymbol(segment, symbol, printing)),
-  );
-  return SEGMENTS.map((segment) =>
+  const distinctSegments = [...new Set(SEGMENTS)];
+  const digitInk = distinctSegments
+    .filter(({ symbols }) => symbols.length > 1)
+    .flatMap((segment) =>
+      segment.symbols.flatMap((symbol) => renderSymbol(segment, symbol, printing)),
+    );
+  const templateLists = distinctSegments.map((segment) =>
     segment.symbols.map((symbol) => ({
       symbol,
-      samples: standardize(renderSymbol(segment, symbol, printing), digitSamples),
+      samples: standardize(renderSymbol(segment, symbol, printing), digitInk),
     })),
   );
+  return SEGMENTS.map((segment) => templateLists[distinctSegments.indexOf(segment)] ?? []);
 }
 
 /** How each symbol looks at every degree of blur and of ink spread. */
