@@ -52,6 +52,27 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'removed',
+    async run(context) {
+      const { page, urls, getAccount, pressButton, capture } = context;
+      const account = getAccount();
+      const { id: pieceId } = await account.createPiece({ name: 'Air Max 1 Red' });
+      const { id: sourceId } = await account.call('submitSource', {
+        params: { pieceId },
+        body: { url: `${urls.shopUrl}/members/air-max-1` },
+      });
+      await page.reload();
+      await openSources(context, /^Air Max 1 Red,/);
+      await pressButton(/^Actions for/);
+      await pressButton(/^(?:Edit|Add price)$/);
+      await page.context().setOffline(true);
+      await account.call('withdrawSource', { params: { sourceId } });
+      await page.context().setOffline(false);
+      await page.getByText('This source was removed').waitFor();
+      await capture('source-removed');
+    },
+  },
+  {
     name: 'submit',
     async prepare({ getAccount }) {
       const piece = { brand: 'Nike', size: 'US 10', purchasePriceCents: 12_000 };

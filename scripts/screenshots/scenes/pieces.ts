@@ -136,6 +136,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'crash',
+    deviceFault: 'image-crashing',
+    async prepare({ getAccount }) {
+      const photoKeys = await uploadPhotos(getAccount(), [await renderProductPhoto('mocha')]);
+      await getAccount().createPiece({ name: 'Mocha high-top', photoKeys });
+    },
+    async run({ page, capture }) {
+      await page.getByText('Something went wrong').waitFor();
+      await capture('crash');
+    },
+  },
+  {
     name: 'unavailable',
     async run({ page, getAccount, pressButton, capture }) {
       const account = getAccount();

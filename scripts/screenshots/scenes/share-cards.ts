@@ -66,6 +66,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'sharing-failing',
+    deviceFault: 'sharing-failing',
+    prepare: addValuedPiece,
+    async run(context) {
+      await openBuilder(context);
+      await context.pressButton('Share');
+      await context.page.getByText(/^Couldn't share the card/).waitFor();
+      await context.capture('share-failed');
+    },
+  },
+  {
     name: 'no-difference',
     async prepare({ getAccount }) {
       const account = getAccount();

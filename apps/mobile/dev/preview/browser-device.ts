@@ -74,7 +74,7 @@ export async function createBrowserDevice(): Promise<Device> {
       getText: () => navigator.clipboard.readText(),
       setText: (text) => void navigator.clipboard.writeText(text),
     },
-    crashReporter: { reportError },
+    crashReporter: { reportError: (error) => window.reportError(error) },
     membershipService: createLocalMembershipService(),
     DatePicker: BrowserDatePicker,
     ImageView: BrowserImageView,

@@ -9,6 +9,10 @@ function replacePickerResult(result: ImagePickerResult): Partial<Device> {
   return { imagePicker: { pickImages: () => Promise.resolve(result) } };
 }
 
+function CrashingImageView(): never {
+  throw new Error('The image view crashed');
+}
+
 /** Stand-ins for the states of a phone that a browser cannot enter. */
 const DEVICE_FAULTS = {
   'no-billing': { membershipService: null },
@@ -16,6 +20,10 @@ const DEVICE_FAULTS = {
   'plans-failing': replacePlans(() => Promise.reject(new Error('The store is unavailable'))),
   'permission-denied': replacePickerResult({ status: 'permission_denied' }),
   'camera-unavailable': replacePickerResult({ status: 'camera_unavailable' }),
+  'sharing-failing': {
+    shareSheet: { shareFile: () => Promise.reject(new Error('The share sheet is unavailable')) },
+  },
+  'image-crashing': { ImageView: CrashingImageView },
 } satisfies Record<string, Partial<Device>>;
 
 export type DeviceFault = keyof typeof DEVICE_FAULTS;

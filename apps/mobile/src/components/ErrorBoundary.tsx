@@ -1,4 +1,7 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ScreenFrame } from './Screen';
@@ -23,10 +26,18 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     if (!this.state.hasError) return this.props.children;
     return (
       <ScreenFrame>
-        <EmptyState title="Something went wrong" message="Everything you saved is still here.">
-          <Button label="Back to my closet" onPress={() => this.setState({ hasError: false })} />
-        </EmptyState>
+        <View style={styles.content}>
+          <EmptyState
+            icon={CircleAlert}
+            title="Something went wrong"
+            message="Everything you saved is still here."
+          >
+            <Button label="Back to my closet" onPress={() => this.setState({ hasError: false })} />
+          </EmptyState>
+        </View>
       </ScreenFrame>
     );
   }
 }
+
+const styles = StyleSheet.create({ content: { flex: 1, paddingHorizontal: SPACING.gutter } });

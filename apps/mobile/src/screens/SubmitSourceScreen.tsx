@@ -30,7 +30,13 @@ export function SubmitSourceScreen({ route }: SubmitSourceScreenProps): ReactEle
   if (sourceId && !source) {
     return (
       <Screen title="Edit source">
-        <EmptyState icon={SearchX} title="This source was removed" />
+        <EmptyState
+          icon={SearchX}
+          title="This source was removed"
+          message="It no longer counts for this piece."
+        >
+          <Button label="View sources" variant="secondary" onPress={() => navigation.goBack()} />
+        </EmptyState>
       </Screen>
     );
   }

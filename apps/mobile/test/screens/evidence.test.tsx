@@ -2,7 +2,15 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import type { ExtractedListing, Source } from '@worthrobe/contract';
 import { Linking } from 'react-native';
 import { createFakeApi, type FakeApi } from '../fake-api';
-import { enterText, phoneState, pressButton, pressControl, renderApp, setOnline } from '../support';
+import {
+  enterText,
+  phoneState,
+  pressButton,
+  pressControl,
+  renderApp,
+  setAppState,
+  setOnline,
+} from '../support';
 
 const LISTING_URL = 'https://shop.example/listings/1';
 const PAGE_LISTING: ExtractedListing = {
@@ -73,6 +81,16 @@ describe('Sources', () => {
     await enterText('Price', '310');
     await pressButton('Submit for review');
     expect(await screen.findByRole('link', { name: /\$310/ })).toBeOnTheScreen();
+  });
+
+  it('leads back to the list when another phone withdraws the edited source', async () => {
+    const api = await openSources([{ ...PENDING, priceCents: null }]);
+    await pressButton('Add price');
+    api.state.sources.length = 0;
+    setAppState('background');
+    setAppState('active');
+    await pressButton('View sources');
+    expect(await screen.findByText('No sources yet')).toBeOnTheScreen();
   });
 
   it('stays readable offline, with Refresh disabled', async () => {
